@@ -1,0 +1,58 @@
+import { existsSync } from 'node:fs';
+import { z } from 'zod';
+
+export const DEFAULT_DATABASE_URL = 'postgresql://carwash:carwash@localhost:5432/car_wash_staff';
+const APP_SCHEME_URL = 'carwashstaff://';
+
+const environmentSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+  PUBLIC_URL: z.url({ protocol: /^https$/, error: 'Expected an https:// URL' }),
+  SIGNING_SECRET: z.string().min(32),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().min(3),
+  MEDIA_DIRECTORY: z.string().min(1),
+  EXPO_ACCESS_TOKEN: z.string().optional(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
+  TRUSTED_PROXIES: z.string().default('loopback'),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Environment = z.infer<typeof environmentSchema>;
+
+/** The settings that request handlers and jobs read. */
+export interface ServerConfig {
+  /** The origin that phones and mail recipients use, with no trailing slash. */
+  publicUrl: string;
+  /** The prefix of links that open the app, with a trailing slash. */
+  appUrl: string;
+  signingSecret: string;
+  /** Comma-separated addresses or ranges whose `X-Forwarded-For` header is trusted. */
+  trustedProxies: string;
+}
+
+/** Adds the variables of `.env` in the working directory. Variables that are already set take precedence. */
+export function loadEnvironmentFile(): void {
+  if (existsSync('.env')) process.loadEnvFile('.env');
+}
+
+/** Returns the database address for commands and development. The production server has no default. */
+export function getDatabaseUrl(): string {
+  loadEnvironmentFile();
+  return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
+}
+
+export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
+  const result = environmentSchema.safeParse(variables);
+  if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}
+
+export function createServerConfig(environment: Environment): ServerConfig {
+  return {
+    publicUrl: new URL(environment.PUBLIC_URL).origin,
+    appUrl: APP_SCHEME_URL,
+    signingSecret: environment.SIGNING_SECRET,
+    trustedProxies: environment.TRUSTED_PROXIES,
+  };
+}

@@ -1,0 +1,56 @@
+import helmet from '@fastify/helmet';
+import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { Runner } from 'graphile-worker';
+import { createDatabase } from './database/connection';
+import type { ServerDependencies, ServerServices } from './dependencies';
+import { FEATURES, JOBS, ROUTES } from './features';
+import { handleError, handleUnknownRoute } from './http/error-handler';
+import { registerHealthRoute } from './http/health';
+import { registerEndpoint } from './http/register-endpoint';
+import { startWorker } from './jobs/worker';
+import { createEventBus } from './realtime/event-bus';
+
+const MAX_BODY_BYTES = 1024 * 1024;
+
+export interface Server {
+  app: FastifyInstance;
+  services: ServerServices;
+  startJobs(): Promise<void>;
+  /** Finishes the requests and jobs in progress. The pool stays open for its creator to end. */
+  stop(): Promise<void>;
+}
+
+export async function createServer(dependencies: ServerDependencies): Promise<Server> {
+  const services: ServerServices = {
+    ...dependencies,
+    database: createDatabase(dependencies.pool),
+    eventBus: await createEventBus(dependencies),
+  };
+  const app = fastify({
+    loggerInstance: dependencies.logger as FastifyBaseLogger,
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: dependencies.config.trustedProxies,
+    frameworkErrors: handleError,
+  });
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownRoute);
+  await app.register(helmet);
+
+  registerHealthRoute(app, services);
+  for (const feature of FEATURES) await feature.registerHttpRoutes?.(app, services);
+  for (const route of ROUTES) registerEndpoint(app, services, route);
+
+  let jobRunner: Runner | undefined;
+  return {
+    app,
+    services,
+    async startJobs() {
+      jobRunner = await startWorker(services, JOBS);
+    },
+    async stop() {
+      await app.close();
+      await jobRunner?.stop();
+      await services.eventBus.close();
+    },
+  };
+}

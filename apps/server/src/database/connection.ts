@@ -1,0 +1,36 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { DB } from './generated';
+
+export type Database = Kysely<DB>;
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { DATE, TIMESTAMPTZ, INT8 } = pg.types.builtins;
+  const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
+  const typeParsers = new pg.TypeOverrides();
+  typeParsers.setTypeParser(DATE, (text) => text);
+  typeParsers.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  typeParsers.setTypeParser(INT8, Number);
+  return typeParsers;
+}
+
+/** Creates a pool that returns `date` and `timestamptz` as ISO strings, and `bigint` as a number. */
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types: createTypeParsers(),
+  });
+  // Without these listeners, a dropped connection terminates the process.
+  const logConnectionError = (error: Error): void => logger.warn({ err: error }, 'PostgreSQL connection failed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+}

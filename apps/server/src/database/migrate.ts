@@ -1,0 +1,33 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
+import { Migrator, sql, type Migration } from 'kysely';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import { createWorkerLogger } from '../jobs/worker-logger';
+import { MIGRATIONS_DIRECTORY_URL } from '../paths';
+import { createDatabase } from './connection';
+
+/** Returns the SQL text of every migration, by file name. */
+export async function readMigrationFiles(): Promise<Record<string, string>> {
+  const fileNames = (await readdir(MIGRATIONS_DIRECTORY_URL)).filter((fileName) => fileName.endsWith('.sql')).sort();
+  const files: Record<string, string> = {};
+  for (const fileName of fileNames)
+    files[fileName] = await readFile(new URL(fileName, MIGRATIONS_DIRECTORY_URL), 'utf8');
+  return files;
+}
+
+async function getMigrations(): Promise<Record<string, Migration>> {
+  const migrations: Record<string, Migration> = {};
+  for (const [fileName, sqlText] of Object.entries(await readMigrationFiles())) {
+    migrations[fileName] = { up: async (database) => void (await sql.raw(sqlText).execute(database)) };
+  }
+  return migrations;
+}
+
+/** Applies the pending migrations of the application and of the job queue. */
+export async function migrateDatabase(pool: Pool, logger: Logger): Promise<void> {
+  const migrator = new Migrator({ db: createDatabase(pool), provider: { getMigrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+  await migrateJobQueue({ pgPool: pool, logger: createWorkerLogger(logger) });
+}

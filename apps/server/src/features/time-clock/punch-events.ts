@@ -1,0 +1,22 @@
+import { getOwnTimesheetEndpoint, getTimeClockEndpoint } from '@car-wash/domain';
+import type { RequestContext } from '../../context';
+import { publishInvalidation } from '../../realtime/publish';
+import { notifyMembers } from '../notifications/notify-members';
+import { listSiteManagerIds } from '../workspace/members';
+import type { Punch } from './queries';
+
+export function publishPunch(context: RequestContext, _punch: Punch): void {
+  publishInvalidation(context, { memberIds: [context.member.id] }, [getTimeClockEndpoint, getOwnTimesheetEndpoint]);
+}
+
+export async function notifyPunchConflict(context: RequestContext, punch: Punch): Promise<void> {
+  const { id, name } = context.member;
+  await notifyMembers(context, {
+    recipientIds: await listSiteManagerIds(context, punch.siteId),
+    kind: 'approvals',
+    refType: 'punch_conflict',
+    refId: id,
+    groupKey: `punch_conflict:${punch.entryId}`,
+    title: { en: `A punch from ${name} needs your review`, es: `Un registro de ${name} necesita tu revisión` },
+  });
+}

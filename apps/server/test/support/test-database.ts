@@ -1,0 +1,45 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type pg from 'pg';
+import { createPool } from '../../src/database/connection';
+import { migrateDatabase, readMigrationFiles } from '../../src/database/migrate';
+import { createLogger } from '../../src/logger';
+import { dropDatabase, getSiblingDatabaseUrl, hasDatabase, runOnMaintenanceDatabase } from './database-administration';
+
+export interface TestDatabase {
+  url: string;
+  drop(): Promise<void>;
+}
+
+/** Returns the name of a migrated template database. The name changes with the migrations. */
+async function ensureTemplateDatabase(client: pg.Client): Promise<string> {
+  const migrationsHash = createHash('sha256')
+    .update(JSON.stringify(await readMigrationFiles()))
+    .digest('hex');
+  const templateName = `car_wash_template_${migrationsHash.slice(0, 12)}`;
+  await client.query('select pg_advisory_lock(hashtext($1))', [templateName]);
+
+  if (!(await hasDatabase(client, templateName))) {
+    // The final name is assigned last, so a failed migration leaves no incomplete template.
+    const stagingName = `${templateName}_staging`;
+    await dropDatabase(client, stagingName);
+    await client.query(`create database ${stagingName}`);
+    const logger = createLogger('silent');
+    const pool = createPool(getSiblingDatabaseUrl(stagingName), logger);
+    await migrateDatabase(pool, logger).finally(() => pool.end());
+    await client.query(`alter database ${stagingName} rename to ${templateName}`);
+  }
+  await client.query('select pg_advisory_unlock_all()');
+  return templateName;
+}
+
+/** Creates an empty, migrated database on the server of `DATABASE_URL`. */
+export function createTestDatabase(): Promise<TestDatabase> {
+  const databaseName = `car_wash_test_${randomBytes(6).toString('hex')}`;
+  return runOnMaintenanceDatabase(async (client) => {
+    await client.query(`create database ${databaseName} template ${await ensureTemplateDatabase(client)}`);
+    return {
+      url: getSiblingDatabaseUrl(databaseName),
+      drop: () => runOnMaintenanceDatabase((dropClient) => dropDatabase(dropClient, databaseName)),
+    };
+  });
+}

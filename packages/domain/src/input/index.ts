@@ -1,0 +1,4 @@
+export * from './decimal';
+export * from './issues';
+export * from './schemas';
+export * from './search';

@@ -1,0 +1,72 @@
+import { dayjs } from './dayjs';
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+export const DAYS_PER_WEEK = 7;
+
+/** Both dates are inclusive. */
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+}
+
+/** `start` is inclusive and `end` is exclusive. */
+export interface InstantRange {
+  start: string;
+  end: string;
+}
+
+export function isValidTimezone(timezone: string): boolean {
+  try {
+    return timezone !== '' && dayjs(0).tz(timezone).isValid();
+  } catch {
+    return false;
+  }
+}
+
+export function getLocalDate(instant: string, timezone: string): string {
+  return dayjs(instant).tz(timezone).format(DATE_FORMAT);
+}
+
+/** Returns the wall-clock time as `HH:mm`. */
+export function getLocalTime(instant: string, timezone: string): string {
+  return dayjs(instant).tz(timezone).format('HH:mm');
+}
+
+/** A repeated wall-clock time resolves to its first occurrence; a skipped one moves forward. */
+export function convertLocalTimeToInstant(date: string, time: string, timezone: string): string {
+  return dayjs.tz(`${date} ${time}`, timezone).toISOString();
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
+}
+
+export function getDaysBetween(startDate: string, endDate: string): number {
+  return dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day');
+}
+
+/** 0 is Sunday. */
+export function getWeekday(date: string): number {
+  return dayjs.utc(date).day();
+}
+
+export function listDates({ startDate, endDate }: DateRange): string[] {
+  return Array.from({ length: getDaysBetween(startDate, endDate) + 1 }, (_, index) => addDays(startDate, index));
+}
+
+export function getWorkweekOfDate(date: string, payPeriodStartDay: number): DateRange {
+  const daysSinceStart = (getWeekday(date) - payPeriodStartDay + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const startDate = addDays(date, -daysSinceStart);
+  return { startDate, endDate: addDays(startDate, DAYS_PER_WEEK - 1) };
+}
+
+export function getWorkweek(instant: string, timezone: string, payPeriodStartDay: number): DateRange {
+  return getWorkweekOfDate(getLocalDate(instant, timezone), payPeriodStartDay);
+}
+
+export function getInstantRange({ startDate, endDate }: DateRange, timezone: string): InstantRange {
+  return {
+    start: convertLocalTimeToInstant(startDate, '00:00', timezone),
+    end: convertLocalTimeToInstant(addDays(endDate, 1), '00:00', timezone),
+  };
+}

@@ -1,0 +1,14 @@
+import { build } from 'esbuild';
+import serverPackage from '../apps/server/package.json';
+
+// The domain package has no build of its own, so it is bundled. Every other dependency loads from node_modules.
+await build({
+  entryPoints: ['apps/server/src/main.ts'],
+  outdir: 'apps/server/dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  external: Object.keys(serverPackage.dependencies).filter((name) => name !== '@car-wash/domain'),
+});

@@ -1,0 +1,15 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: [
+      'packages/domain/src/**/*.test.ts',
+      'apps/server/test/**/*.test.ts',
+      'apps/mobile/test/unit/**/*.test.ts',
+    ],
+    // Differs from every workspace timezone in the tests, so that a use of the process timezone fails.
+    env: { TZ: 'Asia/Tokyo' },
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+  },
+});
