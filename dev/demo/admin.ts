@@ -1,3 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { createTestMember } from '../../apps/server/test/support/factories';
 import type { DemoContext } from './demo-context';
+import { getDemoEmail, type DemoSiteKey } from './demo-team';
+import { deactivateMemberEndpoint, inviteMemberEndpoint, type Language } from '@car-wash/domain';
 
-export async function seedAdmin(_demo: DemoContext): Promise<void> {}
+interface DemoInvite {
+  personKey: string;
+  name: string;
+  siteKey: DemoSiteKey;
+  language: Language;
+  dayOffset: number;
+}
+
+/** The first invite is past its expiry, so that the owner has one to resend. */
+const DEMO_INVITES: DemoInvite[] = [
+  { personKey: 'caleb', name: 'Caleb Foster', siteKey: 'oakStreet', language: 'en', dayOffset: -9 },
+  { personKey: 'noemi', name: 'Noemí Vargas', siteKey: 'riverside', language: 'es', dayOffset: -1 },
+];
+
+async function seedInvite(demo: DemoContext, invite: DemoInvite): Promise<void> {
+  demo.server.clock.setNow(demo.getInstant(invite.dayOffset, '10:20'));
+  await demo.members.olivia.call(inviteMemberEndpoint, {
+    memberId: randomUUID(),
+    email: getDemoEmail(invite.personKey),
+    name: invite.name,
+    language: invite.language,
+    role: 'staff',
+    siteIds: [demo.sites[invite.siteKey].id],
+    isTechnician: false,
+    phone: '',
+    payrollId: '',
+  });
+}
+
+async function seedFormerMember(demo: DemoContext): Promise<void> {
+  const { server, workspace, sites, members } = demo;
+  const options = { name: 'Tyler Brooks', email: getDemoEmail('tyler'), sites: [sites.riverside] };
+  const formerMember = await createTestMember(server, workspace.id, options);
+  server.clock.setNow(demo.getInstant(-20, '17:05'));
+  await members.olivia.call(deactivateMemberEndpoint, { memberId: formerMember.id });
+}
+
+export async function seedAdmin(demo: DemoContext): Promise<void> {
+  await seedFormerMember(demo);
+  for (const invite of DEMO_INVITES) await seedInvite(demo, invite);
+}

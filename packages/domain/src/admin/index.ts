@@ -1,1 +1,3 @@
-export {};
+export * from './member-contract';
+export * from './rules';
+export * from './workspace-contract';

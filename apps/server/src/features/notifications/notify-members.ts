@@ -1,7 +1,13 @@
 import type { LocalizedText, NotificationKind } from '@car-wash/domain';
 import { sql } from 'kysely';
 import type { WorkspaceContext } from '../../context';
+import { PUSH_BATCH_SIZE } from '../../push/push-sender';
 import { IS_ACTIVE_MEMBER } from '../workspace/members';
+import { sendPushesJob } from './push-jobs';
+import { publishNotificationChange } from './queries';
+
+/** A push holds the title twice, and must stay under 4,096 bytes. */
+const MAX_TITLE_LENGTH = 240;
 
 export interface NewNotification {
   recipientIds: string[];
@@ -15,20 +21,43 @@ export interface NewNotification {
   groupKey?: string;
 }
 
-/** Creates a notification for each active recipient in their language, except for the member who caused it. */
+/**
+ * Creates a notification for each active recipient in their language, except for the member who caused it. The same
+ * statement enqueues one push job per `PUSH_BATCH_SIZE` tokens whose members have not muted the kind.
+ */
 export async function notifyMembers(context: WorkspaceContext, notification: NewNotification): Promise<void> {
   const { kind, refType, refId, title, groupKey = null } = notification;
   const recipientIds = notification.recipientIds.filter((recipientId) => recipientId !== context.member?.id);
   if (recipientIds.length === 0) return;
 
   await sql`
-    insert into notifications (workspace_id, member_id, kind, ref_type, ref_id, title, group_key, created_at)
-    select workspace_id, id, ${kind}, ${refType}, ${refId},
-      case language when 'es' then ${title.es} else ${title.en} end, ${groupKey}, ${context.now}
-    from members
-    where workspace_id = ${context.workspace.id} and id = any(${recipientIds}) and ${IS_ACTIVE_MEMBER}
-    order by id
-    on conflict (member_id, group_key) do update
-      set title = excluded.title, ref_id = excluded.ref_id, created_at = excluded.created_at, read_at = null
+    with created as (
+      insert into notifications (workspace_id, member_id, kind, ref_type, ref_id, title, group_key, created_at)
+      select workspace_id, id, ${kind}, ${refType}, ${refId},
+        left(case language when 'es' then ${title.es} else ${title.en} end, ${MAX_TITLE_LENGTH}),
+        ${groupKey}, ${context.now}
+      from members
+      where workspace_id = ${context.workspace.id} and id = any(${recipientIds}) and ${IS_ACTIVE_MEMBER}
+      order by id
+      on conflict (member_id, group_key) do update
+        set kind = excluded.kind, ref_type = excluded.ref_type, ref_id = excluded.ref_id, title = excluded.title,
+          created_at = excluded.created_at, read_at = null
+      returning id, member_id, kind
+    ), deliveries as (
+      select json_build_object('notificationId', created.id, 'pushTokenId', push_tokens.id) as delivery,
+        (row_number() over () - 1) / ${PUSH_BATCH_SIZE} as batch_index
+      from created
+      join push_tokens using (member_id)
+      where not exists (
+        select from muted_notification_kinds as muted
+        where muted.member_id = created.member_id and muted.kind = created.kind
+      )
+    )
+    select graphile_worker.add_job(
+      ${sendPushesJob.name}, json_build_object('createdAt', ${context.now}::text, 'deliveries', json_agg(delivery))
+    ) is not null
+    from deliveries
+    group by batch_index
   `.execute(context.database);
+  publishNotificationChange(context, recipientIds);
 }
