@@ -14,6 +14,7 @@ export async function attachMediaFiles(context: RequestContext, keys: string[], 
     .selectFrom('mediaFiles')
     .select(['key', 'uploaderId', 'attachedToId'])
     .where('key', 'in', keys)
+    .orderBy('key')
     .forUpdate()
     .execute();
   const inaccessibleFile = files.find((file) =>
@@ -26,7 +27,11 @@ export async function attachMediaFiles(context: RequestContext, keys: string[], 
     const fields = Object.fromEntries(missingKeys.map((key) => [key, 'photo_missing']));
     throw new ConflictError('photo_missing', `keys=${missingKeys.join()} are not uploaded`, fields);
   }
-  await context.database.updateTable('mediaFiles').set({ attachedToId }).where('key', 'in', keys).execute();
+  await context.database
+    .updateTable('mediaFiles')
+    .set({ attachedToId, detachedAt: null })
+    .where('key', 'in', keys)
+    .execute();
 }
 
 /** Releases files that an item no longer uses. The clean-up job deletes unattached files. */
@@ -34,7 +39,7 @@ export async function detachMediaFiles(context: WorkspaceContext, keys: string[]
   if (keys.length === 0) return;
   await context.database
     .updateTable('mediaFiles')
-    .set({ attachedToId: null })
+    .set({ attachedToId: null, detachedAt: context.now })
     .where('workspaceId', '=', context.workspace.id)
     .where('key', 'in', keys)
     .execute();

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
+export const BYTES_PER_MEGABYTE = 1024 * 1024;
+
 export const MAX_PHOTOS_PER_FIELD = 10;
+export const MAX_PHOTO_MEGABYTES = 15;
+export const MAX_PHOTO_MEGAPIXELS = 50;
+/** The longer edge of a stored photo. */
+export const MAX_PHOTO_EDGE_PIXELS = 2000;
 
 export const mediaEntitySchema = z.enum([
   'profile',
