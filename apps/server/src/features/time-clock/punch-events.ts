@@ -1,12 +1,11 @@
-import { getOwnTimesheetEndpoint, getTimeClockEndpoint } from '@car-wash/domain';
 import type { RequestContext } from '../../context';
-import { publishInvalidation } from '../../realtime/publish';
 import { notifyMembers } from '../notifications/notify-members';
+import { publishTimeRecords } from '../timesheets/timesheet-events';
 import { listSiteManagerIds } from '../workspace/members';
 import type { Punch } from './queries';
 
-export function publishPunch(context: RequestContext, _punch: Punch): void {
-  publishInvalidation(context, { memberIds: [context.member.id] }, [getTimeClockEndpoint, getOwnTimesheetEndpoint]);
+export function publishPunch(context: RequestContext, punch: Punch): void {
+  publishTimeRecords(context, [{ memberId: context.member.id, siteId: punch.siteId }]);
 }
 
 export async function notifyPunchConflict(context: RequestContext, punch: Punch): Promise<void> {
