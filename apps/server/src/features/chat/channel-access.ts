@@ -1,0 +1,77 @@
+import { listSiteChannelKinds, type ChannelKind } from '@car-wash/domain';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import type { OperationContext, RequestContext } from '../../context';
+import { NotFoundError } from '../../http/errors';
+import type { Audience } from '../../realtime/events';
+
+/** The context of a request or of a socket frame. */
+export type CallerContext = OperationContext & Pick<RequestContext, 'member' | 'workspace'>;
+
+/** The columns of a channel that decide who belongs to it. */
+export interface ChannelScope {
+  id: string;
+  kind: ChannelKind;
+  siteId: string | null;
+  creatorId: string | null;
+  recipientId: string | null;
+}
+
+export const CHANNEL_SCOPE_COLUMNS = [
+  'channels.id',
+  'channels.kind',
+  'channels.siteId',
+  'channels.creatorId',
+  'channels.recipientId',
+] as const;
+
+/** Matches a `channels` row that the caller belongs to. */
+export function matchCallerChannels({ member }: CallerContext): RawBuilder<SqlBool> {
+  return sql`(channels.site_id = any(${member.siteIds}) and channels.kind = any(${listSiteChannelKinds(member)})
+    or channels.creator_id = ${member.id} or channels.recipient_id = ${member.id})`;
+}
+
+/** Matches a `channels` row that is closed to the caller's messages. See `Channel.isClosed`. */
+export function matchClosedChannels({ member }: CallerContext): RawBuilder<boolean> {
+  return sql`case when channels.site_id is not null
+    then (select archived_at is not null from sites where id = channels.site_id)
+    else (
+      select other.deactivated_at is not null or coalesce(other_state.is_blocked, false)
+      from members as other
+      left join channel_states as other_state on other_state.channel_id = channels.id and other_state.member_id = other.id
+      where other.id = ${selectPeerId(member.id)})
+    end`;
+}
+
+/** Matches a `channels` row that the caller belongs to and may write in. */
+export function matchWritableChannels(context: CallerContext): RawBuilder<SqlBool> {
+  return sql`${matchCallerChannels(context)} and not ${matchClosedChannels(context)} and not exists (
+    select from channel_states where channel_id = channels.id and member_id = ${context.member.id} and is_blocked)`;
+}
+
+/** Selects the other participant of a direct `channels` row. */
+export function selectPeerId(memberId: string): RawBuilder<string> {
+  return sql`case channels.creator_id when ${memberId} then channels.recipient_id else channels.creator_id end`;
+}
+
+/**
+ * Selects the ids of the members of a `channels` row's site, owners included, or of its two participants.
+ * `belongsToChannelKind` narrows them to the channel's members.
+ */
+export const CHANNEL_CANDIDATE_IDS = sql<string[]>`(
+  array(select member_id from member_sites where site_id = channels.site_id)
+  || array(select id from members where role = 'owner' and workspace_id = channels.workspace_id and channels.kind <> 'direct')
+  || array[channels.creator_id, channels.recipient_id])`;
+
+/** Throws 404 unless the caller belongs to the channel. */
+export function getChannelScope(context: CallerContext, channelId: string): Promise<ChannelScope> {
+  return context.database
+    .selectFrom('channels')
+    .select(CHANNEL_SCOPE_COLUMNS)
+    .where('id', '=', channelId)
+    .where(matchCallerChannels(context))
+    .executeTakeFirstOrThrow(() => new NotFoundError('channelId', channelId));
+}
+
+export function getChannelAudience({ siteId, creatorId, recipientId }: ChannelScope): Audience {
+  return siteId ? { siteIds: [siteId] } : { memberIds: [creatorId, recipientId].filter((id) => id !== null) };
+}

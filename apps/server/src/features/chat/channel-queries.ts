@@ -1,0 +1,99 @@
+import { belongsToChannelKind, MESSAGE_PREVIEW_LENGTH, type Channel, type ChannelMember } from '@car-wash/domain';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { NotFoundError } from '../../http/errors';
+import { createMemberSummary, IS_ACTIVE_MEMBER } from '../workspace/members';
+import {
+  CHANNEL_CANDIDATE_IDS,
+  matchCallerChannels,
+  matchClosedChannels,
+  selectPeerId,
+  type CallerContext,
+} from './channel-access';
+
+const READ_SEQUENCE = sql<number>`coalesce(greatest(state.last_read_sequence, state.joined_sequence), 0)`;
+
+/**
+ * Sequences have no gaps, so the count is a subtraction, less the caller's own messages and the deleted ones.
+ * Its cost does not depend on the length of the channel.
+ */
+function selectUnreadCount(memberId: string): RawBuilder<number> {
+  const isAfterMarker = sql`channel_id = channels.id and sequence > ${READ_SEQUENCE}`;
+  return sql`case when channels.last_sequence <= ${READ_SEQUENCE} then 0 else channels.last_sequence - ${READ_SEQUENCE}
+    - (select count(*) from messages where ${isAfterMarker} and author_id = ${memberId})
+    - (select count(*) from messages where ${isAfterMarker} and author_id <> ${memberId} and deleted_by is not null)
+    end`;
+}
+
+const LAST_MESSAGE = sql<Channel['lastMessage']>`(
+  select json_build_object(
+    'id', messages.id, 'authorId', author_id, 'authorName', (select name from members where id = author_id),
+    'text', left(text, ${sql.lit(MESSAGE_PREVIEW_LENGTH)}), 'photoCount', cardinality(photo_keys),
+    'receivedAt', to_char(received_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+    'isDeleted', deleted_by is not null)
+  from messages where channel_id = channels.id and sequence = channels.last_sequence)`;
+
+async function listMatchingChannels(context: CallerContext, condition: RawBuilder<SqlBool>): Promise<Channel[]> {
+  const memberId = context.member.id;
+  const rows = await context.database
+    .selectFrom('channels')
+    .leftJoin('sites', 'sites.id', 'channels.siteId')
+    .leftJoin('channelStates as state', (join) =>
+      join.onRef('state.channelId', '=', 'channels.id').on('state.memberId', '=', memberId),
+    )
+    .select(['channels.id', 'kind', 'siteId', 'sites.name as siteName', 'lastSequence', 'isMuted', 'isBlocked'])
+    .select([
+      sql<{ id: string; name: string; photoKey: string | null } | null>`(
+        select json_build_object('id', id, 'name', name, 'photoKey', photo_key)
+        from members where id = ${selectPeerId(memberId)})`.as('peer'),
+      LAST_MESSAGE.as('lastMessage'),
+      READ_SEQUENCE.as('lastReadSequence'),
+      selectUnreadCount(memberId).as('unreadCount'),
+      matchClosedChannels(context).as('isClosed'),
+    ])
+    .where(matchCallerChannels(context))
+    .where(condition)
+    .execute();
+
+  return rows.map(({ siteId, siteName, peer, ...row }) => ({
+    ...row,
+    site: siteId === null ? null : { id: siteId, name: siteName ?? '' },
+    peer: peer && createMemberSummary(context, peer),
+    isMuted: row.isMuted ?? false,
+    isBlocked: row.isBlocked ?? false,
+  }));
+}
+
+/** Omits the channels of archived sites, and direct channels that another member opened and has not written in. */
+export function listChannels(context: CallerContext): Promise<Channel[]> {
+  return listMatchingChannels(
+    context,
+    sql`sites.archived_at is null and (last_sequence > 0 or recipient_id is distinct from ${context.member.id})`,
+  );
+}
+
+export async function getChannel(context: CallerContext, channelId: string): Promise<Channel> {
+  const [channel] = await listMatchingChannels(context, sql`channels.id = ${channelId}`);
+  if (!channel) throw new NotFoundError('channelId', channelId);
+  return channel;
+}
+
+/** Lists the active members of `channel`, by name. */
+export async function listChannelMembers(context: CallerContext, channel: Channel): Promise<ChannelMember[]> {
+  const rows = await context.database
+    .selectFrom('members')
+    .leftJoin('channelStates as state', (join) =>
+      join.onRef('state.memberId', '=', 'members.id').on('state.channelId', '=', channel.id),
+    )
+    .select(['id', 'name', 'photoKey', 'role', 'isTechnician', 'lastReadSequence'])
+    .where(
+      'id',
+      '=',
+      sql<string>`any((select ${CHANNEL_CANDIDATE_IDS} from channels where id = ${channel.id})::uuid[])`,
+    )
+    .where(IS_ACTIVE_MEMBER)
+    .orderBy('name')
+    .execute();
+  return rows
+    .filter((row) => belongsToChannelKind(row, channel.kind))
+    .map((row) => ({ ...row, ...createMemberSummary(context, row), lastReadSequence: row.lastReadSequence ?? 0 }));
+}
