@@ -1,1 +1,12 @@
-export {};
+export * from './approval-contract';
+export * from './attendance';
+export * from './availability';
+export * from './copy-rules';
+export * from './schemas';
+export * from './shift-contract';
+export * from './shift-rules';
+export * from './swap-contract';
+export * from './swap-rules';
+export * from './time-off-contract';
+export * from './time-off-rules';
+export * from './warnings';
