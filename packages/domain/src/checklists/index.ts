@@ -1,1 +1,3 @@
-export {};
+export * from './contract';
+export * from './rules';
+export * from './template-items';
