@@ -1,1 +1,6 @@
-export {};
+export * from './car-diagram';
+export * from './contract';
+export * from './labels';
+export * from './rules';
+export * from './vin';
+export * from './vin-extraction';

@@ -1,0 +1,30 @@
+import { expect, test } from 'vitest';
+import { CAR_SHAPES } from './car-diagram';
+import { formatClaimAmount, formatVehicleName } from './rules';
+
+const findShape = (area) => CAR_SHAPES.find((shape) => shape.area === area);
+const overlaps = (first, second) =>
+  first.x < second.x + second.width &&
+  second.x < first.x + first.width &&
+  first.y < second.y + second.height &&
+  second.y < first.y + first.height;
+
+test('formatVehicleName omits the unknown parts', () => {
+  expect(formatVehicleName({ modelYear: null, make: 'Kia', model: 'Soul' })).toBe('Kia Soul');
+});
+
+test('formatClaimAmount groups thousands and shows cents', () => {
+  expect(formatClaimAmount(125_005)).toBe('$1,250.05');
+});
+
+test('the left side of the car is at the bottom of the diagram', () => {
+  expect(findShape('left_front_door').touchBox.y).toBeGreaterThan(findShape('right_front_door').touchBox.y);
+});
+
+test('no two touch boxes of the diagram overlap', () => {
+  const overlappingShapes = CAR_SHAPES.filter((shape) =>
+    CAR_SHAPES.some((other) => other !== shape && overlaps(shape.touchBox, other.touchBox)),
+  );
+
+  expect(overlappingShapes).toEqual([]);
+});
