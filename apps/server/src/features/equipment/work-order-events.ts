@@ -1,0 +1,65 @@
+import type { WorkOrderEvent, WorkOrderStatus } from '@car-wash/domain';
+import { sql, type Selectable } from 'kysely';
+import type { RequestContext } from '../../context';
+import type { WorkOrders } from '../../database/generated';
+import { NotFoundError } from '../../http/errors';
+import { attachMediaFiles } from '../../media/attachments';
+import { matchCallerSites } from './access';
+import { publishEquipmentChange } from './publish';
+
+export type WorkOrderRow = Selectable<WorkOrders>;
+
+interface NewWorkOrderEvent {
+  id: string;
+  kind: WorkOrderEvent['kind'];
+  status?: WorkOrderStatus;
+  assigneeId?: string | null;
+  note?: string;
+  photoKeys?: string[];
+}
+
+/** The lock allows another transaction to insert an event for the same work order. */
+export function lockWorkOrder(context: RequestContext, workOrderId: string): Promise<WorkOrderRow> {
+  return context.database
+    .selectFrom('workOrders')
+    .selectAll()
+    .where('id', '=', workOrderId)
+    .where(matchCallerSites(context, 'workOrders'))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new NotFoundError('workOrderId', workOrderId));
+}
+
+/** Returns the device time of the action, clamped between `earliest` and the server time. */
+export function getActionTime({ occurredAt, now }: RequestContext, earliest?: string): string {
+  if (occurredAt > now) return now;
+  return earliest !== undefined && occurredAt < earliest ? earliest : occurredAt;
+}
+
+export async function addWorkOrderEvent(
+  context: RequestContext,
+  workOrder: WorkOrderRow,
+  event: NewWorkOrderEvent,
+): Promise<void> {
+  const actorId = context.member.id;
+  await attachMediaFiles(context, event.photoKeys ?? [], workOrder.id);
+  await context.database
+    .insertInto('workOrderEvents')
+    .values({
+      ...event,
+      workOrderId: workOrder.id,
+      workspaceId: workOrder.workspaceId,
+      actorId,
+      occurredAt: getActionTime(context, workOrder.createdAt),
+      receivedAt: context.now,
+    })
+    // A refused status change was stored as a comment. If its retry succeeds, that comment becomes the change.
+    .onConflict((conflict) =>
+      conflict
+        .columns(['workOrderId', 'id'])
+        .doUpdateSet({ kind: event.kind, status: event.status ?? null, sequence: sql`default` })
+        .where('workOrderEvents.actorId', '=', actorId)
+        .where('workOrderEvents.kind', '=', 'comment'),
+    )
+    .execute();
+  publishEquipmentChange(context, workOrder.siteId);
+}
