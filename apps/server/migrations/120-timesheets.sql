@@ -49,3 +49,4 @@ create index on punch_conflicts (member_id, occurred_at) where is_dismissed;
 
 create index on time_entries (workspace_id, clock_in) include (member_id, site_id) where status = 'closed';
 create index on time_entries (member_id, clock_in) include (site_id) where status = 'closed';
+create index on time_entries (site_id, clock_in) include (member_id, workspace_id) where status = 'closed';

@@ -1,12 +1,4 @@
-import {
-  getLocalDate,
-  getLocalTime,
-  MILLISECONDS_PER_HOUR,
-  sumPay,
-  type PayPeriod,
-  type PayTotals,
-  type Site,
-} from '@car-wash/domain';
+import { MILLISECONDS_PER_HOUR, sumPay, type PayPeriod, type PayTotals, type Site } from '@car-wash/domain';
 import { stringify } from 'csv-stringify/sync';
 import type { MemberPay } from './timesheets';
 
@@ -30,8 +22,10 @@ function formatRateHours(pay: PayTotals, decimalCount: number): string[] {
   );
 }
 
-function formatLocalDateTime(instant: string | null, timezone: string): string {
-  return instant === null ? '' : `${getLocalDate(instant, timezone)} ${getLocalTime(instant, timezone)}`;
+/** The Swedish locale writes `2026-07-06 22:00`. One formatter serves the whole file, since creating one is slow. */
+function createDateTimeFormatter(timeZone: string): (instant: string | null) => string {
+  const dateTimeFormat = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+  return (instant) => (instant === null ? '' : dateTimeFormat.format(Date.parse(instant)));
 }
 
 /** Excel needs the byte order mark to read UTF-8, and would run a cell that starts with `=` as a formula. */
@@ -51,6 +45,7 @@ export function createSummaryCsv(timesheets: MemberPay[]): string {
 }
 
 export function createDetailCsv(period: PayPeriod, timesheets: MemberPay[], sites: Site[]): string {
+  const formatDateTime = createDateTimeFormatter(period.timezone);
   const siteNamesById = new Map(sites.map(({ id, name }) => [id, name]));
   return encodeCsv([
     [
@@ -70,8 +65,8 @@ export function createDetailCsv(period: PayPeriod, timesheets: MemberPay[], site
         member.payrollId,
         entry.date,
         siteNamesById.get(entry.siteId) ?? '',
-        formatLocalDateTime(entry.clockIn, period.timezone),
-        formatLocalDateTime(entry.clockOut, period.timezone),
+        formatDateTime(entry.clockIn),
+        formatDateTime(entry.clockOut),
         formatHours(entry.pay.workedMs, DETAIL_DECIMAL_COUNT),
         formatHours(entry.pay.paidBreakMs, DETAIL_DECIMAL_COUNT),
         ...formatRateHours(entry.pay, DETAIL_DECIMAL_COUNT),
