@@ -68,7 +68,9 @@ export function reserveHeight(document: PdfDocument, height: number): void {
 
 export function drawParagraph(document: PdfDocument, text: string, style: TextStyle = 'body'): void {
   const options = { width: getContentWidth(document), lineGap: 2.5 };
-  applyTextStyle(document, style).text(text, document.page.margins.left, document.y, options);
+  // Inter has no glyph for a tab or a carriage return.
+  const printableText = text.replace(/[\t\r]/g, ' ');
+  applyTextStyle(document, style).text(printableText, document.page.margins.left, document.y, options);
 }
 
 /** Keeps the heading on one page with the first `contentHeight` of its section. */
@@ -111,7 +113,7 @@ export function drawDiagram(document: PdfDocument, areas: DamageArea[], areaName
   const listOffset = CAR_DIAGRAM_WIDTH * DIAGRAM_SCALE + 2 * GAP;
   const options = { width: getContentWidth(document) - listOffset, lineGap: 3 };
   applyTextStyle(document, 'strong').text(
-    areaNames.join(', '),
+    areaNames.join('\n'),
     document.page.margins.left + listOffset,
     top + GAP,
     options,
