@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 import {
   acceptSwapEndpoint,
   createShiftEndpoint,
+  getOwnScheduleEndpoint,
+  getTeamScheduleEndpoint,
   publishShiftsEndpoint,
   requestSwapEndpoint,
   requestTimeOffEndpoint,
 } from '@car-wash/domain';
+import { listNotifications } from '../support/factories';
 
 /** Saturday of the workweek that contains `TEST_NOW`. */
 export const SHIFT_DATE = '2026-07-18';
@@ -53,4 +56,16 @@ export async function createTimeOffRequest(member, values = {}) {
   const input = buildTimeOffInput(values);
   await member.call(requestTimeOffEndpoint, input);
   return input;
+}
+
+export async function listOwnShifts(member, date = SHIFT_DATE) {
+  return (await member.call(getOwnScheduleEndpoint, { date })).shifts;
+}
+
+export function getTeamSchedule({ manager, site }, date = SHIFT_DATE) {
+  return manager.call(getTeamScheduleEndpoint, { siteId: site.id, date });
+}
+
+export async function listNotificationTitles(server, member) {
+  return (await listNotifications(server, member)).map(({ title }) => title);
 }
