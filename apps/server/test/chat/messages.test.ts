@@ -10,6 +10,7 @@ import {
   setChannelMutedEndpoint,
 } from '@car-wash/domain';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { registerTestPushToken } from '../notifications/support';
 import { getSiteChannel, openTestDirectChannel, sendNumberedMessages, sendTestMessage } from '../support/chat';
 import { createTestMember, createWorkspaceFixture, listNotifications } from '../support/factories';
 import { createPhotoKey, createUploadedPhoto } from '../support/photos';
@@ -164,6 +165,18 @@ describe('notifications', () => {
     await staff.call(sendMessageEndpoint, input);
 
     expect(await listNotifications(server, coworker)).toEqual([]);
+  });
+
+  test('a push goes to the members who have not muted the channel', async () => {
+    const pushToken = await registerTestPushToken(coworker);
+    await registerTestPushToken(fixture.technician);
+    await fixture.technician.call(setChannelMutedEndpoint, { channelId, isMuted: true });
+    await staff.call(sendMessageEndpoint, input);
+    await server.runDueJobs();
+
+    expect(server.pushSender.sentMessages).toMatchObject([
+      { pushToken, payload: { refType: 'channel', refId: channelId, title: 'Ana Ruiz wrote in Riverside' } },
+    ]);
   });
 
   test('staff are not notified of the managers channel', async () => {

@@ -30,22 +30,22 @@ export function matchCallerChannels({ member }: CallerContext): RawBuilder<SqlBo
     or channels.creator_id = ${member.id} or channels.recipient_id = ${member.id})`;
 }
 
-/** Matches a `channels` row that is closed to the caller's messages. See `Channel.isClosed`. */
-export function matchClosedChannels({ member }: CallerContext): RawBuilder<boolean> {
-  return sql`case when channels.site_id is not null
-    then (select archived_at is not null from sites where id = channels.site_id)
-    else (
-      select other.deactivated_at is not null or coalesce(other_state.is_blocked, false)
-      from members as other
-      left join channel_states as other_state on other_state.channel_id = channels.id and other_state.member_id = other.id
-      where other.id = ${selectPeerId(member.id)})
-    end`;
+/** Matches a direct `channels` row whose other participant is deactivated or blocks `memberId`. */
+export function matchUnavailablePeer(memberId: string): RawBuilder<boolean> {
+  return sql`(channels.kind = 'direct' and (
+    select peer.deactivated_at is not null or coalesce(peer_state.is_blocked, false)
+    from members as peer
+    left join channel_states as peer_state on peer_state.channel_id = channels.id and peer_state.member_id = peer.id
+    where peer.id = ${selectPeerId(memberId)}))`;
 }
 
 /** Matches a `channels` row that the caller belongs to and may write in. */
 export function matchWritableChannels(context: CallerContext): RawBuilder<SqlBool> {
-  return sql`${matchCallerChannels(context)} and not ${matchClosedChannels(context)} and not exists (
-    select from channel_states where channel_id = channels.id and member_id = ${context.member.id} and is_blocked)`;
+  const memberId = context.member.id;
+  return sql`${matchCallerChannels(context)} and case channels.kind
+    when 'direct' then not ${matchUnavailablePeer(memberId)}
+      and not exists (select from channel_states where channel_id = channels.id and member_id = ${memberId} and is_blocked)
+    else (select archived_at is null from sites where id = channels.site_id) end`;
 }
 
 /** Selects the other participant of a direct `channels` row. */

@@ -5,7 +5,7 @@ import { createMemberSummary, IS_ACTIVE_MEMBER } from '../workspace/members';
 import {
   CHANNEL_CANDIDATE_IDS,
   matchCallerChannels,
-  matchClosedChannels,
+  matchUnavailablePeer,
   selectPeerId,
   type CallerContext,
 } from './channel-access';
@@ -48,7 +48,7 @@ async function listMatchingChannels(context: CallerContext, condition: RawBuilde
       LAST_MESSAGE.as('lastMessage'),
       READ_SEQUENCE.as('lastReadSequence'),
       selectUnreadCount(memberId).as('unreadCount'),
-      matchClosedChannels(context).as('isClosed'),
+      sql<boolean>`sites.archived_at is not null or ${matchUnavailablePeer(memberId)}`.as('isClosed'),
     ])
     .where(matchCallerChannels(context))
     .where(condition)

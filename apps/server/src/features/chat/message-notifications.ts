@@ -1,15 +1,14 @@
 import { getSiteChannelName, type ChannelKind, type LocalizedText } from '@car-wash/domain';
 import type { RequestContext } from '../../context';
 import { notifyMembers } from '../notifications/notify-members';
+import { markNotificationsRead } from '../notifications/queries';
+
+const CHANNEL_REF_TYPE = 'channel';
 
 interface NotifiedChannel {
   id: string;
   kind: ChannelKind;
   siteName: string | null;
-}
-
-function getChannelGroupKey(channelId: string): string {
-  return `channel:${channelId}`;
 }
 
 /** The title omits the message's text, which can name a customer or an injury and can be deleted later. */
@@ -27,19 +26,13 @@ export function notifyNewMessage(
   return notifyMembers(context, {
     recipientIds,
     kind: 'chat',
-    refType: 'channel',
+    refType: CHANNEL_REF_TYPE,
     refId: channel.id,
     title: createTitle(context.member.name, channel),
-    groupKey: getChannelGroupKey(channel.id),
+    groupKey: `${CHANNEL_REF_TYPE}:${channel.id}`,
   });
 }
 
-export async function markChannelNotificationRead(context: RequestContext, channelId: string): Promise<void> {
-  await context.database
-    .updateTable('notifications')
-    .set({ readAt: context.now })
-    .where('memberId', '=', context.member.id)
-    .where('groupKey', '=', getChannelGroupKey(channelId))
-    .where('readAt', 'is', null)
-    .execute();
+export function markChannelNotificationRead(context: RequestContext, channelId: string): Promise<void> {
+  return markNotificationsRead(context, { refType: CHANNEL_REF_TYPE, refId: channelId });
 }
