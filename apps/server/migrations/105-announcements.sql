@@ -26,4 +26,4 @@ create table announcement_acknowledgements (
   foreign key (workspace_id, announcement_id) references announcements (workspace_id, id) on delete cascade,
   foreign key (workspace_id, member_id) references members (workspace_id, id) on delete cascade
 );
-create index on announcement_acknowledgements (member_id);
+create index on announcement_acknowledgements (member_id, announcement_id);

@@ -29,7 +29,11 @@ export const IS_RECIPIENT = sql<boolean>`(${matchAudienceRoles(sql.ref('announce
   and members.id <> announcements.author_id
   and (announcements.is_pinned or announcements.created_at >= members.joined_at))`;
 
-const IS_ACKNOWLEDGED = sql<boolean>`(acknowledged_at is not null)`;
+/** PostgreSQL hashes this subquery once, whereas a join costs an index lookup for each of thousands of recipients. */
+function matchAcknowledged(announcement: AnnouncementScope): RawBuilder<boolean> {
+  return sql`(members.id in (
+    select member_id from announcement_acknowledgements where announcement_id = ${announcement.id}))`;
+}
 
 function selectRecipients(
   context: RequestContext,
@@ -38,9 +42,6 @@ function selectRecipients(
   return context.database
     .selectFrom('members')
     .innerJoin('announcements', (join) => join.on('announcements.id', '=', announcement.id))
-    .leftJoin('announcementAcknowledgements', (join) =>
-      join.on('announcementId', '=', announcement.id).onRef('memberId', '=', 'members.id'),
-    )
     .where(IS_ACTIVE_MEMBER)
     .where(IS_RECIPIENT)
     .where(matchSiteMembers(context, announcement.siteIds));
@@ -62,7 +63,8 @@ export function countAudience(
 
 export function getProgress(context: RequestContext, announcement: AnnouncementScope): Promise<AnnouncementProgress> {
   return selectRecipients(context, announcement)
-    .select([sql<number>`count(*)`.as('recipientCount'), sql<number>`count(acknowledged_at)`.as('acknowledgedCount')])
+    .select(sql<number>`count(*)`.as('recipientCount'))
+    .select(sql<number>`count(*) filter (where ${matchAcknowledged(announcement)})`.as('acknowledgedCount'))
     .executeTakeFirstOrThrow();
 }
 
@@ -72,7 +74,7 @@ export async function listPendingRecipientIds(
 ): Promise<string[]> {
   const rows = await selectRecipients(context, announcement)
     .select('members.id')
-    .where(IS_ACKNOWLEDGED, '=', false)
+    .where(matchAcknowledged(announcement), 'is', false)
     .execute();
   return rows.map((row) => row.id);
 }
@@ -84,9 +86,11 @@ export async function listRecipients(
 ): Promise<Page<AnnouncementRecipient>> {
   // The cursor holds the id alone, because a name can contain the cursor's separator.
   const [lastMemberId] = cursor === undefined ? [] : parseCursor(cursor, z.tuple([idSchema]));
+  const acknowledgedAt = sql<string | null>`(select acknowledged_at from announcement_acknowledgements
+    where announcement_id = ${announcement.id} and member_id = members.id)`;
   const rows = await selectRecipients(context, announcement)
-    .select(['members.id', 'name', 'photoKey', sql<string | null>`acknowledged_at`.as('acknowledgedAt')])
-    .where(IS_ACKNOWLEDGED, '=', state === 'acknowledged')
+    .select(['members.id', 'name', 'photoKey', acknowledgedAt.as('acknowledgedAt')])
+    .where(matchAcknowledged(announcement), 'is', state === 'acknowledged')
     .$if(lastMemberId !== undefined, (query) =>
       query.where(sql<SqlBool>`(name, members.id) > (select name, id from members where id = ${lastMemberId})`),
     )
