@@ -48,6 +48,10 @@ export default defineConfig([
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
   {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly', globalThis: 'readonly' } },
+  },
+  {
     files: PRODUCTION_FILES,
     ignores: TEST_FILES,
     rules: {

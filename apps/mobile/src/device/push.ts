@@ -1,0 +1,3 @@
+import type { PermissionService } from './permission';
+
+export type PushService = PermissionService;

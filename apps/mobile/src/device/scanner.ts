@@ -1,0 +1,3 @@
+export interface ScannerService {
+  recognizeText(imageUri: string): Promise<string>;
+}

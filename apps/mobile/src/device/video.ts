@@ -1,0 +1,5 @@
+import type { ComponentType } from 'react';
+
+export interface VideoService {
+  Player: ComponentType<{ url: string }>;
+}

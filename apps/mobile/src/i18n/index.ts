@@ -1,0 +1,5 @@
+export * from './common-strings';
+export * from './errors';
+export * from './locale';
+export * from './strings';
+export * from './use-format';
