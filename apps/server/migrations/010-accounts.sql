@@ -21,6 +21,8 @@ create table sites (
   lng double precision,
   clock_radius_m integer not null default 200 check (clock_radius_m > 0),
   archived_at timestamptz,
+  -- A member's oldest site is their default one.
+  creation_order bigint generated always as identity,
   unique (workspace_id, id),
   check ((lat is null) = (lng is null))
 );

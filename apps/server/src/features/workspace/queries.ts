@@ -42,7 +42,7 @@ export function listSites(context: OperationContext, siteIds: string[]): Promise
     .selectFrom('sites')
     .select(SITE_COLUMNS)
     .where('id', '=', sql<string>`any(${siteIds})`)
-    .orderBy('name')
+    .orderBy('creationOrder')
     .execute();
 }
 

@@ -1,0 +1,1 @@
+export { TimeClockScreen as default } from '../../../features/time-clock/time-clock-screen';

@@ -1,0 +1,101 @@
+import {
+  MIN_PASSWORD_LENGTH,
+  requestPasswordResetEndpoint,
+  RESET_CODE_LIFETIME_MINUTES,
+  resetPasswordEndpoint,
+} from '@car-wash/domain';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import { useState, type ReactElement } from 'react';
+import { useLocale, useStrings } from '../../i18n';
+import {
+  EmailField,
+  FormField,
+  FormScreen,
+  goBack,
+  Introduction,
+  PasswordField,
+  TextButton,
+  TextField,
+  useFeedback,
+  useZodForm,
+} from '../../ui';
+import { authStrings } from './strings';
+import { usePublicApi } from './use-public-api';
+
+function CodeRequestForm({ onSent }: { onSent: (email: string) => void }): ReactElement {
+  const t = useStrings(authStrings);
+  const api = usePublicApi();
+  const { language } = useLocale();
+  const form = useZodForm(requestPasswordResetEndpoint.input, { email: '', language });
+
+  return (
+    <FormScreen
+      title={t('resetTitle')}
+      form={form}
+      submitLabel={t('sendCode')}
+      onSubmit={async (input) => {
+        await api.call(requestPasswordResetEndpoint, input);
+        onSent(input.email);
+      }}
+    >
+      <Introduction icon={KeyRound} message={t('resetIntroduction')} />
+      <FormField form={form} name="email">
+        {(field) => <EmailField {...field} label={t('email')} returnKeyType="done" />}
+      </FormField>
+    </FormScreen>
+  );
+}
+
+function NewPasswordForm({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
+  const t = useStrings(authStrings);
+  const api = usePublicApi();
+  const { language } = useLocale();
+  const { showSuccess } = useFeedback();
+  const form = useZodForm(resetPasswordEndpoint.input, { email, code: '', password: '' });
+
+  async function resendCode(): Promise<void> {
+    await api.call(requestPasswordResetEndpoint, { email, language });
+    showSuccess(t('codeResent'));
+  }
+
+  return (
+    <FormScreen
+      title={t('resetTitle')}
+      onBack={onBack}
+      form={form}
+      submitLabel={t('changePassword')}
+      onSubmit={async (input) => {
+        await api.call(resetPasswordEndpoint, input);
+        showSuccess(t('passwordChanged'));
+        goBack();
+      }}
+    >
+      <Introduction icon={MailCheck} message={t('codeSent', { email, minutes: RESET_CODE_LIFETIME_MINUTES })} />
+      <FormField form={form} name="code">
+        {(field) => <TextField {...field} label={t('code')} inputMode="numeric" autoComplete="one-time-code" />}
+      </FormField>
+      <FormField form={form} name="password">
+        {(field) => (
+          <PasswordField
+            {...field}
+            isNew
+            label={t('newPassword')}
+            hint={t('passwordHint', { count: MIN_PASSWORD_LENGTH })}
+            returnKeyType="done"
+          />
+        )}
+      </FormField>
+      <TextButton label={t('resendCode')} onPress={resendCode} />
+    </FormScreen>
+  );
+}
+
+export function ResetPasswordScreen(): ReactElement {
+  const [email, setEmail] = useState<string | null>(null);
+  return email === null ? (
+    <CodeRequestForm onSent={setEmail} />
+  ) : (
+    <NewPasswordForm email={email} onBack={() => setEmail(null)} />
+  );
+}

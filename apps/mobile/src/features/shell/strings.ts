@@ -1,0 +1,37 @@
+import { defineStrings } from '../../i18n';
+
+export const shellStrings = defineStrings(
+  'shell',
+  {
+    home: 'Home',
+    chat: 'Chat',
+    tasks: 'Tasks',
+    schedule: 'Schedule',
+    more: 'More',
+    unreadCount: '{{name}}, {{count}} unread',
+    crashTitle: 'Something went wrong',
+    crashMessage: 'Your hours and unsent changes are safe.',
+    notFoundTitle: 'This link doesn’t open anything',
+    notFoundMessage: 'It may be for a newer version of the app.',
+    goHome: 'Go to Home',
+    noSiteTitle: 'You’re not assigned to a site',
+    noSiteMessage: 'Ask your employer to add you to one.',
+    checkAgain: 'Check again',
+  },
+  {
+    home: 'Inicio',
+    chat: 'Chat',
+    tasks: 'Tareas',
+    schedule: 'Horario',
+    more: 'Más',
+    unreadCount: '{{name}}, {{count}} sin leer',
+    crashTitle: 'Algo salió mal',
+    crashMessage: 'Tus horas y cambios sin enviar están a salvo.',
+    notFoundTitle: 'Este enlace no abre nada',
+    notFoundMessage: 'Puede ser para una versión más nueva de la app.',
+    goHome: 'Ir al inicio',
+    noSiteTitle: 'No tienes una sucursal asignada',
+    noSiteMessage: 'Pide a tu empleador que te agregue a una.',
+    checkAgain: 'Revisar de nuevo',
+  },
+);

@@ -1,0 +1,49 @@
+import { formatStopwatch, getMinutesBetween, getTotalWorkedMinutes, getWorkedMinutes } from '@car-wash/domain';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useFormat, useStrings } from '../../i18n';
+import { Pill, ProgressRing, Text, useNow, VStack } from '../../ui';
+import { timeClockStrings } from './strings';
+import type { TimeClock } from './use-time-clock';
+
+const DIAL_SIZE = 250;
+const FULL_DAY_MINUTES = 8 * 60;
+/** The ring's inside does not grow with the text. */
+const MAX_FONT_SCALE = 1.2;
+
+export function ClockDial({
+  timeClock: { openEntry, openBreak, todayEntries },
+}: {
+  timeClock: TimeClock;
+}): ReactElement {
+  const t = useStrings(timeClockStrings);
+  const format = useFormat();
+  const now = useNow(1000);
+  const size = Math.min(DIAL_SIZE, useWindowDimensions().height * 0.36);
+  const workedMinutes = openEntry ? getWorkedMinutes(openEntry, now) : getTotalWorkedMinutes(todayEntries, now);
+  const runningSince = openBreak?.start ?? openEntry?.clockIn;
+  const stopwatchText = formatStopwatch(openBreak ? getMinutesBetween(openBreak.start, now) : workedMinutes);
+  const fontSize = (size * 1.3) / stopwatchText.length;
+
+  return (
+    <VStack align="center">
+      <ProgressRing
+        size={size}
+        fraction={workedMinutes / FULL_DAY_MINUTES}
+        color={openEntry && !openBreak ? 'primary' : 'borderStrong'}
+      >
+        <VStack gap="xs" align="center">
+          {openBreak && <Pill tone="primary" label={t('onBreak')} />}
+          {openEntry && !openBreak && <Pill tone="success" label={t('onTheClock')} />}
+          {!openEntry && <Pill label={t('offTheClock')} />}
+          <Text variant="display" isTabular allowFontScaling={false} style={{ fontSize }}>
+            {stopwatchText}
+          </Text>
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {runningSince ? t('since', { time: format.formatTime(runningSince) }) : t('workedToday')}
+          </Text>
+        </VStack>
+      </ProgressRing>
+    </VStack>
+  );
+}

@@ -1,0 +1,61 @@
+import {
+  findOpenBreak,
+  findOpenEntry,
+  getInstantRange,
+  getLocalDate,
+  getTimeClockEndpoint,
+  getTotalWorkedMinutes,
+  getWorkweek,
+  type Break,
+  type DateRange,
+  type TimeEntry,
+  type TimeRecords,
+} from '@car-wash/domain';
+import { useNow } from '../../ui';
+import { useEndpointQuery, useMembership, type EndpointQuery } from '../session';
+
+const NO_RECORDS: TimeRecords = { entries: [], conflicts: [] };
+
+export interface TimeClock {
+  query: EndpointQuery<TimeRecords>;
+  now: string;
+  openEntry: TimeEntry | undefined;
+  openBreak: Break | undefined;
+  /** The entries that started today, and the open one. */
+  todayEntries: TimeEntry[];
+  weekMinutes: number;
+}
+
+export function filterEntriesByClockIn(entries: TimeEntry[], dates: DateRange, timezone: string): TimeEntry[] {
+  const { start, end } = getInstantRange(dates, timezone);
+  return entries.filter(({ clockIn }) => clockIn >= start && clockIn < end);
+}
+
+/** Returns the member's recent records with pending punches applied. */
+export function useTimeRecords(): EndpointQuery<TimeRecords> {
+  const { error } = useEndpointQuery(getTimeClockEndpoint, {});
+  // A member can punch even when the first load failed.
+  return useEndpointQuery(getTimeClockEndpoint, {}, { fallbackData: error ? NO_RECORDS : undefined });
+}
+
+export function useTimeClock(refreshIntervalMs?: number): TimeClock {
+  const query = useTimeRecords();
+  const now = useNow(refreshIntervalMs);
+  const { timezone, payPeriodStartDay } = useMembership().workspace;
+  const entries = query.data?.entries ?? [];
+  const openEntry = findOpenEntry(entries);
+  const today = getLocalDate(now, timezone);
+  const startedToday = filterEntriesByClockIn(entries, { startDate: today, endDate: today }, timezone);
+
+  return {
+    query,
+    now,
+    openEntry,
+    openBreak: openEntry && findOpenBreak(openEntry),
+    todayEntries: entries.filter((entry) => entry === openEntry || startedToday.includes(entry)),
+    weekMinutes: getTotalWorkedMinutes(
+      filterEntriesByClockIn(entries, getWorkweek(now, timezone, payPeriodStartDay), timezone),
+      now,
+    ),
+  };
+}
