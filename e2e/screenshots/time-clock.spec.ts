@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { createTestMember } from '../../apps/server/test/support/factories';
+import { defineScreenshots } from '../support/screenshot-test';
+import { clockInEndpoint, clockOutEndpoint } from '@car-wash/domain';
+
+const createNewMember = ({ server, workspace, sites }) =>
+  createTestMember(server, workspace.id, { name: 'Noor Haddad', sites: [sites.riverside] });
+
+async function createForgetfulMember(demo) {
+  const member = await createNewMember(demo);
+  const punch = { entryId: randomUUID(), siteId: demo.sites.riverside.id, location: demo.sites.riverside };
+  await member.call(clockInEndpoint, punch, { occurredAt: demo.getInstant(-1, '08:58') });
+  return member;
+}
+
+async function createMemberWithConflict(demo) {
+  const member = await createNewMember(demo);
+  const punch = { entryId: randomUUID(), siteId: demo.sites.oakStreet.id, location: null };
+  await member.call(clockInEndpoint, punch, { occurredAt: demo.getInstant(-1, '08:58') });
+  await member.call(clockOutEndpoint, punch, { occurredAt: demo.getInstant(-1, '17:02') });
+  return member;
+}
+
+const clockIn = (phone) => phone.press(/^Clock in$/);
+
+defineScreenshots('home', [
+  { name: 'staff', route: '/', member: 'ana', hasDark: true },
+  { name: 'staff-spanish', route: '/', member: 'ana', language: 'es' },
+  { name: 'manager', route: '/', member: 'dana' },
+  { name: 'loading', route: '/', member: 'ana', state: 'loading' },
+  { name: 'error', route: '/', member: 'ana', state: 'error' },
+  { name: 'on-break-offline', route: '/', member: 'ana', state: 'offline', act: (phone) => phone.press('Start break') },
+  { name: 'switch-site', route: '/', member: 'ana', act: (phone) => phone.press('Morning, Ana') },
+  { name: 'forgotten-clock-out', route: '/', member: createForgetfulMember },
+  {
+    name: 'forgotten-clock-out-sheet',
+    route: '/',
+    member: createForgetfulMember,
+    act: (phone) => phone.press('Enter the time I left'),
+  },
+  {
+    name: 'location-explanation',
+    route: '/',
+    member: createNewMember,
+    settings: { locationPermission: 'askable' },
+    act: clockIn,
+  },
+  {
+    name: 'no-site',
+    route: '/',
+    member: ({ server, workspace }) => createTestMember(server, workspace.id, { name: 'Noor Haddad' }),
+  },
+]);
+
+defineScreenshots('time-clock', [
+  { name: 'on-the-clock', route: '/time-clock', member: 'luis', hasDark: true },
+  { name: 'on-the-clock-spanish', route: '/time-clock', member: 'luis', language: 'es' },
+  { name: 'off-the-clock', route: '/time-clock', member: createNewMember },
+  {
+    name: 'no-location',
+    route: '/time-clock',
+    member: createNewMember,
+    settings: { locationPermission: 'blocked' },
+    act: clockIn,
+  },
+  { name: 'conflict', route: '/time-clock', member: createMemberWithConflict, height: 1000 },
+  { name: 'loading', route: '/time-clock', member: 'luis', state: 'loading' },
+  { name: 'timesheet', route: '/time-clock/timesheet', member: 'luis', hasDark: true },
+  { name: 'timesheet-empty', route: '/time-clock/timesheet', member: createNewMember },
+]);

@@ -1,0 +1,3 @@
+import { runExpo } from './expo-cli';
+
+runExpo('apps/mobile', ['customize', 'tsconfig.json']);
