@@ -1,4 +1,10 @@
-import { getLocalDate, getMembershipEndpoint, type ApiError, type Membership } from '@car-wash/domain';
+import {
+  getLocalDate,
+  getMembershipEndpoint,
+  type ApiError,
+  type Membership,
+  type ServerFrame,
+} from '@car-wash/domain';
 import type { DeviceServices } from '../device/services';
 import { createApiClient, type ApiClient } from './api-client';
 import { createBackoff } from './backoff';
@@ -17,6 +23,7 @@ import { trackMembership } from './membership-store';
 import { createOnlineWriter, type WriteOnline } from './online-writes';
 import { createOutbox, type Outbox } from './outbox';
 import { createQueryCache, type QueryCache } from './query-cache';
+import { createSocket, type Socket } from './socket';
 import { createUploads, type Uploads } from './uploads';
 
 /** Lets a burst of invalidations share one prefetch. */
@@ -34,10 +41,18 @@ export interface PrefetchContext {
   today: string;
 }
 
+export interface FrameContext {
+  cache: QueryCache;
+  memberId: string;
+  invalidateQueries(queryNames: string[]): Promise<void>;
+}
+
 export interface SyncFeature {
   commands?: OutboxCommand[];
   /** Fetches what the feature needs offline. It runs after sign-in and after invalidations; fresh queries are skipped. */
   prefetch?: (context: PrefetchContext) => Promise<unknown>;
+  /** Writes the content of a socket frame to the cache. */
+  handleFrame?: (frame: ServerFrame, context: FrameContext) => void;
 }
 
 /** Everything that belongs to one signed-in member. Stopping it aborts their requests. */
@@ -47,6 +62,7 @@ export interface SessionRuntime {
   cache: QueryCache;
   outbox: Outbox;
   uploads: Uploads;
+  socket: Socket;
   drafts: Drafts;
   registry: CommandRegistry;
   getMembership(): Membership;
@@ -121,7 +137,32 @@ export function createSessionRuntime(options: SessionRuntimeOptions): SessionRun
     onCommandSettled: (command) => void invalidateQueries(getAffectedQueryNames(command)),
   });
 
+  /** A fetch in progress may predate the socket and is repeated too, but it finishes first, so that content shows. */
+  async function recoverMissedEvents(): Promise<void> {
+    backoff.skipDelays();
+    const fetchingQueries = cache.queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' });
+    await Promise.allSettled(fetchingQueries.map((query) => query.promise));
+    await invalidateQueries();
+  }
+
+  function handleFrame(frame: ServerFrame): void {
+    if (frame.type === 'ready') void recoverMissedEvents();
+    if (frame.type === 'invalidate') void invalidateQueries(frame.queryNames);
+    for (const feature of features) feature.handleFrame?.(frame, { cache, memberId, invalidateQueries });
+  }
+
+  const socket = createSocket({
+    device,
+    sessionToken,
+    backoff,
+    signal,
+    onPoll: () => void cache.invalidateQueries(),
+    // The 401 of a request tells an ended session from a deactivation, and starts the matching sign-out.
+    onUnauthorized: () => void Promise.allSettled([api.call(getMembershipEndpoint, {})]),
+  });
+
   const subscriptions = [
+    socket.subscribe(handleFrame),
     device.isOnline.subscribe(() => device.isOnline.getValue() && void synchronize()),
     device.appState.subscribe(() => device.appState.getValue() === 'active' && void synchronize()),
   ];
@@ -133,6 +174,7 @@ export function createSessionRuntime(options: SessionRuntimeOptions): SessionRun
     cache,
     outbox,
     uploads,
+    socket,
     drafts,
     registry,
     getMembership,
