@@ -1,6 +1,11 @@
 import type { PermissionService } from './permission';
 
+/** Each photo is the URI of a temporary JPEG of at most `MAX_PHOTO_EDGE_PIXELS`, with no EXIF data. */
 export interface CameraService extends PermissionService {
-  /** Opens the camera. Resolves to the URI of a temporary image, or to null when the member cancels. */
+  /** Opens the camera, which needs the permission. Resolves to null when the member cancels. */
   takePhoto(): Promise<string | null>;
+  /** Opens the system's photo picker, which needs no permission. Resolves to null when the member cancels. */
+  pickPhoto(): Promise<string | null>;
+  /** Returns, once, the photo that was taken while Android destroyed the app behind the camera. */
+  getPendingPhoto(): Promise<string | null>;
 }

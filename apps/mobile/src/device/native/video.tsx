@@ -1,10 +1,42 @@
+import { useEventListener } from 'expo';
+import * as ImagePicker from 'expo-image-picker';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { VideoService } from '../video';
+import type { VideoFile, VideoPlayerProps, VideoService } from '../video';
 
-function Player({ url }: { url: string }): ReactElement {
-  return <VideoView player={useVideoPlayer(url)} style={StyleSheet.absoluteFill} />;
+const POSITION_INTERVAL_SECONDS = 1;
+
+// On iOS, these options produce H.264, which every Android phone plays; its default is HEVC.
+const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = {
+  mediaTypes: 'videos',
+  videoQuality: ImagePicker.UIImagePickerControllerQualityType.High,
+  preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
+
+function Player({ url, startSeconds, isVisible, onPositionChange, onError }: VideoPlayerProps): ReactElement {
+  const player = useVideoPlayer(url, (newPlayer) => {
+    newPlayer.timeUpdateEventInterval = POSITION_INTERVAL_SECONDS;
+    newPlayer.currentTime = startSeconds;
+  });
+  useEventListener(player, 'timeUpdate', ({ currentTime }) => player.playing && onPositionChange(currentTime));
+  useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError());
+  useEffect(() => {
+    if (!isVisible) player.pause();
+  }, [player, isVisible]);
+
+  return <VideoView player={player} nativeControls contentFit="contain" style={StyleSheet.absoluteFill} />;
 }
 
-export const videoService: VideoService = { Player };
+function convertResult({ assets }: ImagePicker.ImagePickerResult): VideoFile | null {
+  const [asset] = assets ?? [];
+  if (!asset) return null;
+  const mimeTypeOfExtension = asset.uri.toLowerCase().endsWith('.mov') ? 'video/quicktime' : 'video/mp4';
+  return { uri: asset.uri, mimeType: asset.mimeType ?? mimeTypeOfExtension };
+}
+
+export const videoService: VideoService = {
+  Player,
+  recordVideo: async () => convertResult(await ImagePicker.launchCameraAsync(PICKER_OPTIONS)),
+  pickVideo: async () => convertResult(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS)),
+};

@@ -1,3 +1,4 @@
 import type { Feature } from '../session';
+import { PhotoEffects } from './photo-effects';
 
-export const photosFeature: Feature = {};
+export const photosFeature: Feature = { SessionEffects: PhotoEffects };

@@ -1,0 +1,62 @@
+import { ApiError, getMediaMimeType, requestUploadUrlEndpoint } from '@car-wash/domain';
+import { customRandom, urlAlphabet } from 'nanoid';
+import type { FileUpload } from '../device/files';
+import type { DeviceServices } from '../device/services';
+import type { ApiClient } from './api-client';
+
+const RANDOM_ID_LENGTH = 21;
+/** Stalls are counted in intervals, not elapsed time, because iOS suspends timers but continues the upload. */
+const STALL_CHECK_INTERVAL_MS = 10_000;
+const MAX_STALLED_CHECK_COUNT = 4;
+
+export interface MediaTransfer extends Pick<FileUpload, 'fileUri' | 'onProgress'> {
+  key: string;
+  /** Each one aborts the transfer. */
+  signals: AbortSignal[];
+}
+
+export function generateMediaId({ system }: DeviceServices): string {
+  return customRandom(urlAlphabet, RANDOM_ID_LENGTH, system.getRandomBytes)();
+}
+
+export function createUploadAbortedError(key: string, cause: unknown): ApiError {
+  return new ApiError(0, { code: 'network_error', message: `The upload of key=${key} failed: ${String(cause)}` });
+}
+
+function createResponseError(key: string, { status, body }: { status: number; body: string }): ApiError {
+  // A proxy answers with a page of its own, which has no code.
+  const code = /"code":"(\w+)"/.exec(body)?.[1] ?? (status === 413 ? 'request_too_large' : 'server_error');
+  // The next attempt requests a new URL, so an expired one is a timeout.
+  return new ApiError(code === 'url_expired' ? 408 : status, { code, message: `key=${key} got status=${status}` });
+}
+
+/** Makes one attempt to upload a file. It rejects with an `ApiError`, whose status is 0 after a stall or an abort. */
+export async function transferMedia(device: DeviceServices, api: ApiClient, transfer: MediaTransfer): Promise<void> {
+  const { key, fileUri, signals } = transfer;
+  const { url } = await api.call(requestUploadUrlEndpoint, { key, byteCount: device.files.getByteCount(fileUri) });
+  if (url === null) return;
+  if (signals.some((signal) => signal.aborted)) throw createUploadAbortedError(key, 'aborted');
+
+  const controller = new AbortController();
+  const abortTransfer = (): void => controller.abort();
+  let stalledCheckCount = 0;
+  const stallTimer = setInterval(() => {
+    if (++stalledCheckCount >= MAX_STALLED_CHECK_COUNT) abortTransfer();
+  }, STALL_CHECK_INTERVAL_MS);
+  for (const signal of signals) signal.addEventListener('abort', abortTransfer);
+
+  function onProgress(fraction: number): void {
+    stalledCheckCount = 0;
+    transfer.onProgress(fraction);
+  }
+
+  try {
+    const response = await device.files
+      .uploadFile({ fileUri, url, mimeType: getMediaMimeType(key), signal: controller.signal, onProgress })
+      .catch((error: unknown) => Promise.reject(createUploadAbortedError(key, error)));
+    if (response.status >= 300) throw createResponseError(key, response);
+  } finally {
+    clearInterval(stallTimer);
+    for (const signal of signals) signal.removeEventListener('abort', abortTransfer);
+  }
+}
