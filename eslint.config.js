@@ -92,6 +92,27 @@ export default defineConfig([
       message: 'The domain package has no I/O.',
     }),
   },
+  {
+    files: ['packages/domain/src/**', 'apps/mobile/src/**'],
+    ignores: TEST_FILES,
+    // Hermes lacks these, or has only part of them. The browser preview would not show that.
+    rules: {
+      'no-restricted-globals': ['error', 'Intl', 'window', 'document', 'localStorage', 'navigator', 'crypto', 'Buffer'],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          'toSorted',
+          'groupBy',
+          'fromAsync',
+          'isWellFormed',
+          'toLocaleDateString',
+          'toLocaleTimeString',
+          'throwIfAborted',
+        ].map((property) => ({ property })),
+        ...['any', 'timeout'].map((property) => ({ object: 'AbortSignal', property })),
+      ],
+    },
+  },
   { files: ['packages/domain/src/time/**'], rules: restrictImports() },
   {
     files: ['apps/mobile/src/sync/**'],

@@ -1,4 +1,4 @@
-import { execFileSync, spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
+import { execFileSync, spawn, spawnSync, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { createRequire } from 'node:module';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -21,4 +21,11 @@ export function runExpo(
 
 export function spawnExpo(commandArguments: string[], options: SpawnOptions): ChildProcess {
   return spawn(process.execPath, [EXPO_CLI_PATH, ...commandArguments], options);
+}
+
+/** Returns what evaluating the app configuration prints to standard error. */
+export function getExpoConfigError(projectDirectory: string, environment: Record<string, string>): string {
+  const env = { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment };
+  return spawnSync(process.execPath, [EXPO_CLI_PATH, 'config'], { cwd: projectDirectory, env, encoding: 'utf8' })
+    .stderr;
 }

@@ -1,3 +1,4 @@
 import { runExpo } from './expo-cli';
 
-runExpo('apps/mobile', ['customize', 'tsconfig.json']);
+// The app configuration requires an address. The route types do not depend on it.
+runExpo('apps/mobile', ['customize', 'tsconfig.json'], { API_URL: 'https://staff.example.com' });

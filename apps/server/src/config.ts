@@ -12,6 +12,9 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().min(3),
   MEDIA_DIRECTORY: z.string().min(1),
   EXPO_ACCESS_TOKEN: z.string().optional(),
+  APPLICATION_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  ANDROID_CERTIFICATE_FINGERPRINT: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
   TRUSTED_PROXIES: z.string().default('loopback'),
@@ -29,6 +32,8 @@ export interface ServerConfig {
   signingSecret: string;
   /** Comma-separated addresses or ranges whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string;
+  /** The store builds that may open this server's invite links directly. */
+  appIdentity?: { applicationId?: string; appleTeamId?: string; androidCertificateFingerprint?: string };
 }
 
 /** Adds the variables of `.env` in the working directory. Variables that are already set take precedence. */
@@ -54,5 +59,10 @@ export function createServerConfig(environment: Environment): ServerConfig {
     appUrl: APP_SCHEME_URL,
     signingSecret: environment.SIGNING_SECRET,
     trustedProxies: environment.TRUSTED_PROXIES,
+    appIdentity: {
+      applicationId: environment.APPLICATION_ID,
+      appleTeamId: environment.APPLE_TEAM_ID,
+      androidCertificateFingerprint: environment.ANDROID_CERTIFICATE_FINGERPRINT,
+    },
   };
 }

@@ -9,6 +9,7 @@ import {
 import { runInTransaction } from '../../context';
 import { createPublicRoute, createRoute } from '../../http/route';
 import type { ServerFeature } from '../feature';
+import { registerAppLinkFiles } from './app-link-files';
 import { registerInvitePage } from './invite-page';
 import { acceptInvite, lockInvite } from './invites';
 import { deleteExpiredRecordsJob, sendInviteMailJob, sendResetCodeJob } from './jobs';
@@ -28,5 +29,8 @@ export const authFeature: ServerFeature = {
     createPublicRoute(resetPasswordEndpoint, resetPassword),
   ],
   jobs: [sendInviteMailJob, sendResetCodeJob, deleteExpiredRecordsJob],
-  registerHttpRoutes: registerInvitePage,
+  registerHttpRoutes(app, services) {
+    registerInvitePage(app, services);
+    registerAppLinkFiles(app, services);
+  },
 };

@@ -1,0 +1,141 @@
+import { screen } from '@testing-library/react-native';
+import { storeSession } from '../fakes/stored-session';
+import {
+  backend,
+  changeDeviceSettings,
+  createDevice,
+  enterPin,
+  fillField,
+  launchApp,
+  launchAppAs,
+  press,
+  server,
+  signIn,
+} from '../support/app';
+import { getSignedIn } from '../support/test-device';
+
+let staff;
+
+beforeEach(async () => {
+  ({ staff } = await backend.createWorkspaceFixture(server));
+});
+
+async function launchLocked(url, lockMethod = 'pin', settings = {}) {
+  const device = createDevice(settings);
+  storeSession(device, await getSignedIn(staff), lockMethod);
+  launchApp(device, url);
+  return device;
+}
+
+describe('sign-in', () => {
+  test('leads through the lock setup to Home', async () => {
+    launchApp(createDevice());
+
+    await signIn(staff.email);
+    await enterPin('13579');
+    await press('Continue');
+    await enterPin('13579');
+
+    expect(await screen.findByText('Morning, Ana')).toBeOnTheScreen();
+  });
+
+  test('says so when the server is unreachable', async () => {
+    launchApp(createDevice({ isOnline: false }));
+
+    await signIn(staff.email);
+
+    expect(await screen.findByText('Can’t sign in right now')).toBeOnTheScreen();
+  });
+
+  test('asks an account with two memberships to choose a workspace', async () => {
+    const workspace = await backend.createTestWorkspace(server, { name: 'Shine Detailing' });
+    await backend.createTestMember(server, workspace.id, { name: 'Ana Ruiz', email: staff.email });
+    launchApp(createDevice());
+
+    await signIn(staff.email);
+    await press('Shine Detailing');
+
+    expect(await screen.findByText('Choose a PIN')).toBeOnTheScreen();
+  });
+
+  test('a mailed code resets the password', async () => {
+    launchApp(createDevice());
+
+    await press('Forgot password?');
+    await fillField('E-mail', staff.email);
+    await press('Send code');
+    await screen.findByLabelText('Code');
+    await server.runDueJobs();
+    await fillField('Code', /\d{8}/.exec(server.inbox.listMailsTo(staff.email)[0].text)[0]);
+    await fillField('New password', 'new-password');
+    await press('Change password');
+
+    expect(await screen.findByText('Password changed. Sign in with it.')).toBeOnTheScreen();
+  });
+
+  test('a pasted invite link opens the invite', async () => {
+    await backend.issueInvite({ database: server.database, now: server.clock.getNow() }, staff.id);
+    await server.runDueJobs();
+    launchApp(createDevice({ copiedText: server.inbox.listMailsTo(staff.email)[0].text }));
+
+    await press('I have an invite link');
+    await press('Paste');
+    await press('Continue');
+
+    expect(await screen.findByText('Join Blue Wave Car Wash')).toBeOnTheScreen();
+  });
+});
+
+describe('lock', () => {
+  test('a stored session opens offline', async () => {
+    await launchAppAs(staff, '/', { isOnline: false });
+
+    expect(await screen.findByRole('button', { name: 'Clock in' })).toBeOnTheScreen();
+  });
+
+  test('a deep link waits for the unlock', async () => {
+    await launchLocked('/outbox');
+    await screen.findByText('Enter your PIN');
+    expect(screen.queryByText('Unsent changes', { includeHiddenElements: true })).toBeNull();
+
+    await enterPin();
+
+    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  });
+
+  test('the PIN unlocks when biometrics fail', async () => {
+    await launchLocked('/', 'biometric', { biometrics: 'fails' });
+
+    await enterPin();
+
+    expect(await screen.findByText('Morning, Ana')).toBeOnTheScreen();
+  });
+
+  test('5 wrong PINs sign out', async () => {
+    await launchLocked('/');
+
+    await enterPin('0000'.repeat(5));
+
+    expect(await screen.findByText('The PIN was wrong 5 times. Sign in to choose a new one.')).toBeOnTheScreen();
+  });
+
+  test('the app switcher shows a cover', async () => {
+    const device = await launchAppAs(staff);
+
+    changeDeviceSettings(device, { appState: 'inactive' });
+
+    expect(screen.getByTestId('privacy-cover')).toBeOnTheScreen();
+  });
+
+  test('the lock hides an open sheet', async () => {
+    const device = await launchAppAs(staff, '/more');
+    await press('Sign out');
+    await screen.findByText('Sign out?');
+
+    changeDeviceSettings(device, { appState: 'background' });
+    server.clock.advanceMinutes(6);
+    changeDeviceSettings(device, { appState: 'active' });
+
+    expect(screen.queryByText('Sign out?', { includeHiddenElements: true })).toBeNull();
+  });
+});
