@@ -55,10 +55,12 @@ test('an offline clock-in followed by a restart gives exactly one row', async ({
 test('one request fills Home', async ({ fixture, openPhone }) => {
   const phone = await openPhone(fixture.manager);
   await phone.waitUntilCached(getTimeClockEndpoint);
+  await phone.page.waitForLoadState('networkidle');
+  await phone.changeSettings({ appState: 'background' });
+  const requestedPaths = [];
+  phone.page.on('request', (request) => requestedPaths.push(new URL(request.url()).pathname));
 
-  const listHomeRequests = () =>
-    performance.getEntriesByType('resource').filter(({ name }) => name.includes('/v1/home'));
-  await expect(phone.getControl(/^Clock in$/)).toBeVisible();
+  await Promise.all([phone.page.waitForResponse('**/v1/home*'), phone.changeSettings({ appState: 'active' })]);
 
-  expect(await phone.page.evaluate(listHomeRequests)).toHaveLength(1);
+  expect(requestedPaths).toEqual(['/v1/home']);
 });

@@ -17,7 +17,6 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
   'VIBRATE',
-  'WAKE_LOCK',
 ];
 
 const readText = (path: string): string => readFileSync(path, 'utf8');

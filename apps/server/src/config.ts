@@ -1,13 +1,20 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { z } from 'zod';
 
 export const DEFAULT_DATABASE_URL = 'postgresql://carwash:carwash@localhost:5432/car_wash_staff';
+const MIN_SECRET_LENGTH = 32;
+const MIN_SECRET_CHARACTER_COUNT = 12;
 const APP_SCHEME_URL = 'carwashstaff://';
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   PUBLIC_URL: z.url({ protocol: /^https$/, error: 'Expected an https:// URL' }),
-  SIGNING_SECRET: z.string().min(32),
+  SIGNING_SECRET: z
+    .string()
+    .refine((secret) => secret.length >= MIN_SECRET_LENGTH && new Set(secret).size >= MIN_SECRET_CHARACTER_COUNT, {
+      error: `Expected at least ${MIN_SECRET_LENGTH} random characters, such as the output of: openssl rand -base64 32`,
+    }),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().min(3),
   MEDIA_DIRECTORY: z.string().min(1),
@@ -17,6 +24,9 @@ const environmentSchema = z.object({
   ANDROID_CERTIFICATE_FINGERPRINT: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
+  PROCESS_COUNT: z.coerce.number().int().min(1).default(availableParallelism()),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(8).default(10),
+  REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
   TRUSTED_PROXIES: z.string().default('loopback'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
@@ -32,6 +42,8 @@ export interface ServerConfig {
   signingSecret: string;
   /** Comma-separated addresses or ranges whose `X-Forwarded-For` header is trusted. */
   trustedProxies: string;
+  /** The limit per client address and server process. A whole crew can share one address. */
+  requestsPerMinute: number;
   /** The store builds that may open this server's invite links directly. */
   appIdentity?: { applicationId?: string; appleTeamId?: string; androidCertificateFingerprint?: string };
 }
@@ -59,6 +71,7 @@ export function createServerConfig(environment: Environment): ServerConfig {
     appUrl: APP_SCHEME_URL,
     signingSecret: environment.SIGNING_SECRET,
     trustedProxies: environment.TRUSTED_PROXIES,
+    requestsPerMinute: environment.REQUESTS_PER_MINUTE,
     appIdentity: {
       applicationId: environment.APPLICATION_ID,
       appleTeamId: environment.APPLE_TEAM_ID,

@@ -1,9 +1,11 @@
 import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Runner } from 'graphile-worker';
 import { createDatabase } from './database/connection';
 import type { ServerDependencies, ServerServices } from './dependencies';
 import { FEATURES, JOBS, ROUTES } from './features';
+import { trackActiveRequests } from './http/active-requests';
 import { handleError, handleUnknownRoute } from './http/error-handler';
 import { registerHealthRoute } from './http/health';
 import { registerEndpoint } from './http/register-endpoint';
@@ -35,6 +37,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   await app.register(helmet);
+  await app.register(rateLimit, { max: dependencies.config.requestsPerMinute, timeWindow: '1 minute' });
+  const waitForActiveRequests = trackActiveRequests(app);
 
   registerHealthRoute(app, services);
   for (const feature of FEATURES) await feature.registerHttpRoutes?.(app, services);
@@ -49,6 +53,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     },
     async stop() {
       await app.close();
+      await waitForActiveRequests();
       await jobRunner?.stop();
       await services.eventBus.close();
     },

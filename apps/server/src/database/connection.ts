@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DB } from './generated';
+import { createPreparingPool } from './prepared-statements';
 
 export type Database = Kysely<DB>;
 
@@ -18,9 +19,10 @@ function createTypeParsers(): pg.CustomTypesConfig {
 }
 
 /** Creates a pool that returns `date` and `timestamptz` as ISO strings, and `bigint` as a number. */
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+export function createPool(databaseUrl: string, logger: Logger, poolSize?: number): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
+    max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
   });
@@ -32,5 +34,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 }
 
 export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool: createPreparingPool(pool) }),
+    plugins: [new CamelCasePlugin()],
+  });
 }

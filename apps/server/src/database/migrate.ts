@@ -24,10 +24,17 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
-/** Applies the pending migrations of the application and of the job queue. */
+/** Applies the pending migrations of the application and of the job queue. Concurrent callers take turns. */
 export async function migrateDatabase(pool: Pool, logger: Logger): Promise<void> {
-  const migrator = new Migrator({ db: createDatabase(pool), provider: { getMigrations } });
-  const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
-  await migrateJobQueue({ pgPool: pool, logger: createWorkerLogger(logger) });
+  const lockClient = await pool.connect();
+  try {
+    await lockClient.query("select pg_advisory_lock(hashtext('migrations'))");
+    const migrator = new Migrator({ db: createDatabase(pool), provider: { getMigrations } });
+    const { error } = await migrator.migrateToLatest();
+    if (error) throw error;
+    await migrateJobQueue({ pgPool: pool, logger: createWorkerLogger(logger) });
+  } finally {
+    // Closing the connection releases the lock.
+    lockClient.release(true);
+  }
 }

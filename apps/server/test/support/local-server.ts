@@ -24,6 +24,7 @@ export interface LocalServerOptions {
   /** The host name in the server's links. */
   publicHost?: string;
   appUrl?: string;
+  requestsPerMinute?: number;
   registerRoutes?: (app: FastifyInstance, standIns: { inbox: LoopbackInbox; pushSender: FakePushSender }) => void;
 }
 
@@ -53,6 +54,8 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
     appUrl: options.appUrl ?? 'carwashstaff://',
     signingSecret: 'signing-secret-for-tests-and-development',
     trustedProxies: 'loopback',
+    // Every request of a test or of the demo seed comes from one address.
+    requestsPerMinute: options.requestsPerMinute ?? 1_000_000,
   };
   const mailer = createSmtpMailer(inbox.smtpUrl, 'Car Wash Staff <no-reply@example.com>');
   const fileStore = createDiskFileStore(mediaDirectory);

@@ -1,0 +1,28 @@
+import { createHash } from 'node:crypto';
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import type pg from 'pg';
+
+/** Statements with variable-length lists differ without bound, and each name takes memory on every connection. */
+const MAX_PREPARED_STATEMENT_COUNT = 1000;
+
+/** Wraps `pool` so that PostgreSQL parses and plans each statement once per connection. Kysely names no statement. */
+export function createPreparingPool(pool: pg.Pool): PostgresPool {
+  const statementNames = new Map<string, string>();
+
+  function getStatementName(text: string): string | undefined {
+    if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENT_COUNT) {
+      statementNames.set(text, createHash('sha256').update(text).digest('base64url'));
+    }
+    return statementNames.get(text);
+  }
+
+  return {
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+        client.query({ text, values, name: values.length > 0 ? getStatementName(text) : undefined });
+      return { query, release: () => client.release() } as unknown as PostgresPoolClient;
+    },
+    end: () => pool.end(),
+  };
+}
