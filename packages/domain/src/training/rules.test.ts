@@ -10,6 +10,7 @@ import {
   getNextLessonId,
   getPassingAnswerCount,
   gradeQuiz,
+  removeQuizOption,
 } from './rules';
 
 const EARLIER = '2026-07-14T14:00:00.000Z';
@@ -132,4 +133,14 @@ test.each([
   [{ quiz: [{ ...QUESTION, correctOptionIndex: 2 }] }, { 'quiz.0.correctOptionIndex': 'correct_option_required' }],
 ])('getCoursePublishProblems maps %j to %j', (values, expectedProblems) => {
   expect(getCoursePublishProblems({ lessons: [LESSON], quiz: [QUESTION], ...values })).toEqual(expectedProblems);
+});
+
+test.each([
+  [0, 0],
+  [1, null],
+  [2, 1],
+])('removeQuizOption at index %i moves correctOptionIndex from 1 to %s', (removedIndex, expectedIndex) => {
+  const question = { ...QUESTION, options: ['a', 'b', 'c'], correctOptionIndex: 1 };
+
+  expect(removeQuizOption(question, removedIndex).correctOptionIndex).toBe(expectedIndex);
 });

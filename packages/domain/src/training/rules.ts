@@ -130,3 +130,14 @@ export function getCoursePublishProblems(course: Pick<CourseContent, 'lessons' |
 export function listLessonMediaKeys(lessons: AuthoredLesson[]): string[] {
   return [...new Set(lessons.flatMap(({ mediaKey }) => mediaKey ?? []))];
 }
+
+/** The correct option stays the same option, or becomes unset when it is the removed one. */
+export function removeQuizOption(question: AuthoredQuestion, removedIndex: number): AuthoredQuestion {
+  const keptIndexes = [...question.options.keys()].filter((index) => index !== removedIndex);
+  const correctOptionIndex = keptIndexes.findIndex((index) => index === question.correctOptionIndex);
+  return {
+    ...question,
+    options: question.options.filter((_option, index) => index !== removedIndex),
+    correctOptionIndex: correctOptionIndex === -1 ? null : correctOptionIndex,
+  };
+}

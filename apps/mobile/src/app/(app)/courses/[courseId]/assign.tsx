@@ -1,0 +1,1 @@
+export { AssignCourseScreen as default } from '../../../../features/training/manager/assign-course-screen';

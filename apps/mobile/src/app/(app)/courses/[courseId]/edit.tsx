@@ -1,0 +1,1 @@
+export { EditCourseScreen as default } from '../../../../features/training/manager/course-editor-screen';

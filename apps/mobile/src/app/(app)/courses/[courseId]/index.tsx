@@ -1,0 +1,1 @@
+export { ManagedCourseScreen as default } from '../../../../features/training/manager/managed-course-screen';

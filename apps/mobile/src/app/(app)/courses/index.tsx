@@ -1,0 +1,1 @@
+export { ManagedCourseListScreen as default } from '../../../features/training/manager/managed-course-list-screen';

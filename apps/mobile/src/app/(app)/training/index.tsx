@@ -1,0 +1,1 @@
+export { CourseListScreen as default } from '../../../features/training/learner/course-list-screen';

@@ -1,0 +1,157 @@
+import { assignCourseEndpoint, courseAudienceRoleSchema, type ManagedCourse } from '@car-wash/domain';
+import Bell from 'lucide-react-native/icons/bell';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { commonStrings, useFormat, useStrings } from '../../../i18n';
+import {
+  Button,
+  ChoiceField,
+  DateField,
+  FormField,
+  FormScreen,
+  goBack,
+  MultipleChoiceField,
+  Notice,
+  PickerField,
+  SelectSheet,
+  TextButton,
+  toggleValue,
+  useFeedback,
+  useZodForm,
+  type BoundField,
+  type SelectOption,
+} from '../../../ui';
+import { useCurrentSite, useMemberOptions, useRuntime, useSiteMembers } from '../../session';
+import { COURSE_QUERIES } from './course-queries';
+import { RouteManagedCourse } from './route-managed-course';
+import { courseManagerStrings } from './strings';
+
+const MAX_NAMED_SELECTION_COUNT = 3;
+
+const assignmentFormSchema = assignCourseEndpoint.input
+  .extend({ audience: z.enum(['groups', 'people']) })
+  .refine(({ audience, siteIds }) => audience !== 'groups' || siteIds.length > 0, {
+    path: ['siteIds'],
+    error: 'course_sites_required',
+  })
+  .refine(({ audience, memberIds }) => audience !== 'people' || memberIds.length > 0, {
+    path: ['memberIds'],
+    error: 'course_people_required',
+  })
+  .transform(({ audience, ...input }) =>
+    audience === 'people' ? { ...input, siteIds: [], roles: [] } : { ...input, memberIds: [] },
+  );
+
+type MultipleSelectFieldProps = BoundField<string[]> & { label: string; options: SelectOption<string>[] };
+
+function MultipleSelectField({ options, value: values, onChange, ...field }: MultipleSelectFieldProps): ReactElement {
+  const t = useStrings(courseManagerStrings);
+  const tCommon = useStrings(commonStrings);
+  const [isOpen, setIsOpen] = useState(false);
+  const labels = options.filter(({ value }) => values.includes(value)).map(({ label }) => label);
+  const valueText =
+    labels.length > MAX_NAMED_SELECTION_COUNT ? t('selectedCount', { count: labels.length }) : labels.join(', ');
+  return (
+    <>
+      <PickerField {...field} icon={ChevronDown} valueText={valueText || null} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <SelectSheet
+          title={field.label}
+          role="checkbox"
+          options={options}
+          selectedValues={values}
+          footer={<Button label={tCommon('done')} onPress={() => setIsOpen(false)} />}
+          onSelect={(value) => onChange(toggleValue(values, value))}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function AssignmentForm({ course }: { course: ManagedCourse }): ReactElement {
+  const t = useStrings(courseManagerStrings);
+  const tCommon = useStrings(commonStrings);
+  const format = useFormat();
+  const { writeOnline } = useRuntime();
+  const { showSuccess } = useFeedback();
+  const { site, activeSites } = useCurrentSite();
+  const memberOptions = useMemberOptions(useSiteMembers(site.id));
+  const form = useZodForm(assignmentFormSchema, {
+    courseId: course.id,
+    audience: 'groups',
+    siteIds: [site.id],
+    roles: [],
+    memberIds: [],
+    dueDate: null,
+  });
+  const audience = useWatch({ control: form.control, name: 'audience' });
+  const audienceChoices = (['groups', 'people'] as const).map((value) => ({ value, label: t(value) }));
+  const roleChoices = courseAudienceRoleSchema.options.map((value) => ({ value, label: tCommon(value) }));
+  const siteOptions = activeSites.map(({ id, name }) => ({ value: id, label: name }));
+
+  async function assignCourse(input: z.output<typeof assignmentFormSchema>): Promise<void> {
+    await writeOnline(assignCourseEndpoint, input, COURSE_QUERIES);
+    showSuccess(t('courseAssigned'));
+    goBack();
+  }
+
+  return (
+    <FormScreen
+      needsConnection
+      title={t('assignCourse')}
+      subtitle={course.title}
+      form={form}
+      submitLabel={t('assignCourse')}
+      onSubmit={assignCourse}
+    >
+      <FormField form={form} name="audience">
+        {(field) => <ChoiceField {...field} label={t('assignTo')} choices={audienceChoices} />}
+      </FormField>
+      {audience === 'groups' ? (
+        <>
+          <FormField form={form} name="siteIds">
+            {(field) => <MultipleSelectField {...field} label={t('sites')} options={siteOptions} />}
+          </FormField>
+          <FormField form={form} name="roles">
+            {(field) => (
+              <MultipleChoiceField {...field} label={t('roles')} hint={t('rolesHint')} choices={roleChoices} />
+            )}
+          </FormField>
+        </>
+      ) : (
+        <FormField form={form} name="memberIds">
+          {(field) => (
+            <MultipleSelectField {...field} label={t('peopleAt', { site: site.name })} options={memberOptions} />
+          )}
+        </FormField>
+      )}
+      <FormField form={form} name="dueDate">
+        {(field) => (
+          <>
+            <DateField
+              {...field}
+              isOptional
+              label={t('dueDate')}
+              placeholder={t('noDueDate')}
+              minimumDate={format.getToday()}
+            />
+            {field.value !== null && <TextButton label={t('removeDueDate')} onPress={() => field.onChange(null)} />}
+          </>
+        )}
+      </FormField>
+      <Notice tone="primary" icon={Bell} message={t('assignExplanation')} />
+    </FormScreen>
+  );
+}
+
+export function AssignCourseScreen(): ReactElement {
+  const t = useStrings(courseManagerStrings);
+  return (
+    <RouteManagedCourse title={t('assignCourse')}>
+      {({ course }) => <AssignmentForm course={course} />}
+    </RouteManagedCourse>
+  );
+}

@@ -1,0 +1,67 @@
+import { ApiError, buildVideoKey, validateVideo } from '@car-wash/domain';
+import { useEffect, useState } from 'react';
+import { useDevice } from '../../../device/context';
+import type { VideoFile } from '../../../device/video';
+import { generateMediaId } from '../../../sync/uploads-transfer';
+import { useMembership, useRuntime } from '../../session';
+
+export type VideoUpload =
+  | { status: 'uploading'; fraction: number }
+  | { status: 'uploaded'; fileUri: string }
+  | { status: 'failed'; errorCode: string; retry?: () => void };
+
+export interface VideoUploads {
+  uploadsByLessonId: Record<string, VideoUpload | undefined>;
+  isUploading: boolean;
+  /** Refuses a file that is too large or unsupported without sending anything. */
+  startUpload(lessonId: string, file: VideoFile): void;
+  cancelUpload(lessonId: string): void;
+}
+
+/** Runs the editor's video uploads. They continue while their lesson is collapsed, and end with the editor. */
+export function useVideoUploads(onUploaded: (lessonId: string, mediaKey: string) => void): VideoUploads {
+  const device = useDevice();
+  const { uploads } = useRuntime();
+  const { workspace } = useMembership();
+  const [uploadsByLessonId, setUploadsByLessonId] = useState<VideoUploads['uploadsByLessonId']>({});
+  const [controllers] = useState(() => new Map<string, AbortController>());
+  useEffect(() => () => controllers.forEach((controller) => controller.abort()), [controllers]);
+
+  function setUpload(lessonId: string, upload: VideoUpload | undefined): void {
+    setUploadsByLessonId((previousUploads) => ({ ...previousUploads, [lessonId]: upload }));
+  }
+
+  async function runUpload(lessonId: string, key: string, fileUri: string): Promise<void> {
+    const controller = new AbortController();
+    const { signal } = controller;
+    controllers.set(lessonId, controller);
+    const onProgress = (fraction: number): void => {
+      if (!signal.aborted) setUpload(lessonId, { status: 'uploading', fraction });
+    };
+    onProgress(0);
+    try {
+      await uploads.uploadVideo({ key, fileUri, signals: [signal], onProgress });
+      if (signal.aborted) return;
+      onUploaded(lessonId, key);
+      setUpload(lessonId, { status: 'uploaded', fileUri });
+    } catch (error) {
+      if (signal.aborted) return;
+      const errorCode = error instanceof ApiError ? error.code : 'unknown';
+      setUpload(lessonId, { status: 'failed', errorCode, retry: () => void runUpload(lessonId, key, fileUri) });
+    }
+  }
+
+  return {
+    uploadsByLessonId,
+    isUploading: Object.values(uploadsByLessonId).some((upload) => upload?.status === 'uploading'),
+    startUpload(lessonId, { uri, mimeType }) {
+      const validation = validateVideo({ mimeType, byteCount: device.files.getByteCount(uri) });
+      if (validation.status !== 'valid') return setUpload(lessonId, { status: 'failed', errorCode: validation.status });
+      void runUpload(lessonId, buildVideoKey(workspace.id, generateMediaId(device), validation.extension), uri);
+    },
+    cancelUpload(lessonId) {
+      controllers.get(lessonId)?.abort();
+      setUpload(lessonId, undefined);
+    },
+  };
+}
