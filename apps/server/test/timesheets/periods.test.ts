@@ -1,9 +1,11 @@
 import {
   approveTimeEntryEndpoint,
   getMemberTimesheetEndpoint,
+  getOwnTimesheetEndpoint,
   listPendingTimesheetsEndpoint,
   listTimesheetsEndpoint,
   sumPay,
+  voidTimeEntryEndpoint,
 } from '@car-wash/domain';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createTestMember, deactivateTestMember } from '../support/factories';
@@ -111,6 +113,36 @@ describe('member timesheet', () => {
     const { period } = await manager.call(getMemberTimesheetEndpoint, { memberId: staff.id });
 
     expect(period.startDate).toBe('2026-06-22');
+  });
+});
+
+describe('own timesheet', () => {
+  test('defaults to the current period', async () => {
+    expect((await staff.call(getOwnTimesheetEndpoint, {})).period.startDate).toBe('2026-07-13');
+  });
+
+  test('includes a voided entry with the manager’s note', async () => {
+    await punchDay(staff, site, MONDAY);
+    await manager.call(voidTimeEntryEndpoint, { ...(await getEntryInput()), note: 'Day off' });
+
+    expect(await staff.call(getOwnTimesheetEndpoint, { date: MONDAY })).toMatchObject({
+      entries: [{ status: 'voided' }],
+      changes: [{ kind: 'voided', editorName: 'Dana Moss', note: 'Day off' }],
+    });
+  });
+
+  test('includes the entries at a site that the member has left', async () => {
+    await punchDay(twoSiteStaff, otherSite, MONDAY);
+    await server.database.deleteFrom('memberSites').where('siteId', '=', otherSite.id).execute();
+
+    expect((await twoSiteStaff.call(getOwnTimesheetEndpoint, { date: MONDAY })).entries).toHaveLength(1);
+  });
+
+  test('includes nothing of a coworker', async () => {
+    await punchDay(coworker, site, MONDAY);
+    await punchDay(coworker, site, MONDAY);
+
+    expect(await staff.call(getOwnTimesheetEndpoint, { date: MONDAY })).toMatchObject({ entries: [], conflicts: [] });
   });
 });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineCommand, defineQuery } from '../api';
 import { coordinatesSchema } from '../geo';
-import { dateSchema, emptyInputSchema, idSchema, instantSchema } from '../input';
+import { emptyInputSchema, idSchema, instantSchema } from '../input';
 
 export const timeEntryFlagSchema = z.enum(['off_site', 'no_location', 'forgotten_clock_out', 'clock_skew']);
 export type TimeEntryFlag = z.infer<typeof timeEntryFlagSchema>;
@@ -57,15 +57,6 @@ export const getTimeClockEndpoint = defineQuery({
   access: 'staff',
   isHomeSection: true,
   input: emptyInputSchema,
-  response: timeRecordsSchema,
-});
-
-export const getOwnTimesheetEndpoint = defineQuery({
-  name: 'getOwnTimesheet',
-  summary: 'Returns the caller’s entries and unresolved conflicts for the workweek that contains `date`.',
-  path: '/v1/time-clock/weeks/:date',
-  access: 'staff',
-  input: z.object({ date: dateSchema }),
   response: timeRecordsSchema,
 });
 

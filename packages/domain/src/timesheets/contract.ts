@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineAction, defineCommand, defineQuery, sharedFileSchema } from '../api';
 import { createRequiredTextSchema, dateSchema, emptyInputSchema, idSchema } from '../input';
-import { punchConflictSchema } from '../time-clock';
+import { punchConflictSchema, timeEntrySchema } from '../time-clock';
 import {
   dismissedPunchSchema,
   payPeriodSchema,
@@ -34,6 +34,24 @@ const exportScopeSchema = z.object({
   /** Omit it for all of the caller's sites. */
   siteId: idSchema.optional(),
 });
+
+const periodRecordsSchema = z.object({
+  period: payPeriodSchema,
+  conflicts: z.array(punchConflictSchema),
+  changes: z.array(timeEntryChangeSchema),
+  dismissedPunches: z.array(dismissedPunchSchema),
+});
+
+export const getOwnTimesheetEndpoint = defineQuery({
+  name: 'getOwnTimesheet',
+  summary: 'Returns the caller’s records at all sites for the period that contains `date`, or for the current one.',
+  path: '/v1/timesheet',
+  access: 'staff',
+  input: z.object({ date: dateSchema.optional() }),
+  /** `entries` is the input of `attributePay`, which the phone runs after it applies queued punches. */
+  response: periodRecordsSchema.extend({ entries: z.array(timeEntrySchema) }),
+});
+export type OwnTimesheet = z.infer<typeof getOwnTimesheetEndpoint.response>;
 
 export const getPaySettingsEndpoint = defineQuery({
   name: 'getPaySettings',
@@ -81,14 +99,10 @@ export const getMemberTimesheetEndpoint = defineQuery({
   path: '/v1/members/:memberId/timesheet',
   access: 'manager',
   input: z.object({ memberId: idSchema, date: dateSchema.optional() }),
-  response: z.object({
+  response: periodRecordsSchema.extend({
     /** `siteIds` holds the caller's sites at which the member works or has worked. */
     member: timesheetMemberSchema.extend({ siteIds: z.array(idSchema) }),
-    period: payPeriodSchema,
     entries: z.array(timesheetEntrySchema),
-    conflicts: z.array(punchConflictSchema),
-    changes: z.array(timeEntryChangeSchema),
-    dismissedPunches: z.array(dismissedPunchSchema),
   }),
 });
 export type MemberTimesheet = z.infer<typeof getMemberTimesheetEndpoint.response>;

@@ -11,75 +11,69 @@ import {
   getTimeClockEndpoint,
   startBreakEndpoint,
   type Membership,
-  type PunchOutcome,
   type SiteGeofence,
   type TimeEntry,
-  type TimeRecords,
 } from '@car-wash/domain';
-import { defineOutboxCommand } from '../../sync/command';
+import { defineOutboxCommand, type DefineUpdate, type QueryUpdate } from '../../sync/command';
 import { appendItem, updateItem } from '../../sync/list-updates';
 import { timeClockStrings } from './strings';
 
 export const TIME_CLOCK_PARTITION_KEY = 'time-clock';
 
 const UNKNOWN_GEOFENCE: SiteGeofence = { lat: null, lng: null, clockRadiusM: 0 };
-const punchOptions = { getPartitionKey: () => TIME_CLOCK_PARTITION_KEY, invalidates: [getOwnTimesheetEndpoint] };
+const punchOptions = { getPartitionKey: () => TIME_CLOCK_PARTITION_KEY };
 
 function getGeofence({ sites }: Membership, siteId: string): SiteGeofence {
   return sites.find(({ id }) => id === siteId) ?? UNKNOWN_GEOFENCE;
 }
 
-function updateEntry(
-  records: TimeRecords,
-  entryId: string,
-  applyPunch: (entry: TimeEntry) => PunchOutcome,
-): TimeRecords {
-  return { ...records, entries: updateItem(records.entries, entryId, (entry) => applyPunch(entry).entry) };
+/** Shows a punch in both queries that hold the member's entries. */
+function defineEntryUpdates<PendingCommand>(
+  defineUpdate: DefineUpdate<PendingCommand>,
+  applyPunch: (entries: TimeEntry[], command: PendingCommand, membership: Membership) => TimeEntry[],
+): QueryUpdate<PendingCommand>[] {
+  return [getTimeClockEndpoint, getOwnTimesheetEndpoint].map((query) =>
+    defineUpdate(query, (records, command, { membership }) => ({
+      ...records,
+      entries: applyPunch(records.entries, command, membership),
+    })),
+  );
 }
 
 export const clockInCommand = defineOutboxCommand(clockInEndpoint, {
   ...punchOptions,
   describe: (_command, language) => ({ title: timeClockStrings.translate(language, 'clockIn') }),
-  getUpdates: (defineUpdate) => [
-    defineUpdate(getTimeClockEndpoint, (records, { input, occurredAt }, { membership }) => {
+  getUpdates: (defineUpdate) =>
+    defineEntryUpdates(defineUpdate, (entries, { input, occurredAt }, membership) => {
       // With an entry open on another phone, the server stores this punch as a conflict.
-      if (findOpenEntry(records.entries)) return records;
-      return {
-        ...records,
-        entries: appendItem(records.entries, createOpenEntry(input, occurredAt, getGeofence(membership, input.siteId))),
-      };
+      if (findOpenEntry(entries)) return entries;
+      return appendItem(entries, createOpenEntry(input, occurredAt, getGeofence(membership, input.siteId)));
     }),
-  ],
 });
 
 export const startBreakCommand = defineOutboxCommand(startBreakEndpoint, {
   ...punchOptions,
   describe: (_command, language) => ({ title: timeClockStrings.translate(language, 'startBreak') }),
-  getUpdates: (defineUpdate) => [
-    defineUpdate(getTimeClockEndpoint, (records, { input, occurredAt }) =>
-      updateEntry(records, input.entryId, (entry) => applyBreakStart(entry, input.breakId, occurredAt)),
+  getUpdates: (defineUpdate) =>
+    defineEntryUpdates(defineUpdate, (entries, { input, occurredAt }) =>
+      updateItem(entries, input.entryId, (entry) => applyBreakStart(entry, input.breakId, occurredAt).entry),
     ),
-  ],
 });
 
 export const endBreakCommand = defineOutboxCommand(endBreakEndpoint, {
   ...punchOptions,
   describe: (_command, language) => ({ title: timeClockStrings.translate(language, 'endBreak') }),
-  getUpdates: (defineUpdate) => [
-    defineUpdate(getTimeClockEndpoint, (records, { input, occurredAt }) =>
-      updateEntry(records, input.entryId, (entry) => applyBreakEnd(entry, input.breakId, occurredAt)),
+  getUpdates: (defineUpdate) =>
+    defineEntryUpdates(defineUpdate, (entries, { input, occurredAt }) =>
+      updateItem(entries, input.entryId, (entry) => applyBreakEnd(entry, input.breakId, occurredAt).entry),
     ),
-  ],
 });
 
 export const clockOutCommand = defineOutboxCommand(clockOutEndpoint, {
   ...punchOptions,
   describe: (_command, language) => ({ title: timeClockStrings.translate(language, 'clockOut') }),
-  getUpdates: (defineUpdate) => [
-    defineUpdate(getTimeClockEndpoint, (records, { input, occurredAt }, { membership }) =>
-      updateEntry(records, input.entryId, (entry) =>
-        applyClockOut(entry, input, occurredAt, getGeofence(membership, entry.siteId)),
-      ),
+  getUpdates: (defineUpdate) =>
+    defineEntryUpdates(defineUpdate, (entries, { input, occurredAt }, membership) =>
+      updateItem(entries, input.entryId, (entry) => applyClockOut(entry, input, occurredAt, getGeofence(membership, entry.siteId)).entry),
     ),
-  ],
 });

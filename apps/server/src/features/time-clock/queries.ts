@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import type {
   Break,
   Coordinates,
-  InstantRange,
   PunchConflict,
   PunchConflictReason,
   PunchKind,
@@ -34,18 +33,6 @@ export interface Punch {
   leftAt?: string;
 }
 
-export function listOwnEntries(context: RequestContext, clockInRange: InstantRange): Promise<TimeEntry[]> {
-  return context.database
-    .selectFrom('timeEntries')
-    .select(TIME_ENTRY_COLUMNS)
-    .where('memberId', '=', context.member.id)
-    .where('status', '!=', 'voided')
-    .where('clockIn', '>=', clockInRange.start)
-    .where('clockIn', '<', clockInRange.end)
-    .orderBy('clockIn')
-    .execute();
-}
-
 /** Lists the caller's entries that started after `start`, and the open entry whatever its age. */
 export function listOwnRecentEntries(context: RequestContext, start: string): Promise<TimeEntry[]> {
   return context.database
@@ -58,14 +45,13 @@ export function listOwnRecentEntries(context: RequestContext, start: string): Pr
     .execute();
 }
 
-export function listOwnConflicts(context: RequestContext, start: string, end?: string): Promise<PunchConflict[]> {
+export function listOwnConflicts(context: RequestContext, start: string): Promise<PunchConflict[]> {
   return context.database
     .selectFrom('punchConflicts')
     .select(['id', 'entryId', 'siteId', 'kind', 'occurredAt', 'reason'])
     .where('memberId', '=', context.member.id)
     .where('resolvedAt', 'is', null)
     .where('occurredAt', '>=', start)
-    .where('occurredAt', '<', end ?? 'infinity')
     .orderBy('occurredAt')
     .execute();
 }

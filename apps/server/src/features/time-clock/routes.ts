@@ -6,10 +6,7 @@ import {
   clockInEndpoint,
   clockOutEndpoint,
   endBreakEndpoint,
-  getInstantRange,
-  getOwnTimesheetEndpoint,
   getTimeClockEndpoint,
-  getWorkweekOfDate,
   MINUTES_PER_DAY,
   startBreakEndpoint,
 } from '@car-wash/domain';
@@ -17,7 +14,7 @@ import { InvalidInputError } from '../../http/errors';
 import { createRoute } from '../../http/route';
 import type { ServerFeature } from '../feature';
 import { getSite } from '../workspace/queries';
-import { listOwnConflicts, listOwnEntries, listOwnRecentEntries } from './queries';
+import { listOwnConflicts, listOwnRecentEntries } from './queries';
 import { recordClockIn, recordEntryPunch } from './service';
 
 /** Covers the current workweek in any timezone. */
@@ -28,15 +25,6 @@ export const timeClockFeature: ServerFeature = {
     createRoute(getTimeClockEndpoint, async (context) => {
       const start = addMinutes(context.now, -RECENT_DAY_COUNT * MINUTES_PER_DAY);
       return { entries: await listOwnRecentEntries(context, start), conflicts: await listOwnConflicts(context, start) };
-    }),
-
-    createRoute(getOwnTimesheetEndpoint, async (context, { date }) => {
-      const { payPeriodStartDay, timezone } = context.workspace;
-      const range = getInstantRange(getWorkweekOfDate(date, payPeriodStartDay), timezone);
-      return {
-        entries: await listOwnEntries(context, range),
-        conflicts: await listOwnConflicts(context, range.start, range.end),
-      };
     }),
 
     createRoute(clockInEndpoint, (context, input) => recordClockIn(context, { kind: 'clock_in', ...input })),

@@ -26,10 +26,12 @@ import { loadPayCalendar, updatePaySettings } from './pay-calendar';
 import { exportPayroll, getPayrollReadiness } from './payroll-export';
 import { listPendingTimesheets } from './pending-timesheets';
 import { MANAGER_TIME_QUERIES } from './timesheet-events';
-import { getMemberTimesheet, listTimesheets } from './timesheets';
+import { getMemberTimesheet, getOwnTimesheet, listTimesheets } from './timesheets';
 
 export const timesheetsFeature: ServerFeature = {
   routes: [
+    createRoute(getOwnTimesheetEndpoint, (context, { date }) => getOwnTimesheet(context, date)),
+
     createRoute(getPaySettingsEndpoint, async (context) => {
       const { currentRules, snapshots } = await loadPayCalendar(context);
       return { ...currentRules, lockedThroughDate: snapshots.at(-1)?.endDate ?? null };

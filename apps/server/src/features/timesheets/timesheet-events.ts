@@ -6,6 +6,7 @@ import {
   getPayPeriodOfInstant,
   getPayrollReadinessEndpoint,
   getTimeClockEndpoint,
+  listAttendanceEndpoint,
   listPendingTimesheetsEndpoint,
   listTimesheetsEndpoint,
   type LocalizedText,
@@ -16,6 +17,7 @@ import { notifyMembers } from '../notifications/notify-members';
 import { loadPayCalendar } from './pay-calendar';
 
 export const MANAGER_TIME_QUERIES = [
+  listAttendanceEndpoint,
   listPendingTimesheetsEndpoint,
   listTimesheetsEndpoint,
   getMemberTimesheetEndpoint,

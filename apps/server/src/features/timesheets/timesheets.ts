@@ -13,6 +13,7 @@ import {
   sumPay,
   type EntryWithPay,
   type MemberTimesheet,
+  type OwnTimesheet,
   type PayPeriod,
   type PunchConflict,
   type TimeEntry,
@@ -54,7 +55,7 @@ export async function listVisibleConflicts(context: RequestContext, memberIds: s
 }
 
 /** Keeps the shifts that have a punch in `period` or concern one of its `entries`, each with all its punches. */
-export function filterPeriodConflicts(
+function filterPeriodConflicts(
   period: PayPeriod,
   entries: TimeEntry[],
   conflicts: PunchConflict[],
@@ -149,5 +150,20 @@ export async function getMemberTimesheet(
     conflicts: filterPeriodConflicts(period, entries, conflicts),
     changes: await listEntryChanges(context, entries),
     dismissedPunches: filterVisibleRows(context, await listDismissedPunches(context, memberId, period)),
+  };
+}
+
+export async function getOwnTimesheet(context: RequestContext, date: string | undefined): Promise<OwnTimesheet> {
+  const memberId = context.member.id;
+  const calendar = await loadPayCalendar(context);
+  const period = date ? getPayPeriod(calendar, date) : getPayPeriodOfInstant(calendar, context.now);
+  const entries = await listWorkweekEntries(context, [memberId], period);
+
+  return {
+    period,
+    entries,
+    conflicts: filterPeriodConflicts(period, entries, await listUnresolvedConflicts(context, [memberId])),
+    changes: await listEntryChanges(context, entries),
+    dismissedPunches: await listDismissedPunches(context, memberId, period),
   };
 }

@@ -1,1 +1,1 @@
-export { TimesheetScreen as default } from '../../../features/time-clock/timesheet-screen';
+export { OwnTimesheetScreen as default } from '../../../features/timesheets/own-timesheet-screen';

@@ -1,0 +1,1 @@
+export { PaySettingsScreen as default } from '../../../features/timesheets/pay-settings-screen';

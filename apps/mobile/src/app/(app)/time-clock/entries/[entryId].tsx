@@ -1,0 +1,1 @@
+export { OwnEntryScreen as default } from '../../../../features/timesheets/own-entry-screen';

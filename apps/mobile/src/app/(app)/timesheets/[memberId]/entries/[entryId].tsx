@@ -1,0 +1,1 @@
+export { MemberEntryScreen as default } from '../../../../../features/timesheets/member-entry-screen';

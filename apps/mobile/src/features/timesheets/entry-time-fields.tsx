@@ -1,0 +1,106 @@
+import { addDays, getDaysBetween, MAX_BREAKS_PER_ENTRY } from '@car-wash/domain';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useDevice } from '../../device/context';
+import { useFormat, useStrings } from '../../i18n';
+import { DateField, FormField, HStack, IconButton, RowGroup, Section, SPACING, SwitchRow, Text, TimeField, VStack, type ZodForm } from '../../ui';
+import type { EntryFormOutput, EntryFormValues } from './entry-form-schema';
+import { timesheetStrings } from './strings';
+
+type EntryForm = ZodForm<EntryFormValues, EntryFormOutput>;
+
+export function ClockFields({ form, canBeOpen }: { form: EntryForm; canBeOpen: boolean }): ReactElement {
+  const t = useStrings(timesheetStrings);
+  const today = useFormat().getToday();
+  const isOpen = useWatch({ control: form.control, name: 'isOpen' });
+
+  function moveClockOutDate(newClockInDate: string): void {
+    const { clockInDate, clockOutDate } = form.getValues();
+    form.setValue('clockOutDate', addDays(clockOutDate, getDaysBetween(clockInDate, newClockInDate)));
+  }
+
+  return (
+    <>
+      <HStack align="flex-start" gap="md">
+        <VStack fills>
+          <FormField form={form} name="clockInDate">
+            {(field) => (
+              <DateField
+                {...field}
+                label={t('clockInDate')}
+                maximumDate={today}
+                onChange={(date) => {
+                  moveClockOutDate(date);
+                  field.onChange(date);
+                }}
+              />
+            )}
+          </FormField>
+        </VStack>
+        <VStack fills>
+          <FormField form={form} name="clockInTime">
+            {(field) => <TimeField {...field} label={t('clockInTime')} />}
+          </FormField>
+        </VStack>
+      </HStack>
+      {!isOpen && (
+        <HStack align="flex-start" gap="md">
+          <VStack fills>
+            <FormField form={form} name="clockOutDate">
+              {(field) => <DateField {...field} label={t('clockOutDate')} maximumDate={today} />}
+            </FormField>
+          </VStack>
+          <VStack fills>
+            <FormField form={form} name="clockOutTime">
+              {(field) => <TimeField {...field} label={t('clockOutTime')} />}
+            </FormField>
+          </VStack>
+        </HStack>
+      )}
+      {canBeOpen && (
+        <RowGroup>
+          <FormField form={form} name="isOpen">
+            {({ value, onChange }) => <SwitchRow title={t('runningTime')} value={value} onChange={onChange} />}
+          </FormField>
+        </RowGroup>
+      )}
+    </>
+  );
+}
+
+export function BreakFields({ form, paidBreakLimitMinutes }: { form: EntryForm; paidBreakLimitMinutes: number }): ReactElement {
+  const t = useStrings(timesheetStrings);
+  const { system } = useDevice();
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'breaks' });
+  const addBreak = (): void => append({ id: system.generateUuid(), startTime: '', endTime: null }, { shouldFocus: false });
+
+  return (
+    <Section title={t('breaks')} action={fields.length < MAX_BREAKS_PER_ENTRY ? { label: t('addBreak'), onPress: addBreak } : undefined}>
+      {fields.map(({ id }, index) => (
+        <HStack key={id} align="flex-start">
+          <VStack fills>
+            <FormField form={form} name={`breaks.${index}.startTime`}>
+              {(field) => <TimeField {...field} label={t('breakStart')} />}
+            </FormField>
+          </VStack>
+          <VStack fills>
+            <FormField form={form} name={`breaks.${index}.endTime`}>
+              {(field) => <TimeField {...field} label={t('breakEnd')} />}
+            </FormField>
+          </VStack>
+          <VStack style={styles.removeButton}>
+            <IconButton icon={X} color="textMuted" label={t('removeBreak')} onPress={() => remove(index)} />
+          </VStack>
+        </HStack>
+      ))}
+      <Text variant="caption" color="textMuted">
+        {fields.length === 0 ? t('noBreaks') : t('paidBreakHint', { minutes: paidBreakLimitMinutes })}
+      </Text>
+    </Section>
+  );
+}
+
+// The offset skips the labels of the fields beside the button.
+const styles = StyleSheet.create({ removeButton: { marginTop: SPACING.xxxl, marginHorizontal: -SPACING.sm } });

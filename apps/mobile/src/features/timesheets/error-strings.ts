@@ -1,0 +1,38 @@
+import { defineErrorStrings } from '../../i18n';
+
+defineErrorStrings(
+  {
+    stale_time_entry: 'Someone changed this entry after you opened it. Open it again to see the latest.',
+    time_entry_overlap: 'These times overlap another entry of this person, here or at another site.',
+    time_entry_approved: 'This entry is approved. Reopen it first.',
+    time_entry_voided: 'This entry was voided.',
+    time_entry_not_ended: 'This entry hasn’t ended yet. Correct its times first.',
+    time_entry_not_approved: 'This entry isn’t approved.',
+    punch_conflict_resolved: 'Someone already resolved these punches.',
+    pay_period_not_started: 'This pay period hasn’t started yet.',
+    clock_out_before_clock_in: 'End after the clock-in',
+    entry_too_long: 'The limit is 48 hours',
+    break_end_required: 'Choose when it ended',
+    break_end_before_start: 'End after the start',
+    break_outside_entry: 'Keep it within the entry',
+    breaks_overlap: 'It overlaps another break',
+    whole_minutes: 'Enter whole minutes',
+  },
+  {
+    stale_time_entry: 'Alguien cambió este registro después de que lo abriste. Ábrelo de nuevo para ver lo último.',
+    time_entry_overlap: 'Este horario coincide con otro registro de esta persona, aquí o en otra sucursal.',
+    time_entry_approved: 'Este registro está aprobado. Reábrelo primero.',
+    time_entry_voided: 'Este registro fue anulado.',
+    time_entry_not_ended: 'Este registro aún no termina. Corrige su horario primero.',
+    time_entry_not_approved: 'Este registro no está aprobado.',
+    punch_conflict_resolved: 'Alguien ya resolvió estos registros.',
+    pay_period_not_started: 'Este periodo de pago aún no empieza.',
+    clock_out_before_clock_in: 'Debe ser después de la entrada',
+    entry_too_long: 'El límite es de 48 horas',
+    break_end_required: 'Elige cuándo terminó',
+    break_end_before_start: 'Debe ser después del inicio',
+    break_outside_entry: 'Debe estar dentro del registro',
+    breaks_overlap: 'Coincide con otro descanso',
+    whole_minutes: 'Escribe minutos enteros',
+  },
+);

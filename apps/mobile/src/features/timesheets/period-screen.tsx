@@ -1,0 +1,112 @@
+import { listPayPeriodDates, listTimesheetsEndpoint, sumPay, type PayPeriod, type TimesheetSummary } from '@car-wash/domain';
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+import { useFormat, useStrings } from '../../i18n';
+import { Avatar, EmptyState, Pill, QueryList, Row, Screen, Skeleton, Text } from '../../ui';
+import { RoleGuard, sessionStrings, SwitchSiteSheet, useCurrentSite, useEndpointQuery } from '../session';
+import { timeClockStrings } from '../time-clock/strings';
+import { BulkApprovalButton } from './bulk-approval-button';
+import { FlagPill } from './entry-pills';
+import { DailyHoursChart, OvertimePill, PayCard } from './pay-card';
+import { PayPeriodNavigator } from './pay-period';
+import { payrollStrings } from './payroll-strings';
+import { timesheetStrings } from './strings';
+import { formatMilliseconds } from './timesheet';
+
+function SummaryRow({ summary, date }: { summary: TimesheetSummary; date: string }): ReactElement {
+  const t = useStrings(timesheetStrings);
+  const tClock = useStrings(timeClockStrings);
+  const { member, pay, flags, approvedCount, unapprovedCount, openCount } = summary;
+  const isFullyApproved = approvedCount > 0 && unapprovedCount + openCount === 0;
+  const hasPills = flags.length > 0 || pay.regularMs < pay.paidMs || member.isDeactivated;
+
+  function getCaption(): string {
+    if (unapprovedCount > 0) return t('toApprove', { count: unapprovedCount });
+    if (openCount > 0) return tClock('onTheClock');
+    return t(isFullyApproved ? 'allApproved' : 'noHoursCaption');
+  }
+
+  return (
+    <Row
+      leading={<Avatar member={member} />}
+      title={member.name}
+      caption={getCaption()}
+      captionColor={isFullyApproved ? 'success' : 'textMuted'}
+      trailing={
+        <Text variant="bodyStrong" isTabular>
+          {formatMilliseconds(pay.workedMs)}
+        </Text>
+      }
+      onPress={() => router.push({ pathname: '/timesheets/[memberId]', params: { memberId: member.id, date } })}
+    >
+      {hasPills && (
+        <>
+          {flags.map((flag) => (
+            <FlagPill key={flag} flag={flag} />
+          ))}
+          <OvertimePill pay={pay} />
+          {member.isDeactivated && <Pill label={t('formerMember')} />}
+        </>
+      )}
+    </Row>
+  );
+}
+
+function TeamPayCard({ period, timesheets }: { period: PayPeriod; timesheets: TimesheetSummary[] }): ReactElement {
+  const tClock = useStrings(timeClockStrings);
+  const pay = sumPay(timesheets);
+  const dailyPaidMs = listPayPeriodDates(period).map((_date, index) =>
+    timesheets.reduce((total, summary) => total + (summary.dailyPaidMs[index] ?? 0), 0),
+  );
+  return (
+    <PayCard label={tClock('totalWorked')} pay={pay} badge={<OvertimePill pay={pay} />}>
+      <DailyHoursChart period={period} dailyPaidMs={dailyPaidMs} />
+    </PayCard>
+  );
+}
+
+function PeriodContent(): ReactElement {
+  const t = useStrings(timesheetStrings);
+  const tPayroll = useStrings(payrollStrings);
+  const tSession = useStrings(sessionStrings);
+  const { site, activeSites } = useCurrentSite();
+  const [date, setDate] = useState(useFormat().getToday);
+  const [isSwitchingSite, setIsSwitchingSite] = useState(false);
+  const query = useEndpointQuery(listTimesheetsEndpoint, { siteId: site.id, date });
+  const approvableEntries = query.data?.timesheets.flatMap((summary) => summary.approvableEntries) ?? [];
+
+  return (
+    <Screen
+      isScrollable={false}
+      title={t('title')}
+      subtitle={site.name}
+      actions={[
+        activeSites.length > 1 && { label: tSession('switchSite'), icon: MapPin, onPress: () => setIsSwitchingSite(true) },
+        { label: tPayroll('exportTitle'), icon: Share, onPress: () => router.push({ pathname: '/timesheets/export', params: { date } }) },
+      ]}
+      toolbar={<PayPeriodNavigator period={query.data?.period} date={date} onChange={setDate} />}
+      footer={approvableEntries.length > 0 && <BulkApprovalButton entries={approvableEntries} needsConfirmation />}
+    >
+      <QueryList
+        query={query}
+        getItems={({ timesheets }) => timesheets.map((summary) => ({ id: summary.member.id, summary }))}
+        renderItem={({ summary }) => <SummaryRow summary={summary} date={date} />}
+        header={query.data?.timesheets.some(({ pay }) => pay.paidMs > 0) && <TeamPayCard {...query.data} />}
+        skeleton={<Skeleton hasSummary />}
+        empty={<EmptyState icon={CalendarClock} title={t('noHours')} />}
+      />
+      {isSwitchingSite && <SwitchSiteSheet onClose={() => setIsSwitchingSite(false)} />}
+    </Screen>
+  );
+}
+
+export function PeriodScreen(): ReactElement {
+  return (
+    <RoleGuard minimumRole="manager">
+      <PeriodContent />
+    </RoleGuard>
+  );
+}
