@@ -1,5 +1,5 @@
-import { getMemberTimesheetEndpoint } from '@car-wash/domain';
 import { defineScreenshots } from '../support/screenshot-test';
+import { getMemberTimesheetEndpoint } from '@car-wash/domain';
 
 const MEMBER_ROUTE = '/timesheets/[memberId]';
 const ENTRY_ROUTE = '/timesheets/[memberId]/entries/[entryId]';
@@ -10,7 +10,10 @@ const createMemberUrl = (personKey, dayOffset) => (demo) =>
 
 async function findEntryId(demo, personKey, dayOffset) {
   const date = demo.getDate(dayOffset);
-  const { entries } = await demo.members.olivia.call(getMemberTimesheetEndpoint, { memberId: demo.members[personKey].id, date });
+  const { entries } = await demo.members.olivia.call(getMemberTimesheetEndpoint, {
+    memberId: demo.members[personKey].id,
+    date,
+  });
   return entries.find((entry) => entry.date === date).id;
 }
 
@@ -28,12 +31,38 @@ defineScreenshots('timesheets', [
   { name: 'member', route: MEMBER_ROUTE, url: createMemberUrl('luis', 0), member: 'dana', hasDark: true },
   { name: 'member-overtime', route: MEMBER_ROUTE, url: createMemberUrl('luis', -7), member: 'dana' },
   { name: 'member-conflict', route: MEMBER_ROUTE, url: createMemberUrl('jo', -2), member: 'dana' },
-  { name: 'member-conflict-spanish', route: MEMBER_ROUTE, url: createMemberUrl('jo', -2), member: 'dana', language: 'es', height: 1100 },
+  {
+    name: 'member-conflict-spanish',
+    route: MEMBER_ROUTE,
+    url: createMemberUrl('jo', -2),
+    member: 'dana',
+    language: 'es',
+    height: 1100,
+  },
   { name: 'member-empty', route: MEMBER_ROUTE, url: createMemberUrl('jo', -40), member: 'dana' },
   { name: 'entry', route: ENTRY_ROUTE, url: createEntryUrl('luis', -1), member: 'dana' },
-  { name: 'entry-history', route: ENTRY_ROUTE, url: createEntryUrl('luis', -2), member: 'dana', hasDark: true, height: 1000 },
-  { name: 'entry-void', route: ENTRY_ROUTE, url: createEntryUrl('luis', -1), member: 'dana', act: (phone) => phone.press('Void entry') },
-  { name: 'form', route: FORM_ROUTE, url: createEntryUrl('luis', -1), member: 'dana', act: (phone) => phone.press(/^Edit$/) },
+  {
+    name: 'entry-history',
+    route: ENTRY_ROUTE,
+    url: createEntryUrl('luis', -2),
+    member: 'dana',
+    hasDark: true,
+    height: 1000,
+  },
+  {
+    name: 'entry-void',
+    route: ENTRY_ROUTE,
+    url: createEntryUrl('luis', -1),
+    member: 'dana',
+    act: (phone) => phone.press('Void entry'),
+  },
+  {
+    name: 'form',
+    route: FORM_ROUTE,
+    url: createEntryUrl('luis', -1),
+    member: 'dana',
+    act: (phone) => phone.press(/^Edit$/),
+  },
   {
     name: 'form-spanish',
     route: FORM_ROUTE,
@@ -53,7 +82,13 @@ defineScreenshots('timesheets', [
       await phone.press('Save entry');
     },
   },
-  { name: 'form-new', route: FORM_ROUTE, url: createMemberUrl('ana', 0), member: 'olivia', act: (phone) => phone.press('Add entry') },
+  {
+    name: 'form-new',
+    route: FORM_ROUTE,
+    url: createMemberUrl('ana', 0),
+    member: 'olivia',
+    act: (phone) => phone.press('Add entry'),
+  },
   { name: 'export', route: '/timesheets/export', member: 'olivia' },
   { name: 'export-spanish', route: '/timesheets/export', member: 'dana', language: 'es', height: 900 },
   { name: 'export-ready', route: '/timesheets/export', member: 'dana', act: (phone) => phone.press('Previous') },

@@ -34,6 +34,7 @@ async function punchShift(clockIn, clockOut) {
 
 const punchDay = (date, startTime, endTime) =>
   punchShift(backend.getTestInstant(`${date} ${startTime}`), backend.getTestInstant(`${date} ${endTime}`));
+const getEntryRow = (day) => screen.getByRole('button', { name: day });
 const getTimesheet = (date) => manager.call(getMemberTimesheetEndpoint, { memberId: staff.id, date });
 
 async function shortenEntry(date) {
@@ -61,14 +62,14 @@ async function workOfflineOn(date) {
 test('queued punches show on the member’s timesheet with their paid break', async () => {
   await workOfflineOn('2026-07-14');
 
-  expect(await screen.findByRole('button', { name: /Tue, Jul 14.*Sending.*3 h 45 m/ })).toBeOnTheScreen();
+  await waitFor(() => expect(getEntryRow('Tue, Jul 14')).toHaveTextContent(/Sending.*3 h 45 m/));
   expect(screen.getByText('4 h 0 m')).toBeOnTheScreen();
 });
 
 test('queued punches show after the cached pay period has ended', async () => {
   await workOfflineOn('2026-07-20');
 
-  expect(await screen.findByRole('button', { name: /Mon, Jul 20.*3 h 45 m/ })).toBeOnTheScreen();
+  await waitFor(() => expect(getEntryRow('Mon, Jul 20')).toHaveTextContent(/3 h 45 m/));
 });
 
 test('the member reads the old values and the note of an edit', async () => {
@@ -119,7 +120,7 @@ test('the timesheet stays on its period after the last approval in it', async ()
 
   await press('Approve 1 unflagged entry');
 
-  expect(await screen.findByRole('button', { name: /Mon, Jul 6.*Approved/ })).toBeOnTheScreen();
+  await waitFor(() => expect(getEntryRow('Mon, Jul 6')).toHaveTextContent(/Approved/));
 });
 
 test('a manager adds the punches of a deactivated member as an entry', async () => {
@@ -131,7 +132,7 @@ test('a manager adds the punches of a deactivated member as an entry', async () 
   await fillField('Reason', 'Last shift');
   await press('Save entry');
 
-  expect(await screen.findByRole('button', { name: /Mon, Jul 13.*Added by Dana.*8 h 0 m/ })).toBeOnTheScreen();
+  await waitFor(() => expect(getEntryRow('Mon, Jul 13')).toHaveTextContent(/Added by Dana.*8 h 0 m/));
   expect(screen.queryByText('Punches not counted yet')).toBeNull();
 });
 
@@ -165,5 +166,8 @@ test('the owner saves two-week periods with their first date', async () => {
   await press('Save');
 
   await screen.findByText('Pay settings saved');
-  expect(await owner.call(getPaySettingsEndpoint, {})).toMatchObject({ payPeriodWeekCount: 2, payPeriodFirstDate: '2026-07-06' });
+  expect(await owner.call(getPaySettingsEndpoint, {})).toMatchObject({
+    payPeriodWeekCount: 2,
+    payPeriodFirstDate: '2026-07-06',
+  });
 });

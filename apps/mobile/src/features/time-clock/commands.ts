@@ -74,6 +74,10 @@ export const clockOutCommand = defineOutboxCommand(clockOutEndpoint, {
   describe: (_command, language) => ({ title: timeClockStrings.translate(language, 'clockOut') }),
   getUpdates: (defineUpdate) =>
     defineEntryUpdates(defineUpdate, (entries, { input, occurredAt }, membership) =>
-      updateItem(entries, input.entryId, (entry) => applyClockOut(entry, input, occurredAt, getGeofence(membership, entry.siteId)).entry),
+      updateItem(
+        entries,
+        input.entryId,
+        (entry) => applyClockOut(entry, input, occurredAt, getGeofence(membership, entry.siteId)).entry,
+      ),
     ),
 });

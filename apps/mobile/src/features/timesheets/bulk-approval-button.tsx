@@ -22,7 +22,12 @@ export function BulkApprovalButton({ entries, needsConfirmation, onApprove }: Bu
   const label = t('approveUnflagged', { count: entries.length });
 
   async function approveEntries(): Promise<void> {
-    const confirmation = { title: t('approveTeamTitle'), message: t('approveTeamMessage'), confirmLabel: label, icon: Check };
+    const confirmation = {
+      title: t('approveTeamTitle'),
+      message: t('approveTeamMessage'),
+      confirmLabel: label,
+      icon: Check,
+    };
     if (needsConfirmation && !(await confirm(confirmation))) return;
 
     onApprove?.();
@@ -31,5 +36,12 @@ export function BulkApprovalButton({ entries, needsConfirmation, onApprove }: Bu
     showSuccess(t('approvedEntries', { count: entries.length }));
   }
 
-  return <Button icon={Check} label={isOnline ? label : t('approvalNeedsConnection')} isDisabled={!isOnline} onPress={approveEntries} />;
+  return (
+    <Button
+      icon={Check}
+      label={isOnline ? label : t('approvalNeedsConnection')}
+      isDisabled={!isOnline}
+      onPress={approveEntries}
+    />
+  );
 }

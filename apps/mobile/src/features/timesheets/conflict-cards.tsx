@@ -62,7 +62,13 @@ export function DismissedPunchesCard({ group }: { group: PunchGroup<DismissedPun
   const { resolverName, note } = group.lastPunch;
   return (
     <Card>
-      <PunchGroupSummary group={group} icon={Ban} tone="neutral" title={t('dismissedBy', { name: resolverName })} caption={note} />
+      <PunchGroupSummary
+        group={group}
+        icon={Ban}
+        tone="neutral"
+        title={t('dismissedBy', { name: resolverName })}
+        caption={note}
+      />
     </Card>
   );
 }
@@ -75,7 +81,12 @@ interface ConflictCardProps {
   onDismiss: () => void;
 }
 
-export function ConflictCard({ group, timesheet: { member, entries }, onOpenForm, onDismiss }: ConflictCardProps): ReactElement {
+export function ConflictCard({
+  group,
+  timesheet: { member, entries },
+  onOpenForm,
+  onDismiss,
+}: ConflictCardProps): ReactElement {
   const t = useStrings(timesheetStrings);
   const isOnline = useIsOnline();
   const { writeOnline } = useRuntime();
@@ -97,25 +108,38 @@ export function ConflictCard({ group, timesheet: { member, entries }, onOpenForm
 
   return (
     <Card>
-      <PunchGroupSummary group={group} icon={ClockAlert} tone="warning" title={t('conflictTitle')} caption={t(group.firstPunch.reason)} />
+      <PunchGroupSummary
+        group={group}
+        icon={ClockAlert}
+        tone="warning"
+        title={t('conflictTitle')}
+        caption={t(group.firstPunch.reason)}
+      />
       <VStack>
         {relatedEntry && (
           <Button
             size="compact"
             variant="secondary"
             label={t(relatedEntry.status === 'approved' ? 'reopenAndMergePunches' : 'mergePunches')}
-isDisabled={!isOnline}
+            isDisabled={!isOnline}
             onPress={() => mergeIntoEntry(relatedEntry)}
           />
         )}
         <HStack align="stretch">
-          <Button fills size="compact" variant="neutral" label={t('dismiss')} isDisabled={!isOnline} onPress={() => setIsDismissing(true)} />
+          <Button
+            fills
+            size="compact"
+            variant="neutral"
+            label={t('dismiss')}
+            isDisabled={!isOnline}
+            onPress={() => setIsDismissing(true)}
+          />
           <Button
             fills
             size="compact"
             variant={relatedEntry ? 'neutral' : 'secondary'}
             label={t('addPunches')}
- isDisabled={!isOnline}
+            isDisabled={!isOnline}
             onPress={() => onOpenForm()}
           />
         </HStack>

@@ -39,7 +39,13 @@ export function MissingEntryState(): ReactElement {
   );
 }
 
-function PunchRows({ entry, paidBreakLimitMinutes }: { entry: EntryWithPay; paidBreakLimitMinutes: number }): ReactElement {
+function PunchRows({
+  entry,
+  paidBreakLimitMinutes,
+}: {
+  entry: EntryWithPay;
+  paidBreakLimitMinutes: number;
+}): ReactElement {
   const t = useStrings(timesheetStrings);
   const tClock = useStrings(timeClockStrings);
   const format = useFormat();
@@ -68,7 +74,9 @@ function PunchRows({ entry, paidBreakLimitMinutes }: { entry: EntryWithPay; paid
             key={id}
             icon={Coffee}
             iconTone="neutral"
-            title={end ? tClock('break', { duration: formatDuration(getMinutesBetween(start, end)) }) : tClock('onBreak')}
+            title={
+              end ? tClock('break', { duration: formatDuration(getMinutesBetween(start, end)) }) : tClock('onBreak')
+            }
             caption={formatTimeSpan(start, end)}
             trailing={end && <Pill tone={isPaid ? 'success' : 'neutral'} label={t(isPaid ? 'paid' : 'unpaid')} />}
           />
@@ -87,7 +95,13 @@ function PunchRows({ entry, paidBreakLimitMinutes }: { entry: EntryWithPay; paid
   );
 }
 
-export function EntryDetails({ timesheet, entry }: { timesheet: Timesheet; entry: EntryWithPay | undefined }): ReactElement {
+export function EntryDetails({
+  timesheet,
+  entry,
+}: {
+  timesheet: Timesheet;
+  entry: EntryWithPay | undefined;
+}): ReactElement {
   const t = useStrings(timesheetStrings);
   const now = useNow();
   if (!entry) return <MissingEntryState />;

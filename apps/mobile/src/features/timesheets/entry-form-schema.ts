@@ -42,7 +42,9 @@ export function createEntryFormSchema(
     const clockOutTime = fields.isOpen ? null : fields.clockOutTime;
     const times = convertLocalEntryTimes({ ...fields, clockOutTime }, timezone, originalValues);
     const problems =
-      !fields.isOpen && clockOutTime === null ? { clockOut: 'required' } : getEntryTimeProblems(times, systemClock.getNow());
+      !fields.isOpen && clockOutTime === null
+        ? { clockOut: 'required' }
+        : getEntryTimeProblems(times, systemClock.getNow());
     for (const [path, code] of Object.entries(problems)) {
       context.addIssue({ code: 'custom', path: getFieldPath(path), message: code });
     }

@@ -34,19 +34,32 @@ interface EntryFormProps {
   punchGroup?: PunchGroup;
 }
 
-function useDefaultValues({ timesheet, entry }: EntryFormProps, original: TimeEntryValues | undefined): EntryFormValues {
+function useDefaultValues(
+  { timesheet, entry }: EntryFormProps,
+  original: TimeEntryValues | undefined,
+): EntryFormValues {
   const { member, period } = timesheet;
   const now = useDevice().systemClock.getNow();
   const today = useFormat().getToday();
   const currentSiteId = useCurrentSite().site.id;
 
   if (original) {
-    const isOpen = entry !== undefined && original.clockOut === null && !isClockOutProbablyForgotten(entry, now, period.timezone);
+    const isOpen =
+      entry !== undefined && original.clockOut === null && !isClockOutProbablyForgotten(entry, now, period.timezone);
     return { ...getLocalEntryTimes(original, period.timezone), siteId: original.siteId, isOpen, note: '' };
   }
   const date = today < period.endDate ? today : period.endDate;
   const siteId = member.siteIds.includes(currentSiteId) ? currentSiteId : (member.siteIds[0] ?? '');
-  return { siteId, clockInDate: date, clockInTime: '', clockOutDate: date, clockOutTime: null, isOpen: false, breaks: [], note: '' };
+  return {
+    siteId,
+    clockInDate: date,
+    clockInTime: '',
+    clockOutDate: date,
+    clockOutTime: null,
+    isOpen: false,
+    breaks: [],
+    note: '',
+  };
 }
 
 function EntryForm(props: EntryFormProps): ReactElement {
@@ -61,7 +74,10 @@ function EntryForm(props: EntryFormProps): ReactElement {
   const { showSuccess } = useFeedback();
   const [entryId] = useState(() => entry?.id ?? system.generateUuid());
   const originalValues = punchGroup ? mergePunchGroup(punchGroup, entry) : entry;
-  const form = useZodForm(createEntryFormSchema(period.timezone, systemClock, originalValues), useDefaultValues(props, originalValues));
+  const form = useZodForm(
+    createEntryFormSchema(period.timezone, systemClock, originalValues),
+    useDefaultValues(props, originalValues),
+  );
   const siteOptions = member.siteIds.map((siteId) => ({ value: siteId, label: getSiteName(siteId) }));
 
   async function saveEntry(values: EntryFormOutput): Promise<void> {
@@ -107,7 +123,9 @@ function EntryFormLoader(): ReactElement {
   if (!timesheet && query.data) setTimesheet(query.data);
 
   const entry = timesheet?.entries.find(({ id }) => id === entryId);
-  const punchGroup = groupPunches(timesheet?.conflicts ?? []).find(({ firstPunch }) => firstPunch.entryId === conflictEntryId);
+  const punchGroup = groupPunches(timesheet?.conflicts ?? []).find(
+    ({ firstPunch }) => firstPunch.entryId === conflictEntryId,
+  );
   if (!timesheet || !isReviewer || (entryId && !entry) || (conflictEntryId && !punchGroup)) {
     return (
       <Screen needsConnection title={t('entry')}>

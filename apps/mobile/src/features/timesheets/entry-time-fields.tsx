@@ -5,7 +5,20 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDevice } from '../../device/context';
 import { useFormat, useStrings } from '../../i18n';
-import { DateField, FormField, HStack, IconButton, RowGroup, Section, SPACING, SwitchRow, Text, TimeField, VStack, type ZodForm } from '../../ui';
+import {
+  DateField,
+  FormField,
+  HStack,
+  IconButton,
+  RowGroup,
+  Section,
+  SPACING,
+  SwitchRow,
+  Text,
+  TimeField,
+  VStack,
+  type ZodForm,
+} from '../../ui';
 import type { EntryFormOutput, EntryFormValues } from './entry-form-schema';
 import { timesheetStrings } from './strings';
 
@@ -70,14 +83,24 @@ export function ClockFields({ form, canBeOpen }: { form: EntryForm; canBeOpen: b
   );
 }
 
-export function BreakFields({ form, paidBreakLimitMinutes }: { form: EntryForm; paidBreakLimitMinutes: number }): ReactElement {
+export function BreakFields({
+  form,
+  paidBreakLimitMinutes,
+}: {
+  form: EntryForm;
+  paidBreakLimitMinutes: number;
+}): ReactElement {
   const t = useStrings(timesheetStrings);
   const { system } = useDevice();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'breaks' });
-  const addBreak = (): void => append({ id: system.generateUuid(), startTime: '', endTime: null }, { shouldFocus: false });
+  const addBreak = (): void =>
+    append({ id: system.generateUuid(), startTime: '', endTime: null }, { shouldFocus: false });
 
   return (
-    <Section title={t('breaks')} action={fields.length < MAX_BREAKS_PER_ENTRY ? { label: t('addBreak'), onPress: addBreak } : undefined}>
+    <Section
+      title={t('breaks')}
+      action={fields.length < MAX_BREAKS_PER_ENTRY ? { label: t('addBreak'), onPress: addBreak } : undefined}
+    >
       {fields.map(({ id }, index) => (
         <HStack key={id} align="flex-start">
           <VStack fills>

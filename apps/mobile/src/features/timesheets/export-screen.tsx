@@ -14,7 +14,21 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useDevice } from '../../device/context';
 import { useFormat, useStrings } from '../../i18n';
-import { Button, Card, ChoiceRow, HStack, Notice, QueryContent, RowGroup, Screen, Section, Segments, Skeleton, StatTile, useNow } from '../../ui';
+import {
+  Button,
+  Card,
+  ChoiceRow,
+  HStack,
+  Notice,
+  QueryContent,
+  RowGroup,
+  Screen,
+  Section,
+  Segments,
+  Skeleton,
+  StatTile,
+  useNow,
+} from '../../ui';
 import { RoleGuard, useCurrentSite, useEndpointQuery, useMembership, useRuntime } from '../session';
 import { PayPeriodNavigator } from './pay-period';
 import { payrollStrings } from './payroll-strings';
@@ -45,7 +59,11 @@ function ReadinessSummary({ readiness }: { readiness: PayrollReadiness }): React
       <Card>
         <HStack>
           <StatTile value={String(approvedCount)} label={t('approved')} />
-          <StatTile value={String(unapprovedCount)} label={t('unapproved')} color={unapprovedCount > 0 ? 'warning' : 'text'} />
+          <StatTile
+            value={String(unapprovedCount)}
+            label={t('unapproved')}
+            color={unapprovedCount > 0 ? 'warning' : 'text'}
+          />
           <StatTile value={String(openCount)} label={t('open')} color={openCount > 0 ? 'warning' : 'text'} />
         </HStack>
       </Card>

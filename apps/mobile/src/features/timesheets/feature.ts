@@ -9,8 +9,20 @@ import { timesheetStrings } from './strings';
 export const timesheetsFeature: Feature = {
   prefetch: ({ cache }) => cache.fetchQuery(getOwnTimesheetEndpoint, {}),
   menuItems: [
-    { group: 'manage', order: 30, label: timesheetStrings.getLocalizedText('title'), icon: FileClock, href: '/timesheets' },
-    { group: 'admin', order: 50, label: payrollStrings.getLocalizedText('settingsTitle'), icon: Banknote, href: '/admin/payroll' },
+    {
+      group: 'manage',
+      order: 30,
+      label: timesheetStrings.getLocalizedText('title'),
+      icon: FileClock,
+      href: '/timesheets',
+    },
+    {
+      group: 'admin',
+      order: 50,
+      label: payrollStrings.getLocalizedText('settingsTitle'),
+      icon: Banknote,
+      href: '/admin/payroll',
+    },
   ],
   notificationRoutes: {
     punch_conflict: (memberId) => ({ pathname: '/timesheets/[memberId]', params: { memberId } }),

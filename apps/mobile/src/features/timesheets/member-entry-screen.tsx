@@ -1,4 +1,9 @@
-import { approveTimeEntryEndpoint, reopenTimeEntryEndpoint, voidTimeEntryEndpoint, type TimesheetEntry } from '@car-wash/domain';
+import {
+  approveTimeEntryEndpoint,
+  reopenTimeEntryEndpoint,
+  voidTimeEntryEndpoint,
+  type TimesheetEntry,
+} from '@car-wash/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
@@ -35,7 +40,8 @@ function EntryButtons({ entry, onEdit }: { entry: TimesheetEntry; onEdit: () => 
   }
 
   if (!isOnline) return <Button isDisabled label={t('approvalNeedsConnection')} onPress={approveEntry} />;
-  if (entry.status === 'approved') return <Button variant="secondary" icon={LockOpen} label={t('reopen')} onPress={reopenEntry} />;
+  if (entry.status === 'approved')
+    return <Button variant="secondary" icon={LockOpen} label={t('reopen')} onPress={reopenEntry} />;
   return (
     <HStack align="stretch">
       <Button fills variant="secondary" icon={Pencil} label={tCommon('edit')} onPress={onEdit} />
@@ -58,9 +64,21 @@ function VoidEntryButton({ entry, memberName }: { entry: TimesheetEntry; memberN
 
   return (
     <>
-      <Button variant="danger" icon={Ban} label={t('void')} isDisabled={!isOnline} onPress={() => setIsSheetOpen(true)} />
+      <Button
+        variant="danger"
+        icon={Ban}
+        label={t('void')}
+        isDisabled={!isOnline}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
-        <NoteSheet title={t('void')} message={t('voidMessage')} memberName={memberName} onSubmit={voidEntry} onClose={() => setIsSheetOpen(false)} />
+        <NoteSheet
+          title={t('void')}
+          message={t('voidMessage')}
+          memberName={memberName}
+          onSubmit={voidEntry}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );
@@ -73,7 +91,8 @@ function MemberEntryContent(): ReactElement {
   const { memberId, date, query, isReviewer } = useMemberTimesheet();
   const entry = query.data?.entries.find(({ id }) => id === entryId);
   const reviewedEntry = isReviewer && entry?.status !== 'voided' ? entry : undefined;
-  const openForm = (): void => router.push({ pathname: '/timesheets/[memberId]/edit', params: { memberId, date, entryId } });
+  const openForm = (): void =>
+    router.push({ pathname: '/timesheets/[memberId]/edit', params: { memberId, date, entryId } });
 
   return (
     <Screen

@@ -52,7 +52,8 @@ function MemberTimesheetContent(): ReactElement {
     ));
   }
 
-  const addAction = isReviewer && timesheet ? { label: t('addEntry'), icon: Plus, onPress: () => openForm() } : undefined;
+  const addAction =
+    isReviewer && timesheet ? { label: t('addEntry'), icon: Plus, onPress: () => openForm() } : undefined;
   const approvableEntries =
     timesheet?.entries.filter((entry) =>
       isBulkApprovable(entry, { conflicts: timesheet.conflicts, now, timezone: timesheet.period.timezone }),
@@ -64,8 +65,17 @@ function MemberTimesheetContent(): ReactElement {
       subtitle={timesheet && t(timesheet.member.isDeactivated ? 'formerMember' : 'timesheet')}
       actions={[addAction]}
       onRefresh={query.refetch}
-      toolbar={<PayPeriodNavigator period={timesheet?.period} date={date} onChange={(newDate) => router.setParams({ date: newDate })} />}
-      footer={isReviewer && approvableEntries.length > 0 && <BulkApprovalButton entries={approvableEntries} onApprove={pinPeriod} />}
+      toolbar={
+        <PayPeriodNavigator
+          period={timesheet?.period}
+          date={date}
+          onChange={(newDate) => router.setParams({ date: newDate })}
+        />
+      }
+      footer={
+        isReviewer &&
+        approvableEntries.length > 0 && <BulkApprovalButton entries={approvableEntries} onApprove={pinPeriod} />
+      }
     >
       <QueryContent query={query} skeleton={<Skeleton hasSummary />}>
         {(loadedTimesheet) => (

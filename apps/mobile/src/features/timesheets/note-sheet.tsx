@@ -34,7 +34,11 @@ export function NoteSheet({ title, message, memberName, onSubmit, onClose }: Not
   }
 
   return (
-    <Sheet title={title} onClose={onClose} footer={<SubmitButton form={form} submitLabel={title} onSubmit={submitNote} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<SubmitButton form={form} submitLabel={title} onSubmit={submitNote} />}
+    >
       <Text color="textMuted">{message}</Text>
       <FormField form={form} name="note">
         {(field) => <NoteField {...field} memberName={memberName} />}

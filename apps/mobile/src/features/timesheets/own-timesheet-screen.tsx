@@ -36,7 +36,13 @@ export function OwnTimesheetScreen(): ReactElement {
     <Screen
       title={tClock('timesheet')}
       onRefresh={query.refetch}
-      toolbar={<PayPeriodNavigator period={query.data?.period} date={date} onChange={(newDate) => router.setParams({ date: newDate })} />}
+      toolbar={
+        <PayPeriodNavigator
+          period={query.data?.period}
+          date={date}
+          onChange={(newDate) => router.setParams({ date: newDate })}
+        />
+      }
     >
       <QueryContent query={query} skeleton={<Skeleton hasSummary />}>
         {(timesheet) => (
@@ -46,7 +52,9 @@ export function OwnTimesheetScreen(): ReactElement {
               timesheet={timesheet}
               conflictSection={<ConflictList conflicts={timesheet.conflicts} />}
               sendingEntryIds={sendingEntryIds}
-              onPressEntry={({ id }) => router.push({ pathname: '/time-clock/entries/[entryId]', params: { entryId: id, date } })}
+              onPressEntry={({ id }) =>
+                router.push({ pathname: '/time-clock/entries/[entryId]', params: { entryId: id, date } })
+              }
             />
           </>
         )}

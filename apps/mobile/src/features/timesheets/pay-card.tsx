@@ -25,7 +25,9 @@ export function DailyHoursChart({ period, dailyPaidMs }: { period: PayPeriod; da
 export function OvertimePill({ pay }: { pay: PayTotals }): ReactNode {
   const t = useStrings(timesheetStrings);
   const premiumMs = pay.overtimeMs + pay.doubleTimeMs;
-  return premiumMs > 0 && <Pill tone="warning" label={t('overtimeAmount', { duration: formatMilliseconds(premiumMs) })} />;
+  return (
+    premiumMs > 0 && <Pill tone="warning" label={t('overtimeAmount', { duration: formatMilliseconds(premiumMs) })} />
+  );
 }
 
 interface PayCardProps {

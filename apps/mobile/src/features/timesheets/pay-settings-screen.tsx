@@ -16,13 +16,29 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { commonStrings, useFormat, useStrings } from '../../i18n';
-import { ChoiceField, ChoiceRow, Field, FormField, FormScreen, goBack, Notice, QueryContent, RowGroup, Screen, TextField, useFeedback, useZodForm } from '../../ui';
+import {
+  ChoiceField,
+  ChoiceRow,
+  Field,
+  FormField,
+  FormScreen,
+  goBack,
+  Notice,
+  QueryContent,
+  RowGroup,
+  Screen,
+  TextField,
+  useFeedback,
+  useZodForm,
+} from '../../ui';
 import { RoleGuard, useEndpointQuery, useMembership, useRuntime } from '../session';
 import { payrollStrings } from './payroll-strings';
 import { TIMESHEET_QUERIES } from './timesheet';
 
 const paySettingsFormSchema = paySettingsSchema.extend({
-  paidBreakLimitMinutes: decimalTextSchema.pipe(z.number({ error: 'required' })).pipe(paySettingsSchema.shape.paidBreakLimitMinutes),
+  paidBreakLimitMinutes: decimalTextSchema
+    .pipe(z.number({ error: 'required' }))
+    .pipe(paySettingsSchema.shape.paidBreakLimitMinutes),
 });
 
 function PaySettingsForm({ settings }: { settings: EndpointResponse<typeof getPaySettingsEndpoint> }): ReactElement {
@@ -53,7 +69,13 @@ function PaySettingsForm({ settings }: { settings: EndpointResponse<typeof getPa
   }
 
   return (
-    <FormScreen needsConnection title={t('settingsTitle')} form={form} submitLabel={tCommon('save')} onSubmit={saveSettings}>
+    <FormScreen
+      needsConnection
+      title={t('settingsTitle')}
+      form={form}
+      submitLabel={tCommon('save')}
+      onSubmit={saveSettings}
+    >
       {settings.lockedThroughDate && (
         <Notice
           tone="primary"
@@ -88,7 +110,13 @@ function PaySettingsForm({ settings }: { settings: EndpointResponse<typeof getPa
       )}
       <FormField form={form} name="paidBreakLimitMinutes">
         {(field) => (
-          <TextField {...field} label={t('paidBreakLimit')} hint={t('paidBreakLimitHint')} keyboardType="number-pad" returnKeyType="done" />
+          <TextField
+            {...field}
+            label={t('paidBreakLimit')}
+            hint={t('paidBreakLimitHint')}
+            keyboardType="number-pad"
+            returnKeyType="done"
+          />
         )}
       </FormField>
       <FormField form={form} name="overtimeRule">
@@ -96,7 +124,13 @@ function PaySettingsForm({ settings }: { settings: EndpointResponse<typeof getPa
           <Field label={t('overtimeRule')}>
             <RowGroup>
               {overtimeRuleSchema.options.map((rule) => (
-                <ChoiceRow key={rule} title={t(rule)} caption={t(`${rule}Description`)} isSelected={rule === value} onPress={() => onChange(rule)} />
+                <ChoiceRow
+                  key={rule}
+                  title={t(rule)}
+                  caption={t(`${rule}Description`)}
+                  isSelected={rule === value}
+                  onPress={() => onChange(rule)}
+                />
               ))}
             </RowGroup>
           </Field>

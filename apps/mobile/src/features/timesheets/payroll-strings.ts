@@ -38,7 +38,8 @@ export const payrollStrings = defineStrings(
     weekly: 'After 40 hours a week',
     weeklyDescription: 'The US federal rule, over all sites',
     california: 'California',
-    californiaDescription: 'Also after 8 hours a day and on a seventh day in a row. Double time after 12 hours, or 8 on that seventh day.',
+    californiaDescription:
+      'Also after 8 hours a day and on a seventh day in a row. Double time after 12 hours, or 8 on that seventh day.',
     none: 'No overtime',
     noneDescription: 'Every hour is exported as regular',
   },
@@ -78,7 +79,8 @@ export const payrollStrings = defineStrings(
     weekly: 'Después de 40 horas por semana',
     weeklyDescription: 'La regla federal de EE. UU., sumando todas las sucursales',
     california: 'California',
-    californiaDescription: 'También después de 8 horas al día y en el séptimo día seguido. Tiempo doble después de 12 horas, u 8 ese séptimo día.',
+    californiaDescription:
+      'También después de 8 horas al día y en el séptimo día seguido. Tiempo doble después de 12 horas, u 8 ese séptimo día.',
     none: 'Sin horas extra',
     noneDescription: 'Todas las horas se exportan como normales',
   },

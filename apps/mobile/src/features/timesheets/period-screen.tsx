@@ -1,4 +1,10 @@
-import { listPayPeriodDates, listTimesheetsEndpoint, sumPay, type PayPeriod, type TimesheetSummary } from '@car-wash/domain';
+import {
+  listPayPeriodDates,
+  listTimesheetsEndpoint,
+  sumPay,
+  type PayPeriod,
+  type TimesheetSummary,
+} from '@car-wash/domain';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -84,8 +90,16 @@ function PeriodContent(): ReactElement {
       title={t('title')}
       subtitle={site.name}
       actions={[
-        activeSites.length > 1 && { label: tSession('switchSite'), icon: MapPin, onPress: () => setIsSwitchingSite(true) },
-        { label: tPayroll('exportTitle'), icon: Share, onPress: () => router.push({ pathname: '/timesheets/export', params: { date } }) },
+        activeSites.length > 1 && {
+          label: tSession('switchSite'),
+          icon: MapPin,
+          onPress: () => setIsSwitchingSite(true),
+        },
+        {
+          label: tPayroll('exportTitle'),
+          icon: Share,
+          onPress: () => router.push({ pathname: '/timesheets/export', params: { date } }),
+        },
       ]}
       toolbar={<PayPeriodNavigator period={query.data?.period} date={date} onChange={setDate} />}
       footer={approvableEntries.length > 0 && <BulkApprovalButton entries={approvableEntries} needsConfirmation />}

@@ -48,7 +48,9 @@ function EntryRow({ entry, timesheet, now, isSending, onPress }: EntryRowProps):
     <Row
       title={format.formatDate(entry.date)}
       titleColor={isVoided ? 'textMuted' : 'text'}
-      caption={breakMinutes > 0 ? `${times} · ${tClock('breakLength', { duration: formatDuration(breakMinutes) })}` : times}
+      caption={
+        breakMinutes > 0 ? `${times} · ${tClock('breakLength', { duration: formatDuration(breakMinutes) })}` : times
+      }
       onPress={onPress}
       trailing={
         <Text variant="bodyStrong" color={isVoided ? 'textMuted' : 'text'} isTabular style={isVoided && styles.voided}>
@@ -62,7 +64,9 @@ function EntryRow({ entry, timesheet, now, isSending, onPress }: EntryRowProps):
           {flags.map((flag) => (
             <FlagPill key={flag} flag={flag} entry={entry} />
           ))}
-          {lastEdit && <Pill icon={Pencil} label={t(`change_${lastEdit.kind}`, { name: getFirstName(lastEdit.editorName) })} />}
+          {lastEdit && (
+            <Pill icon={Pencil} label={t(`change_${lastEdit.kind}`, { name: getFirstName(lastEdit.editorName) })} />
+          )}
           {isSending && <SendingPill />}
         </>
       )}

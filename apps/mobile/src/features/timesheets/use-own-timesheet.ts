@@ -42,13 +42,17 @@ export function useOwnTimesheet(date: string | undefined): OwnTimesheetQuery {
   // The query without a date is prefetched. Offline, its period can end before today.
   const latestQuery = useEndpointQuery(getOwnTimesheetEndpoint, {});
   const latestPeriod = latestQuery.data?.period;
-  const isLatest = latestPeriod ? latestPeriod.startDate <= selectedDate && selectedDate <= latestPeriod.endDate : !date;
+  const isLatest = latestPeriod
+    ? latestPeriod.startDate <= selectedDate && selectedDate <= latestPeriod.endDate
+    : !date;
   const datedQuery = useEndpointQuery(getOwnTimesheetEndpoint, { date: selectedDate }, { isEnabled: !isLatest });
   const query = isLatest ? latestQuery : datedQuery;
 
   const records = useTimeRecords().data;
   const fallback =
-    !query.data && records && (query.error || !isOnline) ? createProvisionalTimesheet(workspace, today, records) : undefined;
+    !query.data && records && (query.error || !isOnline)
+      ? createProvisionalTimesheet(workspace, today, records)
+      : undefined;
   const isProvisional = fallback !== undefined && fallback.period.startDate <= selectedDate;
   const timesheet = isProvisional ? fallback : query.data;
 

@@ -55,11 +55,7 @@ export async function listVisibleConflicts(context: RequestContext, memberIds: s
 }
 
 /** Keeps the shifts that have a punch in `period` or concern one of its `entries`, each with all its punches. */
-function filterPeriodConflicts(
-  period: PayPeriod,
-  entries: TimeEntry[],
-  conflicts: PunchConflict[],
-): PunchConflict[] {
+function filterPeriodConflicts(period: PayPeriod, entries: TimeEntry[], conflicts: PunchConflict[]): PunchConflict[] {
   return groupPunches(conflicts)
     .filter(
       (group) =>
