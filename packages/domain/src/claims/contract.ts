@@ -6,7 +6,7 @@ import { memberSummarySchema } from '../workspace';
 import { getVinProblem, normalizeVin } from './vin';
 
 export const MIN_CLAIM_PHOTO_COUNT = 2;
-export const MAX_CLAIM_AMOUNT_CENTS = 100_000_000;
+const MAX_CLAIM_AMOUNT_CENTS = 100_000_000;
 
 export const damageAreaSchema = z.enum([
   'front_bumper',

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { CAR_SHAPES } from './car-diagram';
-import { formatClaimAmount, formatVehicleName } from './rules';
+import { claimAmountTextSchema, formatClaimAmount, formatVehicleName } from './rules';
 
 const findShape = (area) => CAR_SHAPES.find((shape) => shape.area === area);
 const overlaps = (first, second) =>
@@ -27,4 +27,18 @@ test('no two touch boxes of the diagram overlap', () => {
   );
 
   expect(overlappingShapes).toEqual([]);
+});
+
+test.each([
+  ['', null],
+  ['284.5', 28_450],
+  ['19,99', 1999],
+  ['$ 1,200', 120_000],
+  ['$1,200.07', 120_007],
+])('the typed amount "%s" is %s cents', (text, expectedCents) => {
+  expect(claimAmountTextSchema.parse(text)).toBe(expectedCents);
+});
+
+test.each(['1.200', 'about 50'])('the typed amount "%s" is rejected', (text) => {
+  expect(claimAmountTextSchema.safeParse(text).success).toBe(false);
 });

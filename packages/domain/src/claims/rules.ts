@@ -1,3 +1,5 @@
+import { z } from 'zod';
+import { decimalTextSchema } from '../input';
 import { createLocalPhoto } from '../media';
 import type { MemberSummary } from '../workspace';
 import type { Claim, ClaimStage, ClaimStatus, ClaimSubmission } from './contract';
@@ -7,7 +9,7 @@ export const CLAIM_STATUSES_BY_STAGE: Record<ClaimStage, ClaimStatus[]> = {
   decided: ['accepted', 'rejected'],
 };
 
-export const CENTS_PER_DOLLAR = 100;
+const CENTS_PER_DOLLAR = 100;
 
 export function isClaimDecided(claim: Pick<Claim, 'status'>): boolean {
   return CLAIM_STATUSES_BY_STAGE.decided.includes(claim.status);
@@ -40,3 +42,11 @@ export function formatVehicleName({ modelYear, make, model }: Pick<Claim, 'model
 export function formatClaimAmount(amountCents: number): string {
   return (amountCents / CENTS_PER_DOLLAR).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
 }
+
+/** Converts typed dollars to cents, or to null when blank. Money has two decimals, so `1,200` is not ambiguous. */
+export const claimAmountTextSchema = z
+  .string()
+  .overwrite((text) => text.replace(/[$\s]/g, '').replace(/^(\d{1,3}),(\d{3})$/, '$1$2'))
+  .refine((text) => !/\.\d{3,}$/.test(text), { error: 'invalid_claim_amount' })
+  .pipe(decimalTextSchema)
+  .transform((dollars) => (dollars === null ? null : Math.round(dollars * CENTS_PER_DOLLAR)));

@@ -27,7 +27,7 @@ import {
 import { useIsScreenVisible } from '../session';
 import { ScanFrame, type ScanFrameShape } from './scan-frame';
 import { scannerStrings } from './strings';
-import { useCameraPermission } from './use-camera-permission';
+import { useCameraPermissionStatus } from './use-permission-status';
 
 interface ScannerScreenProps {
   title: string;
@@ -104,7 +104,7 @@ export function ScannerScreen({ onClose = goBack, ...props }: ScannerScreenProps
   const t = useStrings(scannerStrings);
   const tCommon = useStrings(commonStrings);
   const { system } = useDevice();
-  const { status, requestPermission } = useCameraPermission();
+  const { status, requestPermission } = useCameraPermissionStatus();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
   if (status === 'granted' && !hasCameraFailed) {

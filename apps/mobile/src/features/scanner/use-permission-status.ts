@@ -9,7 +9,7 @@ interface CameraPermission {
 }
 
 /** Reads the permission again whenever the app returns to the foreground, such as from Settings. */
-export function useCameraPermission(): CameraPermission {
+export function useCameraPermissionStatus(): CameraPermission {
   const { camera, system } = useDevice();
   const appState = useAppState();
   const [status, setStatus] = useState<PermissionStatus | null>(null);

@@ -1,0 +1,1 @@
+export { ClaimListScreen as default } from '../../../features/claims/claim-list-screen';

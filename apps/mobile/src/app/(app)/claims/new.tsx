@@ -1,0 +1,1 @@
+export { NewClaimScreen as default } from '../../../features/claims/new-claim-screen';

@@ -1,0 +1,1 @@
+export { IncidentStatusScreen as default } from '../../../../features/incidents/incident-status-screen';

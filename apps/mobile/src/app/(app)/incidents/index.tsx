@@ -1,0 +1,1 @@
+export { IncidentListScreen as default } from '../../../features/incidents/incident-list-screen';

@@ -1,0 +1,146 @@
+import { normalizeVin, validateVin, VIN_LENGTH } from '@car-wash/domain';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import ScanText from 'lucide-react-native/icons/scan-text';
+import { useEffect, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { useStrings } from '../../i18n';
+import {
+  createThemedStyles,
+  FormField,
+  HStack,
+  Icon,
+  Notice,
+  RADIUS,
+  Section,
+  SPACING,
+  Text,
+  TextField,
+  Touchable,
+  useAsyncPress,
+  useColors,
+  VStack,
+  type Action,
+  type BoundField,
+  type TextFieldProps,
+} from '../../ui';
+import { ColourField } from './colour-field';
+import { claimStrings } from './strings';
+import type { ClaimForm } from './use-claim-form';
+import type { VinScan } from './use-vin-scan';
+import { VinPill } from './vehicle-row';
+
+const SCAN_ICON_SIZE = 28;
+
+function ScanButton({ icon, label, onPress }: Required<Action>): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { isBusy, handlePress } = useAsyncPress(onPress);
+  return (
+    <Touchable aria-busy={isBusy} onPress={handlePress} style={styles.scanButton}>
+      {isBusy ? (
+        <ActivityIndicator aria-hidden color={colors.primary} style={{ height: SCAN_ICON_SIZE }} />
+      ) : (
+        <Icon icon={icon} size={SCAN_ICON_SIZE} color="primary" />
+      )}
+      <Text variant="captionStrong" color="primary" isCentered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+function VinField(field: BoundField<string>): ReactElement {
+  const t = useStrings(claimStrings);
+  const { status } = validateVin(field.value);
+  const trailing =
+    status === 'valid' ? (
+      <VinPill vin={field.value} />
+    ) : (
+      <Text variant="caption" color="textMuted" isTabular>
+        {`${normalizeVin(field.value).length}/${VIN_LENGTH}`}
+      </Text>
+    );
+  return (
+    <>
+      <TextField
+        {...field}
+        label={t('vin')}
+        hint={status === 'invalid' ? t('vinHint') : undefined}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="done"
+        trailing={<View style={{ paddingRight: SPACING.md }}>{trailing}</View>}
+      />
+      {status === 'check_digit_mismatch' && <Notice message={t('vinMismatch')} />}
+    </>
+  );
+}
+
+interface HalfWidthFieldProps extends Pick<TextFieldProps, 'inputMode' | 'autoCapitalize'> {
+  form: ClaimForm;
+  name: 'modelYear' | 'make' | 'model' | 'plate';
+}
+
+function HalfWidthField({ form, name, ...inputProps }: HalfWidthFieldProps): ReactElement {
+  const t = useStrings(claimStrings);
+  return (
+    <VStack fills>
+      <FormField form={form} name={name}>
+        {(field) => <TextField {...field} {...inputProps} label={t(name)} autoCorrect={false} returnKeyType="done" />}
+      </FormField>
+    </VStack>
+  );
+}
+
+interface VehicleStepProps {
+  form: ClaimForm;
+  scan: VinScan;
+  onVinChange: (vin: string) => void;
+}
+
+export function VehicleStep({ form, scan, onVinChange }: VehicleStepProps): ReactElement {
+  const t = useStrings(claimStrings);
+  const { setFocus } = form;
+  useEffect(() => {
+    if (scan.state.status !== 'typing') return;
+    setFocus('vin');
+    scan.close();
+  }, [scan, setFocus]);
+
+  return (
+    <>
+      <Section title={t('whichVehicle')}>
+        <HStack gap="md" align="stretch">
+          <ScanButton icon={ScanBarcode} label={t('scanBarcode')} onPress={scan.openBarcodeScanner} />
+          <ScanButton icon={ScanText} label={t('scanPhoto')} onPress={scan.scanPhoto} />
+        </HStack>
+      </Section>
+      <FormField form={form} name="vin">
+        {(field) => <VinField {...field} onChange={onVinChange} />}
+      </FormField>
+      <HStack gap="md" align="flex-start">
+        <HalfWidthField form={form} name="modelYear" inputMode="numeric" />
+        <HalfWidthField form={form} name="make" autoCapitalize="words" />
+      </HStack>
+      <HStack gap="md" align="flex-start">
+        <HalfWidthField form={form} name="model" autoCapitalize="words" />
+        <HalfWidthField form={form} name="plate" autoCapitalize="characters" />
+      </HStack>
+      <FormField form={form} name="colour">
+        {(field) => <ColourField {...field} />}
+      </FormField>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scanButton: {
+    flex: 1,
+    alignItems: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.primaryMuted,
+  },
+}));

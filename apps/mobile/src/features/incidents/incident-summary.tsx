@@ -1,0 +1,73 @@
+import type { Incident, IncidentStatus, IncidentType } from '@car-wash/domain';
+import { router } from 'expo-router';
+import Bandage from 'lucide-react-native/icons/bandage';
+import Construction from 'lucide-react-native/icons/construction';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactElement } from 'react';
+import { useFormat, useStrings } from '../../i18n';
+import { Card, HStack, IconTile, Pill, Row, SendingPill, Text, VStack, type IconComponent, type Tone } from '../../ui';
+import { useIsSending, useMembership, useSiteName } from '../session';
+import { getIncidentPartitionKey } from './commands';
+import { incidentStrings } from './strings';
+
+export const INCIDENT_TYPE_ICONS: Record<IncidentType, IconComponent> = {
+  injury: Bandage,
+  property: Construction,
+  customer: UserRound,
+};
+
+const STATUS_TONES: Record<IncidentStatus, Tone> = { new: 'warning', reviewed: 'primary', closed: 'neutral' };
+
+function getIconTone({ type, status }: Incident): Tone {
+  if (status === 'closed') return 'neutral';
+  return type === 'injury' ? 'danger' : 'primary';
+}
+
+function IncidentStatusPill({ incident }: { incident: Incident }): ReactElement {
+  const t = useStrings(incidentStrings);
+  if (useIsSending(getIncidentPartitionKey(incident.id))) return <SendingPill />;
+  return <Pill tone={STATUS_TONES[incident.status]} label={t(incident.status)} />;
+}
+
+export function IncidentRow({ incident }: { incident: Incident }): ReactElement {
+  const t = useStrings(incidentStrings);
+  const format = useFormat();
+  const getSiteName = useSiteName();
+  const hasSeveralSites = useMembership().sites.length > 1;
+  return (
+    <Row
+      icon={INCIDENT_TYPE_ICONS[incident.type]}
+      iconTone={getIconTone(incident)}
+      title={t(`${incident.type}Title`)}
+      caption={incident.description}
+      captionLineCount={2}
+      onPress={() => router.push(`/incidents/${incident.id}`)}
+    >
+      <IncidentStatusPill incident={incident} />
+      <Pill label={format.formatDay(format.getDate(incident.occurredAt), 'monthDay')} />
+      {hasSeveralSites && <Pill label={getSiteName(incident.siteId)} />}
+    </Row>
+  );
+}
+
+export function IncidentCard({ incident }: { incident: Incident }): ReactElement {
+  const t = useStrings(incidentStrings);
+  const format = useFormat();
+  return (
+    <Card>
+      <HStack gap="md">
+        <IconTile icon={INCIDENT_TYPE_ICONS[incident.type]} tone={getIconTone(incident)} size={52} />
+        <VStack fills gap="none">
+          <Text variant="heading">{t(`${incident.type}Title`)}</Text>
+          <Text variant="caption" color="textMuted">
+            {format.formatDayAndTime(incident.occurredAt)}
+          </Text>
+        </VStack>
+      </HStack>
+      <Text>{incident.description}</Text>
+      <HStack>
+        <IncidentStatusPill incident={incident} />
+      </HStack>
+    </Card>
+  );
+}
