@@ -11,13 +11,8 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { sendShiftRemindersJob } from '../../src/features/schedule/jobs';
 import { createWorkspaceFixture, getTestInstant, listNotifications } from '../support/factories';
 import { startSuiteServer } from '../support/suite-server';
-import {
-  createDraftShift,
-  createPublishedShift,
-  createTimeOffRequest,
-  listNotificationTitles,
-  SHIFT_DATE,
-} from './schedule-factories';
+import { listNotificationTitles } from './notification-titles';
+import { createDraftShift, createPublishedShift, createTimeOffRequest, SHIFT_DATE } from './schedule-factories';
 
 const server = await startSuiteServer();
 let fixture, staff, manager, shift, punch;

@@ -8,7 +8,6 @@ import {
   requestSwapEndpoint,
   requestTimeOffEndpoint,
 } from '@car-wash/domain';
-import { listNotifications } from '../support/factories';
 
 /** Saturday of the workweek that contains `TEST_NOW`. */
 export const SHIFT_DATE = '2026-07-18';
@@ -64,8 +63,4 @@ export async function listOwnShifts(member, date = SHIFT_DATE) {
 
 export function getTeamSchedule({ manager, site }, date = SHIFT_DATE) {
   return manager.call(getTeamScheduleEndpoint, { siteId: site.id, date });
-}
-
-export async function listNotificationTitles(server, member) {
-  return (await listNotifications(server, member)).map(({ title }) => title);
 }

@@ -10,12 +10,12 @@ import {
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createTestMember, createWorkspaceFixture, listNotifications } from '../support/factories';
 import { startSuiteServer } from '../support/suite-server';
+import { listNotificationTitles } from './notification-titles';
 import {
   buildShiftInput,
   createDraftShift,
   createPublishedShift,
   getTeamSchedule,
-  listNotificationTitles,
   listOwnShifts,
 } from './schedule-factories';
 
@@ -113,7 +113,7 @@ describe('assignment', () => {
       .where('id', '=', fixture.site.id)
       .execute();
 
-    await expect(createDraftShift(fixture)).rejects.toMatchObject({ code: 'site_archived' });
+    await expect(createDraftShift(fixture)).rejects.toMatchObject({ code: 'shift_site_archived' });
   });
 });
 

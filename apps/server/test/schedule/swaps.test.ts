@@ -17,12 +17,12 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { expireSwapRequestsJob } from '../../src/features/schedule/jobs';
 import { createWorkspaceFixture, deactivateTestMember, getTestInstant, listNotifications } from '../support/factories';
 import { startSuiteServer } from '../support/suite-server';
+import { listNotificationTitles } from './notification-titles';
 import {
   createAcceptedSwap,
   createDraftShift,
   createOfferedSwap,
   createPublishedShift,
-  listNotificationTitles,
   listOwnShifts,
 } from './schedule-factories';
 

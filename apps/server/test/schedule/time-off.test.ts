@@ -11,13 +11,8 @@ import {
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createTestMember, createWorkspaceFixture } from '../support/factories';
 import { startSuiteServer } from '../support/suite-server';
-import {
-  buildTimeOffInput,
-  createDraftShift,
-  createPublishedShift,
-  createTimeOffRequest,
-  listNotificationTitles,
-} from './schedule-factories';
+import { listNotificationTitles } from './notification-titles';
+import { buildTimeOffInput, createDraftShift, createPublishedShift, createTimeOffRequest } from './schedule-factories';
 
 const server = await startSuiteServer();
 let fixture, staff, coworker, manager, owner;

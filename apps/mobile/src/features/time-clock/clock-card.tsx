@@ -1,13 +1,13 @@
-import { formatDuration, getMinutesBetween, getTotalWorkedMinutes, getWorkedMinutes } from '@car-wash/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { commonStrings, useFormat, useStrings } from '../../i18n';
+import { commonStrings, useStrings } from '../../i18n';
 import {
   Button,
   createThemedStyles,
   HeroBubbles,
   HStack,
+  ProgressBar,
   RADIUS,
   SkeletonBlock,
   SPACING,
@@ -15,52 +15,16 @@ import {
   Touchable,
   VStack,
 } from '../../ui';
-import { useCurrentSite, useIsSending, useSiteName } from '../session';
+import { shiftStrings } from '../schedule/shifts/strings';
+import { getShiftProgress, useClockShift } from '../schedule/shifts/use-clock-shift';
+import { useIsNarrowScreen } from '../schedule/use-is-narrow-screen';
+import { useCurrentSite, useIsSending } from '../session';
 import { TIME_CLOCK_PARTITION_KEY } from './commands';
 import { ForgottenClockOutButtons, useForgottenEntry } from './forgotten-clock-out';
 import { timeClockStrings } from './strings';
+import { useClockSummary } from './use-clock-summary';
 import { usePunchActions } from './use-punch-actions';
-import { useTimeClock, type TimeClock } from './use-time-clock';
-
-interface ClockSummary {
-  status: string;
-  headline: string;
-  /** The headline is a running duration. */
-  isRunning: boolean;
-  caption: string;
-}
-
-function useClockSummary(
-  { now, openEntry, openBreak, todayEntries, weekMinutes }: TimeClock,
-  isForgotten: boolean,
-): ClockSummary {
-  const t = useStrings(timeClockStrings);
-  const format = useFormat();
-  const getSiteName = useSiteName();
-
-  if (!openEntry) {
-    const hasWorkedToday = todayEntries.length > 0;
-    return {
-      status: t(hasWorkedToday ? 'workedToday' : 'offTheClock'),
-      headline: hasWorkedToday ? formatDuration(getTotalWorkedMinutes(todayEntries, now)) : t('ready'),
-      isRunning: false,
-      caption: t('thisWeek', { duration: formatDuration(weekMinutes) }),
-    };
-  }
-  if (isForgotten) {
-    const caption = t('forgottenMessage', { time: format.formatDayAndTime(openEntry.clockIn) });
-    return { status: t('forgottenLabel'), headline: t('forgottenTitle'), isRunning: false, caption };
-  }
-  const workedDuration = formatDuration(Math.floor(getWorkedMinutes(openEntry, now)));
-  if (openBreak) {
-    const headline = formatDuration(Math.max(0, Math.floor(getMinutesBetween(openBreak.start, now))));
-    return { status: t('onBreak'), headline, isRunning: true, caption: t('workedSoFar', { duration: workedDuration }) };
-  }
-  const caption = [t('since', { time: format.formatTime(openEntry.clockIn) }), getSiteName(openEntry.siteId)]
-    .filter(Boolean)
-    .join(' · ');
-  return { status: t('onTheClock'), headline: workedDuration, isRunning: true, caption };
-}
+import { useTimeClock } from './use-time-clock';
 
 function ClockCardSkeleton(): ReactElement {
   const t = useStrings(commonStrings);
@@ -77,10 +41,13 @@ export function ClockCard(): ReactElement {
   const styles = useStyles();
   const t = useStrings(timeClockStrings);
   const tCommon = useStrings(commonStrings);
+  const tShifts = useStrings(shiftStrings);
   const timeClock = useTimeClock(10_000);
+  const shift = useClockShift(timeClock);
   const forgottenEntry = useForgottenEntry(timeClock);
-  const { status, headline, isRunning, caption } = useClockSummary(timeClock, forgottenEntry !== null);
+  const { status, headline, isRunning, caption } = useClockSummary(timeClock, shift, forgottenEntry !== null);
   const { clockAction, breakAction } = usePunchActions(timeClock, useCurrentSite().site.id);
+  const isNarrow = useIsNarrowScreen();
   const isSending = useIsSending(TIME_CLOCK_PARTITION_KEY);
   if (!timeClock.query.data) return <ClockCardSkeleton />;
 
@@ -99,13 +66,26 @@ export function ClockCard(): ReactElement {
             </Text>
           )}
         </HStack>
-        <Text variant={isRunning ? 'display' : 'title'} color="onHero" isTabular>
+        <Text
+          variant={isRunning ? 'display' : 'title'}
+          color="onHero"
+          isTabular={isRunning}
+          style={isNarrow && !isRunning && styles.narrowHeadline}
+        >
           {headline}
         </Text>
         <Text variant="caption" color="onHeroMuted">
           {caption}
         </Text>
       </Touchable>
+      {shift && isRunning && (
+        <ProgressBar
+          label={tShifts('shiftProgress')}
+          fraction={getShiftProgress(shift, timeClock.now)}
+          color="accent"
+          trackColor="heroRaised"
+        />
+      )}
       {forgottenEntry ? (
         <ForgottenClockOutButtons {...forgottenEntry} isOnHero />
       ) : (
@@ -121,5 +101,6 @@ export function ClockCard(): ReactElement {
 const useStyles = createThemedStyles((colors) => ({
   card: { padding: SPACING.xl, borderRadius: RADIUS.hero, backgroundColor: colors.hero, overflow: 'hidden' },
   summary: { gap: SPACING.xs },
+  narrowHeadline: { fontSize: 23 },
   statusDot: { width: 8, height: 8, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
 }));

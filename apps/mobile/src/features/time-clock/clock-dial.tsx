@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useFormat, useStrings } from '../../i18n';
 import { Pill, ProgressRing, Text, useNow, VStack } from '../../ui';
+import { shiftStrings } from '../schedule/shifts/strings';
+import { getShiftProgress, useClockShift } from '../schedule/shifts/use-clock-shift';
 import { timeClockStrings } from './strings';
 import type { TimeClock } from './use-time-clock';
 
@@ -17,19 +19,32 @@ export function ClockDial({
   timeClock: TimeClock;
 }): ReactElement {
   const t = useStrings(timeClockStrings);
+  const tShifts = useStrings(shiftStrings);
   const format = useFormat();
   const now = useNow(1000);
+  const shift = useClockShift({ now, openEntry, todayEntries });
   const size = Math.min(DIAL_SIZE, useWindowDimensions().height * 0.36);
   const workedMinutes = openEntry ? getWorkedMinutes(openEntry, now) : getTotalWorkedMinutes(todayEntries, now);
-  const runningSince = openBreak?.start ?? openEntry?.clockIn;
   const stopwatchText = formatStopwatch(openBreak ? getMinutesBetween(openBreak.start, now) : workedMinutes);
   const fontSize = (size * 1.3) / stopwatchText.length;
+
+  function getCaption(): string {
+    if (openBreak) return t('since', { time: format.formatTime(openBreak.start) });
+    if (openEntry && shift) {
+      return tShifts(now < shift.end ? 'shiftEnds' : 'shiftEnded', { time: format.formatTime(shift.end) });
+    }
+    if (openEntry) return t('since', { time: format.formatTime(openEntry.clockIn) });
+    if (todayEntries.length === 0 && shift?.date === format.getDate(now)) {
+      return tShifts('shiftStarts', { time: format.formatTime(shift.start) });
+    }
+    return t('workedToday');
+  }
 
   return (
     <VStack align="center">
       <ProgressRing
         size={size}
-        fraction={workedMinutes / FULL_DAY_MINUTES}
+        fraction={openEntry && shift ? getShiftProgress(shift, now) : workedMinutes / FULL_DAY_MINUTES}
         color={openEntry && !openBreak ? 'primary' : 'borderStrong'}
       >
         <VStack gap="xs" align="center">
@@ -40,7 +55,7 @@ export function ClockDial({
             {stopwatchText}
           </Text>
           <Text variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {runningSince ? t('since', { time: format.formatTime(runningSince) }) : t('workedToday')}
+            {getCaption()}
           </Text>
         </VStack>
       </ProgressRing>

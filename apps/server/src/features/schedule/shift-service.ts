@@ -13,7 +13,7 @@ import { expireRequestOfShift } from './swap-expiry';
 export async function assertSiteCanBeScheduled(context: RequestContext, siteId: string): Promise<void> {
   assertSiteAccess(context, siteId);
   if ((await getSite(context, siteId)).isArchived) {
-    throw new ConflictError('site_archived', `siteId=${siteId} is archived`);
+    throw new ConflictError('shift_site_archived', `siteId=${siteId} is archived`);
   }
 }
 

@@ -1,0 +1,1 @@
+export { AvailabilityEditorScreen as default } from '../../../features/schedule/availability/availability-editor-screen';

@@ -1,0 +1,1 @@
+export { NewSwapScreen as default } from '../../../features/schedule/swaps/new-swap-screen';

@@ -1,0 +1,1 @@
+export { TeamScheduleScreen as default } from '../../../features/schedule/team/team-schedule-screen';

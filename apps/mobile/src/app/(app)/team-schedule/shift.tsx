@@ -1,0 +1,1 @@
+export { ShiftEditorScreen as default } from '../../../features/schedule/team/shift-editor-screen';

@@ -1,0 +1,1 @@
+export { TimeOffScreen as default } from '../../../features/schedule/time-off/time-off-screen';

@@ -1,0 +1,1 @@
+export { NewTimeOffScreen as default } from '../../../features/schedule/time-off/new-time-off-screen';

@@ -1,0 +1,35 @@
+import { defineStrings } from '../../../i18n';
+
+export const approvalStrings = defineStrings(
+  'approvals',
+  {
+    waitingOnYou: 'Waiting on you',
+    all: 'All {{count}}',
+    swaps: 'Swaps and open shifts',
+    timeOff: 'Time off',
+    timesheets: 'Timesheets',
+    timesheetCount_one: '{{count}} person to review',
+    timesheetCount_other: '{{count}} people to review',
+    entryCount_one: '{{count}} entry to approve',
+    entryCount_other: '{{count}} entries to approve',
+    conflictCount_one: '{{count}} conflict',
+    conflictCount_other: '{{count}} conflicts',
+    empty: 'Nothing is waiting on you',
+    emptyDetail: 'Swaps, time off and timesheets show up here.',
+  },
+  {
+    waitingOnYou: 'Por aprobar',
+    all: 'Ver {{count}}',
+    swaps: 'Cambios y turnos libres',
+    timeOff: 'Días libres',
+    timesheets: 'Horas trabajadas',
+    timesheetCount_one: '{{count}} persona por revisar',
+    timesheetCount_other: '{{count}} personas por revisar',
+    entryCount_one: '{{count}} registro por aprobar',
+    entryCount_other: '{{count}} registros por aprobar',
+    conflictCount_one: '{{count}} conflicto',
+    conflictCount_other: '{{count}} conflictos',
+    empty: 'No tienes nada por aprobar',
+    emptyDetail: 'Aquí verás los cambios, los días libres y las horas.',
+  },
+);

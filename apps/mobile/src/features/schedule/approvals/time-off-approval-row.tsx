@@ -1,0 +1,28 @@
+import type { TimeOffDetail } from '@car-wash/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useFormat, useStrings } from '../../../i18n';
+import { Avatar, Pill, Row } from '../../../ui';
+import { getFirstName, joinCaption } from '../schedule-format';
+import { timeOffStrings } from '../time-off/strings';
+import { useIsNarrowScreen } from '../use-is-narrow-screen';
+
+/** It opens the request, so that the manager reads the note and the overlapping shifts before deciding. */
+export function TimeOffApprovalRow({ request }: { request: TimeOffDetail }): ReactElement {
+  const t = useStrings(timeOffStrings);
+  const format = useFormat();
+  const isNarrow = useIsNarrowScreen();
+  const count = request.overlappingShiftCount;
+  const overlapPill = count > 0 ? <Pill tone="warning" label={t('overlapCount', { count })} /> : undefined;
+  return (
+    <Row
+      leading={<Avatar member={request.member} />}
+      title={joinCaption(t(request.type), getFirstName(request.member))}
+      caption={format.formatDateRange(request)}
+      trailing={isNarrow ? undefined : overlapPill}
+      onPress={() => router.push(`/time-off/${request.id}`)}
+    >
+      {isNarrow && overlapPill}
+    </Row>
+  );
+}

@@ -1,0 +1,16 @@
+import { DAYS_PER_WEEK, isWholeDayWindow, type WindowTimes } from '@car-wash/domain';
+import { useMembership } from '../../session';
+
+export const DAY_MODES = ['allDay', 'unavailable', 'hours'] as const;
+export type DayMode = (typeof DAY_MODES)[number];
+
+export function getDayMode(windows: WindowTimes[]): DayMode {
+  if (windows.length === 0) return 'unavailable';
+  return windows.every(isWholeDayWindow) ? 'allDay' : 'hours';
+}
+
+/** Returns the weekdays in the order of the workweek. */
+export function useWeekdays(): number[] {
+  const { payPeriodStartDay } = useMembership().workspace;
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => (payPeriodStartDay + index) % DAYS_PER_WEEK);
+}
