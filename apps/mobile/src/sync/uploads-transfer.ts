@@ -19,7 +19,7 @@ export function generateMediaId({ system }: DeviceServices): string {
   return customRandom(urlAlphabet, RANDOM_ID_LENGTH, system.getRandomBytes)();
 }
 
-export function createUploadAbortedError(key: string, cause: unknown): ApiError {
+function createNetworkError(key: string, cause: unknown): ApiError {
   return new ApiError(0, { code: 'network_error', message: `The upload of key=${key} failed: ${String(cause)}` });
 }
 
@@ -35,7 +35,7 @@ export async function transferMedia(device: DeviceServices, api: ApiClient, tran
   const { key, fileUri, signals } = transfer;
   const { url } = await api.call(requestUploadUrlEndpoint, { key, byteCount: device.files.getByteCount(fileUri) });
   if (url === null) return;
-  if (signals.some((signal) => signal.aborted)) throw createUploadAbortedError(key, 'aborted');
+  if (signals.some((signal) => signal.aborted)) throw createNetworkError(key, 'aborted');
 
   const controller = new AbortController();
   const abortTransfer = (): void => controller.abort();
@@ -53,7 +53,7 @@ export async function transferMedia(device: DeviceServices, api: ApiClient, tran
   try {
     const response = await device.files
       .uploadFile({ fileUri, url, mimeType: getMediaMimeType(key), signal: controller.signal, onProgress })
-      .catch((error: unknown) => Promise.reject(createUploadAbortedError(key, error)));
+      .catch((error: unknown) => Promise.reject(createNetworkError(key, error)));
     if (response.status >= 300) throw createResponseError(key, response);
   } finally {
     clearInterval(stallTimer);

@@ -9,7 +9,7 @@ import type { Command } from './command';
 import { createConcurrencyLimit } from './concurrency-limit';
 import type { Drafts } from './drafts';
 import { createJsonStore } from './json-store';
-import { createUploadAbortedError, transferMedia, type MediaTransfer } from './uploads-transfer';
+import { transferMedia, type MediaTransfer } from './uploads-transfer';
 
 /** More would saturate a weak connection, and time out the outbox's requests. */
 const MAX_CONCURRENT_UPLOAD_COUNT = 3;
@@ -52,7 +52,7 @@ export interface Uploads {
   claimPhoto(key: string): void;
   /** Stops retrying a photo that was removed from its field, unless a write needs it. */
   discardPhoto(key: string): void;
-  /** Resolves when the server has every photo. It rejects with an `ApiError` when the server refuses one. */
+  /** Resolves when the server has every photo. It rejects when an attempt fails, and the caller decides on a retry. */
   waitForUploads(photoKeys: string[]): Promise<void>;
   /** Records that the server lacks these photos, so that the next wait uploads them again. */
   markMissing(photoKeys: string[]): void;
@@ -82,7 +82,7 @@ export function createUploads({ device, api, backoff, drafts, memberId, signal }
     photos: Object.fromEntries(storedPhotos.getValues().map((photo) => [photo.key, photo])),
     attempts: {},
   }));
-  const runningUploads = new Map<string, Promise<void>>();
+  const runningAttempts = new Map<string, Promise<void>>();
   const runLimited = createConcurrencyLimit(MAX_CONCURRENT_UPLOAD_COUNT);
   const getPhoto = (key: string): LocalPhoto | undefined => store.getState().photos[key];
 
@@ -107,47 +107,48 @@ export function createUploads({ device, api, backoff, drafts, memberId, signal }
     store.setState(({ attempts }) => ({ attempts: { ...attempts, [key]: attempt } }));
   }
 
-  async function attemptUpload(key: string): Promise<void> {
+  async function transferPhoto(key: string): Promise<void> {
     if (!isAwaitingUpload(getPhoto(key))) return;
     const fileUri = device.files.getFileUri(getPhotoFileName(key));
     // The server may still have the photo. If not, it refuses the write with `photo_missing`.
     if (fileUri === null) return deletePhoto(key);
 
-    const onProgress = (fraction: number): void => setAttempt(key, { fraction });
-    await transferMedia(device, api, { key, fileUri, signals: [signal], onProgress });
+    try {
+      const onProgress = (fraction: number): void => setAttempt(key, { fraction });
+      await transferMedia(device, api, { key, fileUri, signals: [signal], onProgress });
+    } catch (error) {
+      setAttempt(key, { fraction: 0, errorCode: error instanceof ApiError ? error.code : 'unknown' });
+      throw error;
+    }
     if (!signal.aborted) updatePhoto(key, { state: 'uploaded' });
   }
 
-  async function uploadWithRetries(key: string): Promise<void> {
+  /** Joins the attempt in progress, or starts one. */
+  function attemptUpload(key: string): Promise<void> {
+    const attempt =
+      runningAttempts.get(key) ?? runLimited(() => transferPhoto(key)).finally(() => runningAttempts.delete(key));
+    runningAttempts.set(key, attempt);
+    return attempt;
+  }
+
+  async function uploadInBackground(key: string): Promise<void> {
     let failureCount = 0;
-    while (isAwaitingUpload(getPhoto(key))) {
-      if (signal.aborted) throw createUploadAbortedError(key, 'the session has ended');
+    while (!signal.aborted && isAwaitingUpload(getPhoto(key))) {
       try {
-        await runLimited(() => attemptUpload(key));
+        await attemptUpload(key);
       } catch (error) {
-        setAttempt(key, { fraction: 0, errorCode: error instanceof ApiError ? error.code : 'unknown' });
-        if (classifyError(error) !== 'transient') throw error;
+        // The field shows a refusal from `attempts`, and the write that needs the photo receives it again.
+        if (classifyError(error) !== 'transient') return;
         await backoff.waitBeforeRetry(++failureCount);
       }
     }
-  }
-
-  function startUpload(key: string): Promise<void> {
-    const upload = runningUploads.get(key) ?? uploadWithRetries(key).finally(() => runningUploads.delete(key));
-    runningUploads.set(key, upload);
-    return upload;
-  }
-
-  function startBackgroundUpload(key: string): void {
-    // The field shows a refusal from `attempts`, and the write that needs the photo receives it again.
-    startUpload(key).catch(() => {});
   }
 
   async function waitForUpload(key: string): Promise<void> {
     const photo = getPhoto(key);
     if (!photo || photo.state === 'uploaded') return;
     updatePhoto(key, { state: 'required' });
-    await startUpload(key);
+    await attemptUpload(key);
   }
 
   function deleteUnusedPhotos(commands: Command[]): void {
@@ -158,14 +159,14 @@ export function createUploads({ device, api, backoff, drafts, memberId, signal }
     }
   }
 
-  for (const photo of storedPhotos.getValues().filter(isAwaitingUpload)) startBackgroundUpload(photo.key);
+  for (const photo of storedPhotos.getValues().filter(isAwaitingUpload)) void uploadInBackground(photo.key);
 
   return {
     store,
     async addPhoto(key, temporaryUri, unclaimedTarget) {
       await device.files.importFile(temporaryUri, getPhotoFileName(key));
       savePhoto({ key, state: 'queued', unclaimedTarget });
-      startBackgroundUpload(key);
+      void uploadInBackground(key);
     },
     claimPhoto: (key) => updatePhoto(key, { unclaimedTarget: undefined }),
     discardPhoto(key) {

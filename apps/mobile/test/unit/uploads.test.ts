@@ -165,6 +165,10 @@ describe('a photo queued offline', () => {
     await waitUntilAttemptFails();
   });
 
+  test('fails a write that needs a connection, instead of holding it', async () => {
+    await expect(getUploads().waitForUploads([key])).rejects.toMatchObject({ code: 'network_error' });
+  });
+
   test('is not uploaded once it is discarded', async () => {
     const laterKey = createPhotoKey(staff, 'incident');
     const uploadFile = vi.spyOn(phone.device.files, 'uploadFile');

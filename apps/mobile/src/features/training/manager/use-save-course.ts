@@ -1,5 +1,4 @@
 import { ApiError, listLessonMediaKeys, saveCourseEndpoint } from '@car-wash/domain';
-import { useDevice } from '../../../device/context';
 import { commonStrings, useStrings } from '../../../i18n';
 import { useFeedback } from '../../../ui';
 import { useRuntime } from '../../session';
@@ -11,13 +10,11 @@ import { courseManagerStrings } from './strings';
 export function useSaveCourse(): (course: CourseFormOutput) => Promise<void> {
   const t = useStrings(courseManagerStrings);
   const tCommon = useStrings(commonStrings);
-  const { isOnline } = useDevice();
   const { uploads, writeOnline } = useRuntime();
   const { confirm } = useFeedback();
 
   async function sendCourse(course: CourseFormOutput): Promise<void> {
-    // Offline, the request fails at once, whereas the uploads would wait for a connection.
-    if (isOnline.getValue()) await uploads.waitForUploads(listLessonMediaKeys(course.lessons));
+    await uploads.waitForUploads(listLessonMediaKeys(course.lessons));
     await writeOnline(saveCourseEndpoint, course, COURSE_QUERIES);
   }
 
