@@ -42,7 +42,7 @@ export function PhotoThumbnail({ photo, size = SIZE.minTouchTarget }: { photo: P
   const styles = useStyles();
   const source = usePhotoSource(photo, 'thumbnail');
   return (
-    <View style={[styles.thumbnail, { width: size, height: size }]}>
+    <View aria-hidden style={[styles.thumbnail, { width: size, height: size }]}>
       <Icon icon={ImageIcon} color="textMuted" />
       {source && <Image source={source} alt="" recyclingKey={photo.key} style={StyleSheet.absoluteFill} />}
       {size >= MIN_SIZE_WITH_UPLOAD_STATUS && <UploadBadge photoKey={photo.key} />}

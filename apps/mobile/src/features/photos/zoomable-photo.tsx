@@ -71,11 +71,11 @@ export function ZoomablePhoto({ photo, width, height, onSwipe }: ZoomablePhotoPr
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, Gesture.Race(drag, doubleTap))}>
       <View collapsable={false} style={[styles.frame, { width, height }]}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.content, zoomStyle]}>
+        <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.content, zoomStyle]}>
           <Image
             source={source}
             placeholder={thumbnailSource}
-            alt={t('photo')}
+            alt=""
             contentFit="contain"
             placeholderContentFit="contain"
             allowDownscaling={false}

@@ -5,7 +5,7 @@ import Check from 'lucide-react-native/icons/check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../../i18n';
 import {
   Button,
@@ -33,7 +33,11 @@ function CourseCard({ course }: { course: Course }): ReactElement {
   const isSending = useIsSending(getCoursePartitionKey(course.id));
   return (
     <RowGroup>
-      {coverSource && <Image source={coverSource} alt="" style={styles.cover} />}
+      {coverSource && (
+        <View aria-hidden>
+          <Image source={coverSource} alt="" style={styles.cover} />
+        </View>
+      )}
       <VStack style={styles.summary}>
         <Text variant="heading" role="heading">
           {course.title}

@@ -31,7 +31,8 @@ export function LessonImageDownloads(): null {
   const device = useDevice();
   const isOnline = useIsOnline();
   const { memberId } = useRuntime();
-  const courses = useEndpointQuery(listCoursesEndpoint, {}).data?.courses;
+  // The prefetch fills this query. An enabled one would add a request to every refresh of Home.
+  const courses = useEndpointQuery(listCoursesEndpoint, {}, { isEnabled: false }).data?.courses;
   const [runSerially] = useState(() => createConcurrencyLimit(1));
 
   useEffect(() => {

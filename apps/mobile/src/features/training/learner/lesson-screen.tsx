@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { router, useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { commonStrings, useStrings } from '../../../i18n';
 import {
   Button,
@@ -37,13 +37,15 @@ function LessonImage({ photo }: { photo: Photo }): ReactElement {
   return (
     <>
       <Touchable aria-label={t('enlargeImage')} onPress={() => setIsViewerOpen(true)}>
-        <Image
-          source={source}
-          alt=""
-          onLoad={({ source: { width, height } }) => setAspectRatio(width / height || DEFAULT_IMAGE_ASPECT_RATIO)}
-          onError={() => setHasFailed(true)}
-          style={[styles.image, { aspectRatio }]}
-        />
+        <View aria-hidden>
+          <Image
+            source={source}
+            alt=""
+            onLoad={({ source: { width, height } }) => setAspectRatio(width / height || DEFAULT_IMAGE_ASPECT_RATIO)}
+            onError={() => setHasFailed(true)}
+            style={[styles.image, { aspectRatio }]}
+          />
+        </View>
       </Touchable>
       {isViewerOpen && <PhotoViewer photos={[photo]} initialIndex={0} onClose={() => setIsViewerOpen(false)} />}
     </>

@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+import {
+  BYTES_PER_MEGABYTE,
+  getManagedCourseEndpoint,
+  listCoursesEndpoint,
+  listManagedCoursesEndpoint,
+  requestUploadUrlEndpoint,
+  saveCourseEndpoint,
+} from '@car-wash/domain';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildLesson, buildQuestion, createTestCourse } from '../../../server/test/support/courses';
+import { getPhotoFileName } from '../../src/device/files';
+import {
+  backend,
+  changeDeviceSettings,
+  fillField,
+  launchAppAs,
+  navigateTo,
+  press,
+  restartApp,
+  server,
+  waitUntilOutboxIsEmpty,
+} from '../support/app';
+
+let staff, manager, owner;
+
+beforeEach(async () => {
+  ({ staff, manager, owner } = await backend.createWorkspaceFixture(server));
+});
+
+const getEnrollment = async () => (await staff.call(listCoursesEndpoint, {})).courses[0].enrollment;
+const getSavedCourse = async ({ courseId }) => (await manager.call(getManagedCourseEndpoint, { courseId })).course;
+
+async function createVideoLesson() {
+  const mediaKey = `ws/${manager.workspaceId}/course/${randomUUID().slice(0, 21)}.mp4`;
+  const { url } = await manager.call(requestUploadUrlEndpoint, { key: mediaKey, byteCount: 12 });
+  await backend.transport.fetch(url, { method: 'PUT', body: '\0\0\0\x0cftypmp42' });
+  return buildLesson({ kind: 'video', mediaKey });
+}
+
+describe('learner', () => {
+  test('lessons that were never opened work offline, and their progress arrives later', async () => {
+    const mediaKey = await backend.createUploadedPhoto(server, manager, 'course');
+    const lessons = [buildLesson(), buildLesson({ kind: 'image', mediaKey })];
+    const { courseId } = await createTestCourse(manager, { lessons, quiz: [] });
+    const device = await launchAppAs(staff);
+    await waitFor(() => expect(device.files.getFileUri(getPhotoFileName(mediaKey))).not.toBeNull());
+    changeDeviceSettings(device, { isOnline: false });
+
+    navigateTo(`/training/${courseId}`);
+    for (const label of ['Start course', 'Next lesson', 'Finish course']) await press(label);
+    await screen.findByText('Passed');
+    changeDeviceSettings(device, { isOnline: true });
+    await waitUntilOutboxIsEmpty(device);
+
+    expect((await getEnrollment()).passedAt).not.toBeNull();
+  });
+
+  test('a video resumes where it was left, after a restart', async () => {
+    const { courseId } = await createTestCourse(manager, { lessons: [await createVideoLesson()] });
+    const device = await launchAppAs(staff, `/training/${courseId}`);
+    await press('Start course');
+    fireEvent(await screen.findByTestId('video-player'), 'positionChange', 17.6);
+    await press('Back');
+    await waitFor(async () => expect((await getEnrollment()).resumeSeconds).toBe(17));
+
+    await restartApp(device, `/training/${courseId}`);
+    await press('Continue');
+
+    expect(await screen.findByTestId('video-player')).toHaveProp('startSeconds', 17);
+  });
+
+  test('a quiz that changes while it is answered starts again, ungraded', async () => {
+    const course = await createTestCourse(manager, { quiz: [buildQuestion()] });
+    await launchAppAs(staff, `/training/${course.courseId}/quiz`);
+    await press('Only you', 'radio');
+
+    await manager.call(saveCourseEndpoint, { ...course, quiz: [buildQuestion({ question: 'Who keeps the key?' })] });
+
+    expect(await screen.findByText(/This quiz was just updated/)).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Only you' })).not.toBeChecked();
+  });
+});
+
+describe('editor', () => {
+  test('a question with no correct option blocks publishing', async () => {
+    const quiz = [buildQuestion({ correctOptionIndex: null })];
+    const course = await createTestCourse(manager, { status: 'draft', quiz });
+    await launchAppAs(manager, `/courses/${course.courseId}/edit`);
+
+    await press('Publish');
+
+    expect(await screen.findByText('Mark the correct answer')).toBeOnTheScreen();
+    expect((await getSavedCourse(course)).status).toBe('draft');
+  });
+
+  test('a video over 500 MB is refused before upload, with the limit named', async () => {
+    const device = await launchAppAs(manager, '/courses/new');
+    device.files.getByteCount = () => 501 * BYTES_PER_MEGABYTE;
+    device.files.uploadFile = jest.fn();
+
+    await press('Add lesson: Video');
+    await press('Library');
+
+    expect(await screen.findByText(/over the 500 MB limit/)).toBeOnTheScreen();
+    expect(device.files.uploadFile).not.toHaveBeenCalled();
+  });
+
+  test('an unsaved course survives a restart', async () => {
+    const device = await launchAppAs(manager, '/courses/new');
+    await fillField('Title', 'Working in the heat');
+    await press('Add lesson: Text');
+
+    await restartApp(device, '/courses/new');
+    await press('Save draft');
+
+    await screen.findByText('Saved');
+    expect((await manager.call(listManagedCoursesEndpoint, { status: 'draft' })).items).toMatchObject([
+      { title: 'Working in the heat', lessonIds: [expect.any(String)] },
+    ]);
+  });
+
+  test('a reorder replaces a concurrent edit only after confirmation', async () => {
+    const course = await createTestCourse(manager);
+    await launchAppAs(manager, `/courses/${course.courseId}/edit`);
+    await press(/^Stop the conveyor/);
+    await press('Move down: Stop the conveyor');
+    await owner.call(saveCourseEndpoint, { ...course, title: 'Lockout' });
+
+    await press('Save changes');
+    await press('Replace');
+
+    await screen.findByText('Saved');
+    expect(await getSavedCourse(course)).toMatchObject({ title: course.title, lessons: [...course.lessons].reverse() });
+  });
+});
