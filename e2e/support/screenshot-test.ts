@@ -53,7 +53,9 @@ function findOverflowingTexts(page) {
 async function findAccessibilityProblems(page) {
   // Screen readers on a phone use neither the document's metadata nor keyboard focus.
   const browserOnlyRules = ['document-title', 'html-has-lang', 'scrollable-region-focusable', 'aria-hidden-focus'];
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().disableRules(browserOnlyRules).analyze();
+  // A spoken label can differ from the visible text, such as "Chat, 3 unread" for a tab with a badge.
+  const disabledRules = [...browserOnlyRules, 'label-content-name-mismatch'];
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().disableRules(disabledRules).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
