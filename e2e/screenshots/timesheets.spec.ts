@@ -89,6 +89,13 @@ defineScreenshots('timesheets', [
     member: 'olivia',
     act: (phone) => phone.press('Add entry'),
   },
+  {
+    name: 'form-conflict',
+    route: FORM_ROUTE,
+    url: createMemberUrl('jo', -2),
+    member: 'dana',
+    act: (phone) => phone.press('Merge into the entry'),
+  },
   { name: 'export', route: '/timesheets/export', member: 'olivia' },
   { name: 'export-spanish', route: '/timesheets/export', member: 'dana', language: 'es', height: 900 },
   { name: 'export-ready', route: '/timesheets/export', member: 'dana', act: (phone) => phone.press('Previous') },

@@ -136,6 +136,31 @@ test('a manager adds the punches of a deactivated member as an entry', async () 
   expect(screen.queryByText('Punches not counted yet')).toBeNull();
 });
 
+test('an entry moved to another period opens that period', async () => {
+  await punchDay('2026-07-13', '09:00', '17:00');
+  await launchAppAs(manager, `/timesheets/${staff.id}`);
+  await press(/Mon, Jul 13/);
+  await press('Edit');
+
+  await pickValue('Start date', '2026-07-10');
+  await fillField('Reason', 'Wrong day');
+  await press('Save entry');
+
+  await waitFor(() => expect(getEntryRow('Fri, Jul 10')).toHaveTextContent(/8 h 0 m/));
+});
+
+test('a voided entry stays on screen with its note', async () => {
+  await punchDay('2026-07-13', '09:00', '17:00');
+  await launchAppAs(manager, `/timesheets/${staff.id}`);
+  await press(/Mon, Jul 13/);
+
+  await press('Void entry');
+  await fillField('Reason', 'Day off');
+  await press('Void entry');
+
+  expect(await screen.findByText('“Day off”')).toBeOnTheScreen();
+});
+
 test('the export names the unapproved entries before it shares the summary', async () => {
   await punchDay('2026-07-13', '09:00', '17:00');
   const device = await launchAppAs(manager, '/timesheets/export');

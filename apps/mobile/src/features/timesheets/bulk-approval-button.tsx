@@ -1,12 +1,17 @@
 import { approveTimeEntriesEndpoint, type TimeEntryVersion } from '@car-wash/domain';
 import Check from 'lucide-react-native/icons/check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useIsOnline } from '../../device/context';
 import { useStrings } from '../../i18n';
-import { Button, useFeedback } from '../../ui';
+import { Button, Notice, useFeedback } from '../../ui';
 import { useRuntime } from '../session';
 import { timesheetStrings } from './strings';
 import { TIMESHEET_QUERIES } from './timesheet';
+
+export function OfflineReviewNotice(): ReactElement {
+  return <Notice tone="neutral" icon={CloudOff} message={useStrings(timesheetStrings)('reviewNeedsConnection')} />;
+}
 
 interface BulkApprovalButtonProps {
   entries: TimeEntryVersion[];
@@ -36,12 +41,5 @@ export function BulkApprovalButton({ entries, needsConfirmation, onApprove }: Bu
     showSuccess(t('approvedEntries', { count: entries.length }));
   }
 
-  return (
-    <Button
-      icon={Check}
-      label={isOnline ? label : t('approvalNeedsConnection')}
-      isDisabled={!isOnline}
-      onPress={approveEntries}
-    />
-  );
+  return isOnline ? <Button icon={Check} label={label} onPress={approveEntries} /> : <OfflineReviewNotice />;
 }

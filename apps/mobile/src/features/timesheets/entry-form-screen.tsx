@@ -12,10 +12,21 @@ import {
   type TimesheetEntry,
 } from '@car-wash/domain';
 import { router, useLocalSearchParams } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useDevice } from '../../device/context';
 import { commonStrings, useFormat, useStrings } from '../../i18n';
-import { FormField, FormScreen, goBack, QueryContent, Screen, SelectField, useFeedback, useZodForm } from '../../ui';
+import {
+  FormField,
+  FormScreen,
+  goBack,
+  Notice,
+  QueryContent,
+  Screen,
+  SelectField,
+  useFeedback,
+  useZodForm,
+} from '../../ui';
 import { RoleGuard, useCurrentSite, useRuntime, useSiteName } from '../session';
 import { MissingEntryState } from './entry-details';
 import { createEntryFormSchema, type EntryFormOutput, type EntryFormValues } from './entry-form-schema';
@@ -100,6 +111,7 @@ function EntryForm(props: EntryFormProps): ReactElement {
       submitLabel={t('saveEntry')}
       onSubmit={saveEntry}
     >
+      {punchGroup && <Notice tone="primary" icon={Info} message={t('punchesApplied')} />}
       {siteOptions.length > 1 && (
         <FormField form={form} name="siteId">
           {(field) => <SelectField {...field} label={tCommon('site')} options={siteOptions} />}

@@ -1,20 +1,17 @@
 import { addDays, getDaysBetween, MAX_BREAKS_PER_ENTRY } from '@car-wash/domain';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useDevice } from '../../device/context';
 import { useFormat, useStrings } from '../../i18n';
 import {
   DateField,
   FormField,
   HStack,
-  IconButton,
   RowGroup,
   Section,
-  SPACING,
   SwitchRow,
   Text,
+  TextButton,
   TimeField,
   VStack,
   type ZodForm,
@@ -101,29 +98,28 @@ export function BreakFields({
       title={t('breaks')}
       action={fields.length < MAX_BREAKS_PER_ENTRY ? { label: t('addBreak'), onPress: addBreak } : undefined}
     >
-      {fields.map(({ id }, index) => (
-        <HStack key={id} align="flex-start">
-          <VStack fills>
-            <FormField form={form} name={`breaks.${index}.startTime`}>
-              {(field) => <TimeField {...field} label={t('breakStart')} />}
-            </FormField>
-          </VStack>
-          <VStack fills>
-            <FormField form={form} name={`breaks.${index}.endTime`}>
-              {(field) => <TimeField {...field} label={t('breakEnd')} />}
-            </FormField>
-          </VStack>
-          <VStack style={styles.removeButton}>
-            <IconButton icon={X} color="textMuted" label={t('removeBreak')} onPress={() => remove(index)} />
-          </VStack>
-        </HStack>
-      ))}
       <Text variant="caption" color="textMuted">
         {fields.length === 0 ? t('noBreaks') : t('paidBreakHint', { minutes: paidBreakLimitMinutes })}
       </Text>
+      {fields.map(({ id }, index) => (
+        <VStack key={id} gap="none">
+          <HStack align="flex-start" gap="md">
+            <VStack fills>
+              <FormField form={form} name={`breaks.${index}.startTime`}>
+                {(field) => <TimeField {...field} label={t('breakStart')} />}
+              </FormField>
+            </VStack>
+            <VStack fills>
+              <FormField form={form} name={`breaks.${index}.endTime`}>
+                {(field) => <TimeField {...field} label={t('breakEnd')} />}
+              </FormField>
+            </VStack>
+          </HStack>
+          <HStack justify="flex-end">
+            <TextButton color="danger" label={t('removeBreak')} onPress={() => remove(index)} />
+          </HStack>
+        </VStack>
+      ))}
     </Section>
   );
 }
-
-// The offset skips the labels of the fields beside the button.
-const styles = StyleSheet.create({ removeButton: { marginTop: SPACING.xxxl, marginHorizontal: -SPACING.sm } });

@@ -7,7 +7,10 @@ import {
   type PayrollReadiness,
 } from '@car-wash/domain';
 import { useLocalSearchParams } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Share from 'lucide-react-native/icons/share';
 import Users from 'lucide-react-native/icons/users';
@@ -16,17 +19,15 @@ import { useDevice } from '../../device/context';
 import { useFormat, useStrings } from '../../i18n';
 import {
   Button,
-  Card,
   ChoiceRow,
-  HStack,
   Notice,
   QueryContent,
+  Row,
   RowGroup,
   Screen,
   Section,
   Segments,
   Skeleton,
-  StatTile,
   useNow,
 } from '../../ui';
 import { RoleGuard, useCurrentSite, useEndpointQuery, useMembership, useRuntime } from '../session';
@@ -39,35 +40,33 @@ const FILE_ICONS = { summary: Users, detail: FileSpreadsheet };
 function ReadinessSummary({ readiness }: { readiness: PayrollReadiness }): ReactElement {
   const t = useStrings(payrollStrings);
   const tTimesheets = useStrings(timesheetStrings);
-  const now = useNow();
-  const { period, approvedCount, unapprovedCount, openCount, conflictCount } = readiness;
-  const warnings = [
-    unapprovedCount > 0 && t('unapprovedWarning', { count: unapprovedCount }),
-    openCount > 0 && t('openWarning', { count: openCount }),
-    conflictCount > 0 && t('conflictWarning', { count: conflictCount }),
-    now < period.end && t('periodRunningWarning'),
-  ].filter(Boolean);
-
-  function renderNotice(): ReactElement {
-    if (warnings.length > 0) return <Notice title={t('notReadyTitle')} message={warnings.join('\n')} />;
-    if (approvedCount === 0) return <Notice tone="neutral" message={tTimesheets('noHours')} />;
-    return <Notice tone="success" icon={CircleCheck} message={t('ready')} />;
-  }
+  const isPeriodOver = useNow() >= readiness.period.end;
+  const { approvedCount, unapprovedCount, openCount, conflictCount } = readiness;
+  const warnings = (
+    [
+      { key: 'unapproved', count: unapprovedCount, icon: CircleAlert, captionKey: 'hoursIncluded' },
+      { key: 'open', count: openCount, icon: Clock, captionKey: 'hoursExcluded' },
+      { key: 'conflicts', count: conflictCount, icon: ClockAlert, captionKey: 'hoursExcluded' },
+    ] as const
+  ).filter(({ count }) => count > 0);
+  if (approvedCount === 0 && warnings.length === 0) return <Notice tone="neutral" message={tTimesheets('noHours')} />;
 
   return (
     <>
-      <Card>
-        <HStack>
-          <StatTile value={String(approvedCount)} label={t('approved')} />
-          <StatTile
-            value={String(unapprovedCount)}
-            label={t('unapproved')}
-            color={unapprovedCount > 0 ? 'warning' : 'text'}
+      {!isPeriodOver && <Notice message={t('periodRunning')} />}
+      <RowGroup>
+        {warnings.map(({ key, count, icon, captionKey }) => (
+          <Row key={key} icon={icon} iconTone="warning" title={t(key, { count })} caption={t(captionKey)} />
+        ))}
+        {approvedCount > 0 && (
+          <Row
+            icon={CircleCheck}
+            iconTone="success"
+            title={tTimesheets('approvedEntries', { count: approvedCount })}
+            caption={t(isPeriodOver && warnings.length === 0 ? 'ready' : 'hoursIncluded')}
           />
-          <StatTile value={String(openCount)} label={t('open')} color={openCount > 0 ? 'warning' : 'text'} />
-        </HStack>
-      </Card>
-      {renderNotice()}
+        )}
+      </RowGroup>
     </>
   );
 }

@@ -14,6 +14,7 @@ import { useIsOnline } from '../../device/context';
 import { commonStrings, useFormat, useStrings } from '../../i18n';
 import { Button, goBack, HStack, QueryContent, Screen, Skeleton, useFeedback } from '../../ui';
 import { RoleGuard, useRuntime } from '../session';
+import { OfflineReviewNotice } from './bulk-approval-button';
 import { EntryDetails } from './entry-details';
 import { NoteSheet } from './note-sheet';
 import { timesheetStrings } from './strings';
@@ -39,7 +40,7 @@ function EntryButtons({ entry, onEdit }: { entry: TimesheetEntry; onEdit: () => 
     showSuccess(t('reopened'));
   }
 
-  if (!isOnline) return <Button isDisabled label={t('approvalNeedsConnection')} onPress={approveEntry} />;
+  if (!isOnline) return <OfflineReviewNotice />;
   if (entry.status === 'approved')
     return <Button variant="secondary" icon={LockOpen} label={t('reopen')} onPress={reopenEntry} />;
   return (

@@ -37,7 +37,11 @@ function EntryRow({ entry, timesheet, now, isSending, onPress }: EntryRowProps):
   const t = useStrings(timesheetStrings);
   const tClock = useStrings(timeClockStrings);
   const format = useFormat();
-  const times = useFormatTimeSpan()(entry.clockIn, entry.clockOut);
+  const formatTimeSpan = useFormatTimeSpan();
+  const times =
+    entry.status === 'open'
+      ? `${format.formatTime(entry.clockIn)} – ${tClock('now')}`
+      : formatTimeSpan(entry.clockIn, entry.clockOut);
   const breakMinutes = getBreakMinutes(entry, now);
   const flags = getTimesheetFlags(entry, { conflicts: timesheet.conflicts, now, timezone: timesheet.period.timezone });
   const lastEdit = timesheet.changes.filter(({ entryId, newValues }) => entryId === entry.id && newValues).at(-1);

@@ -4,6 +4,7 @@ import {
   getOwnTimesheetEndpoint,
   getPayrollReadinessEndpoint,
   getTimeClockEndpoint,
+  listAttendanceEndpoint,
   listPendingTimesheetsEndpoint,
   listTimesheetsEndpoint,
   MILLISECONDS_PER_MINUTE,
@@ -22,6 +23,7 @@ export const TIMESHEET_QUERIES = [
   getPayrollReadinessEndpoint,
   getOwnTimesheetEndpoint,
   getTimeClockEndpoint,
+  listAttendanceEndpoint,
 ];
 
 export function formatMilliseconds(milliseconds: number): string {

@@ -6,7 +6,7 @@ export function useFormatTimeSpan(): (start: string, end: string | null) => stri
   const tClock = useStrings(timeClockStrings);
   const format = useFormat();
   return (start, end) => {
-    if (end === null) return `${format.formatTime(start)} – ${tClock('now')}`;
+    if (end === null) return tClock('since', { time: format.formatTime(start) });
     const endDate = format.getDate(end);
     const times = format.formatTimeRange(start, end);
     return endDate === format.getDate(start) ? times : `${times} (${format.formatDate(endDate, 'monthDay')})`;
