@@ -40,7 +40,7 @@ create table checklist_runs (
   foreign key (workspace_id, site_id) references sites (workspace_id, id) on delete cascade,
   foreign key (workspace_id, submitter_id) references members (workspace_id, id) on delete cascade
 );
-create index on checklist_runs (site_id, date desc, id desc);
+create index on checklist_runs (site_id, date desc, kind desc, id desc);
 create index on checklist_runs (workspace_id, date) where status in ('pending', 'in_progress');
 
 -- A cleared answer keeps its row, so that an older offline answer does not restore it.

@@ -33,3 +33,21 @@ export function canReopenTask(member: TaskActor, assigneeId: string, status: Tas
 export function isTaskEvidenceMissing(task: Pick<Task, 'requiresPhoto'>, photoCount: number): boolean {
   return task.requiresPhoto && photoCount === 0;
 }
+
+type NewTaskValues = Omit<
+  Task,
+  'status' | 'photos' | 'closerName' | 'closedAt' | 'sourceInspectionId' | 'sourcePhotos'
+>;
+
+/** Returns a new task as the server will store it. */
+export function createOpenTask(values: NewTaskValues): Task {
+  return {
+    ...values,
+    status: 'open',
+    photos: [],
+    closerName: null,
+    closedAt: null,
+    sourceInspectionId: null,
+    sourcePhotos: [],
+  };
+}

@@ -1,6 +1,7 @@
 import {
   addDays,
   CHECKLIST_READING_DAY_COUNT,
+  checklistKindSchema,
   dateSchema,
   getLocalDate,
   idSchema,
@@ -34,7 +35,7 @@ const RUN_HEADER_COLUMNS = [
 ] as const;
 const RUN_COLUMNS = [...RUN_HEADER_COLUMNS, sql<ChecklistItem[]>`items`.as('items')] as const;
 
-const runCursorSchema = z.tuple([dateSchema, idSchema]);
+const runCursorSchema = z.tuple([dateSchema, checklistKindSchema, idSchema]);
 
 async function loadAnswers(context: RequestContext, runs: Omit<StoredRun, 'answers'>[]): Promise<StoredRun[]> {
   if (runs.length === 0) return [];
@@ -95,11 +96,16 @@ export async function listRunSummaries(
     .where('siteId', '=', siteId)
     .where('date', '<=', endDate ?? 'infinity');
   if (cursor) {
-    const [date, id] = parseCursor(cursor, runCursorSchema);
-    query = query.where(sql<boolean>`(date, id) < (${date}, ${id})`);
+    const [date, kind, id] = parseCursor(cursor, runCursorSchema);
+    query = query.where(sql<boolean>`(date, kind, id) < (${date}, ${kind}, ${id})`);
   }
-  const rows = await query.orderBy('date', 'desc').orderBy('id', 'desc').limit(PAGE_QUERY_LIMIT).execute();
-  return createPage(rows, (row) => [row.date, row.id]);
+  const rows = await query
+    .orderBy('date', 'desc')
+    .orderBy('kind', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_QUERY_LIMIT)
+    .execute();
+  return createPage(rows, (row) => [row.date, row.kind, row.id]);
 }
 
 /** Returns one series for each number item of the site's active templates. */

@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '../../../features/more/more-screen';
+export { TasksScreen as default } from '../../../features/tasks/tasks-screen';

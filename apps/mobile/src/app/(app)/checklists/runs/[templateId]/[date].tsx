@@ -1,0 +1,1 @@
+export { ChecklistRunScreen as default } from '../../../../../features/checklists/run-screen';

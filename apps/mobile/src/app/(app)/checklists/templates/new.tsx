@@ -1,0 +1,1 @@
+export { ChecklistTemplateScreen as default } from '../../../../features/checklists/template-screen';

@@ -1,0 +1,1 @@
+export { InspectionsScreen as default } from '../../../features/inspections/inspections-screen';

@@ -1,0 +1,1 @@
+export { InspectionTemplateScreen as default } from '../../../../features/inspections/template-screen';

@@ -1,0 +1,111 @@
+import { listInspectionsEndpoint, type InspectionSummary } from '@car-wash/domain';
+import { router } from 'expo-router';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useFormat, useStrings } from '../../i18n';
+import {
+  Card,
+  EmptyState,
+  HStack,
+  Pill,
+  QueryList,
+  Row,
+  SelectField,
+  SendingPill,
+  Skeleton,
+  Text,
+  VStack,
+  type Action,
+} from '../../ui';
+import { LineChart } from '../../ui/line-chart';
+import { useCurrentSite, useEndpointQuery } from '../session';
+import { getScoreTone } from './outcomes';
+import { inspectionStrings } from './strings';
+import { useIsInspectionSending, useSiteInspections } from './use-inspections';
+
+const TREND_SCORE_COUNT = 12;
+
+/** `inspections` is latest first. */
+function ScoreTrend({ inspections }: { inspections: InspectionSummary[] }): ReactNode {
+  const t = useStrings(inspectionStrings);
+  const format = useFormat();
+  const entries = inspections
+    .flatMap(({ score, completedAt }) =>
+      score === null || completedAt === null ? [] : { score, date: format.getDate(completedAt) },
+    )
+    .slice(0, TREND_SCORE_COUNT)
+    .reverse();
+  const [firstEntry] = entries;
+  const lastEntry = entries.at(-1);
+  if (!firstEntry || !lastEntry || entries.length < 2) return null;
+
+  const scores = entries.map(({ score }) => score);
+  const averageScore = Math.round(scores.reduce((sum, score) => sum + score) / scores.length);
+  return (
+    <Card>
+      <HStack justify="space-between">
+        <VStack fills gap="none">
+          <Text variant="caption" color="textMuted">
+            {t('latestScore')}
+          </Text>
+          <Text variant="title" isTabular>{`${lastEntry.score}%`}</Text>
+        </VStack>
+        <Pill label={t('average', { score: averageScore })} />
+      </HStack>
+      <LineChart
+        points={scores.map((value, index) => ({ value, position: index / (scores.length - 1) }))}
+        axisValues={[50, 75, 100]}
+        startLabel={format.formatDay(firstEntry.date, 'monthDay')}
+        endLabel={format.formatDay(lastEntry.date, 'monthDay')}
+        accessibilityLabel={t('chartLabel', { scores: scores.join(', ') })}
+      />
+    </Card>
+  );
+}
+
+function HistoryRow({ inspection }: { inspection: InspectionSummary }): ReactElement {
+  const t = useStrings(inspectionStrings);
+  const format = useFormat();
+  const isSending = useIsInspectionSending(inspection.id);
+  const { id, title, score, failCount, inspectorName, completedAt, startedAt } = inspection;
+  const day = format.formatDay(format.getDate(completedAt ?? startedAt), 'monthDay');
+  return (
+    <Row
+      title={title}
+      caption={[day, inspectorName, failCount > 0 && t('failCount', { count: failCount })].filter(Boolean).join(' · ')}
+      trailing={<Pill tone={getScoreTone(score)} label={score === null ? t('noScore') : `${score}%`} />}
+      onPress={() => router.push(`/inspections/${id}`)}
+    >
+      {isSending && <SendingPill />}
+    </Row>
+  );
+}
+
+export function InspectionHistory({ startAction }: { startAction: Action }): ReactElement {
+  const t = useStrings(inspectionStrings);
+  const [templateId, setTemplateId] = useState<string>();
+  const templates = useSiteInspections().data?.templates ?? [];
+  const query = useEndpointQuery(listInspectionsEndpoint, { siteId: useCurrentSite().site.id, templateId });
+  const options = [
+    { value: undefined, label: t('allTemplates') },
+    ...templates.map(({ id, title }) => ({ value: id, label: title })),
+  ];
+
+  return (
+    <QueryList
+      query={query}
+      getItems={({ items }) => items}
+      renderItem={(inspection) => <HistoryRow inspection={inspection} />}
+      skeleton={<Skeleton hasSummary />}
+      header={
+        <>
+          {templates.length > 1 && (
+            <SelectField label={t('show')} options={options} value={templateId} onChange={setTemplateId} />
+          )}
+          <ScoreTrend inspections={query.data?.items ?? []} />
+        </>
+      }
+      empty={<EmptyState icon={ClipboardCheck} title={t('historyEmpty')} action={startAction} />}
+    />
+  );
+}
