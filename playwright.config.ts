@@ -1,7 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is preferred, because it starts no browser interface for each simulated phone.
+const BROWSER_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
   const path =
@@ -19,7 +20,10 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+    },
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
