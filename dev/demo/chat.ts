@@ -29,7 +29,7 @@ const RIVERSIDE: DemoConversation = {
       [DETAILED_CAR_SVG],
     ],
     [MINUTES_PER_DAY + 126, 'kim', 'That looks brand new!'],
-    [MINUTES_PER_DAY + 20, 'dana', '412 cars today, our best this month. Thank you all.'],
+    [MINUTES_PER_DAY + 20, 'dana', '412 cars yesterday, our best this month. Thank you all.'],
     [MINUTES_PER_DAY + 19, 'dana', 'Forecast for the week: https://www.weather.gov/ewx'],
     [99, 'dana', 'Sunny all day, so expect a line. Two on prep, please.'],
     [96, 'ana', 'Kim and I have it'],
@@ -52,7 +52,7 @@ const RIVERSIDE_STAFF: DemoConversation = {
   messages: [
     [2 * MINUTES_PER_DAY + 30, 'kim', 'Someone left a gray hoodie in the break room'],
     [2 * MINUTES_PER_DAY + 12, 'luis', 'Mine, thanks. Tacos on Friday?'],
-    [320, 'jo', 'Selling my speakers, $80. Buy them before I post this again tomorrow'],
+    [125, 'jo', 'Selling my speakers, $80. Buy them before I post this again tomorrow'],
   ],
   unreadCounts: { ana: 0, luis: 0, kim: 0, theo: 0, maria: 0, olivia: 0 },
 };

@@ -117,7 +117,7 @@ export const openDirectChannelEndpoint = defineAction({
 
 export const listMessagesEndpoint = defineQuery({
   name: 'listMessages',
-  summary: 'Lists the messages of a channel, newest first.',
+  summary: 'Lists the messages of a channel, newest first. `cursor` is the sequence that they precede.',
   path: '/v1/channels/:channelId/messages',
   access: 'staff',
   input: channelInputSchema.extend(pageInputShape),

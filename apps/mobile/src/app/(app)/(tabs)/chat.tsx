@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '../../../features/more/more-screen';
+export { ChannelListScreen as default } from '../../../features/chat/channel-list-screen';

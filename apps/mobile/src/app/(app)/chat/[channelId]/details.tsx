@@ -1,0 +1,1 @@
+export { ChannelDetailsScreen as default } from '../../../../features/chat/channel-details-screen';

@@ -1,0 +1,55 @@
+import { listSiteMembersEndpoint, matchesSearchText } from '@car-wash/domain';
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactElement } from 'react';
+import { commonStrings, useStrings } from '../../i18n';
+import { Avatar, EmptyState, QueryList, Row, Screen, SearchField, Segments } from '../../ui';
+import { useCurrentSite, useEndpointQuery, useRoleName, useRuntime } from '../session';
+import { chatStrings } from './strings';
+
+export function NewChatScreen(): ReactElement {
+  const t = useStrings(chatStrings);
+  const tCommon = useStrings(commonStrings);
+  const getRoleName = useRoleName();
+  const { memberId } = useRuntime();
+  const { site, activeSites } = useCurrentSite();
+  const [siteId, setSiteId] = useState(site.id);
+  const [searchText, setSearchText] = useState('');
+  const query = useEndpointQuery(listSiteMembersEndpoint, { siteId });
+  const siteChoices = activeSites.map(({ id, name }) => ({ value: id, label: name }));
+
+  return (
+    <Screen
+      title={t('newMessage')}
+      isScrollable={false}
+      toolbar={
+        <>
+          <SearchField value={searchText} onChange={setSearchText} placeholder={t('searchPeople')} />
+          {siteChoices.length > 1 && <Segments choices={siteChoices} value={siteId} onChange={setSiteId} />}
+        </>
+      }
+    >
+      <QueryList
+        query={query}
+        getItems={({ members }) =>
+          members.filter((member) => member.id !== memberId && matchesSearchText(searchText, member.name))
+        }
+        renderItem={(member) => (
+          <Row
+            leading={<Avatar member={member} />}
+            title={member.name}
+            caption={getRoleName(member)}
+            onPress={() => router.replace(`/chat/direct/${member.id}`)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={searchText ? SearchX : Users}
+            title={searchText ? tCommon('noMatches') : t('noCoworkers')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
