@@ -45,7 +45,7 @@ export function buildThreadRows(newestFirstMessages: ChatMessage[], options: Thr
     // An unsent message can be older than the messages above it.
     const date =
       previousRow && !hasSequence(message) && arrivalDate < previousRow.date ? previousRow.date : arrivalDate;
-    const hasDaySeparator = previousRow ? previousRow.date !== date : !options.hasEarlierMessages;
+    const hasDaySeparator = previousRow?.date !== date;
     const hasUnreadDivider = message === firstUnreadMessage;
     const continuesGroup =
       previousRow?.message.author.id === message.author.id &&
@@ -65,5 +65,6 @@ export function buildThreadRows(newestFirstMessages: ChatMessage[], options: Thr
       isGroupEnd: true,
     });
   }
-  return rows;
+  // A row's labels depend on the message before it. A row that changed height as history loads would move the list.
+  return options.hasEarlierMessages ? rows.slice(1) : rows;
 }
