@@ -1,3 +1,6 @@
+import { getTotalUnreadCount, listChannelsEndpoint } from '@car-wash/domain';
+import { useEndpointQuery } from '../session';
+
 export function useUnreadChatCount(): number {
-  return 0;
+  return getTotalUnreadCount(useEndpointQuery(listChannelsEndpoint, {}).data?.channels ?? []);
 }
