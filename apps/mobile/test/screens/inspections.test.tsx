@@ -89,5 +89,5 @@ test('a manager creates a template', async () => {
   await press('Add');
   await press('Save');
 
-  expect(await screen.findByRole('button', { name: /Wash quality check/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Edit: Wash quality check' })).toBeOnTheScreen();
 });

@@ -26,7 +26,6 @@ import {
   ChoiceField,
   FormField,
   FormScreen,
-  goBack,
   MultipleChoiceField,
   Row,
   RowGroup,
@@ -41,6 +40,7 @@ import { checklistStrings } from './strings';
 import { RestoredDraftNotice, TemplateItemsField, TemplateLoader } from './template-editor';
 import { ChecklistItemSheet } from './template-item-sheet';
 import { useRangeFormatter, useSiteChecklists } from './use-checklists';
+import { useCloseEditor } from './use-close-editor';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const AFFECTED_QUERIES = [
@@ -64,6 +64,7 @@ function TemplateActions({
   const { system } = useDevice();
   const { writeOnline } = useRuntime();
   const { confirm, showSuccess, showError } = useFeedback();
+  const closeEditor = useCloseEditor();
   const getSiteName = useSiteName();
   const otherSites = useCurrentSite().activeSites.filter(({ id }) => id !== template.siteId);
   const [isChoosingSite, setIsChoosingSite] = useState(false);
@@ -83,8 +84,7 @@ function TemplateActions({
     const confirmation = { title: t('archiveTitle'), message: t('archiveMessage'), confirmLabel: t('archive') };
     if (!(await confirm({ ...confirmation, icon: Archive, isDestructive: true }))) return;
     await writeOnline(archiveChecklistTemplateEndpoint, { templateId }, AFFECTED_QUERIES);
-    showSuccess(t('archived'));
-    goBack();
+    closeEditor(t('archived'));
   }
 
   return (
@@ -128,7 +128,7 @@ function TemplateForm({ template }: { template: ChecklistTemplate | undefined })
   const { system } = useDevice();
   const { site } = useCurrentSite();
   const { writeOnline } = useRuntime();
-  const { showSuccess } = useFeedback();
+  const closeEditor = useCloseEditor();
   const [templateId] = useState(() => template?.id ?? system.generateUuid());
   const savedFields: ChecklistTemplateFields = template
     ? templateFormSchema.parse(template)
@@ -145,8 +145,7 @@ function TemplateForm({ template }: { template: ChecklistTemplate | undefined })
   async function saveTemplate(fields: ChecklistTemplateFields): Promise<void> {
     const endpoint = template ? updateChecklistTemplateEndpoint : createChecklistTemplateEndpoint;
     await writeOnline(endpoint, { templateId, ...fields }, AFFECTED_QUERIES);
-    showSuccess(tCommon('saved'));
-    goBack();
+    closeEditor(tCommon('saved'));
   }
 
   return (

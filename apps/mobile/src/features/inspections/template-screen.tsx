@@ -14,7 +14,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import { useState, type ReactElement } from 'react';
 import { useDevice } from '../../device/context';
 import { commonStrings, useStrings } from '../../i18n';
-import { FormField, FormScreen, goBack, Row, RowGroup, TextField, useFeedback, useZodForm } from '../../ui';
+import { FormField, FormScreen, Row, RowGroup, TextField, useFeedback, useZodForm } from '../../ui';
 import { checklistStrings } from '../checklists/strings';
 import {
   ItemSheet,
@@ -23,6 +23,7 @@ import {
   TemplateLoader,
   type ItemSheetProps,
 } from '../checklists/template-editor';
+import { useCloseEditor } from '../checklists/use-close-editor';
 import { RoleGuard, useDraftForm, useRuntime } from '../session';
 import { inspectionStrings } from './strings';
 import { useSiteInspections } from './use-inspections';
@@ -54,7 +55,8 @@ function TemplateForm({ template }: { template: InspectionTemplate | undefined }
   const tCommon = useStrings(commonStrings);
   const { system } = useDevice();
   const { writeOnline } = useRuntime();
-  const { confirm, showSuccess } = useFeedback();
+  const { confirm } = useFeedback();
+  const closeEditor = useCloseEditor();
   const [templateId] = useState(() => template?.id ?? system.generateUuid());
   const savedFields = { title: template?.title ?? '', items: template?.items ?? [] };
   const form = useDraftForm(
@@ -66,8 +68,7 @@ function TemplateForm({ template }: { template: InspectionTemplate | undefined }
   async function saveTemplate(fields: InspectionTemplateFields): Promise<void> {
     const endpoint = template ? updateInspectionTemplateEndpoint : createInspectionTemplateEndpoint;
     await writeOnline(endpoint, { templateId, ...fields }, [getSiteInspectionsEndpoint]);
-    showSuccess(tCommon('saved'));
-    goBack();
+    closeEditor(tCommon('saved'));
   }
 
   async function archiveTemplate(): Promise<void> {
@@ -78,8 +79,7 @@ function TemplateForm({ template }: { template: InspectionTemplate | undefined }
     };
     if (!(await confirm({ ...confirmation, icon: Archive, isDestructive: true }))) return;
     await writeOnline(archiveInspectionTemplateEndpoint, { templateId }, [getSiteInspectionsEndpoint]);
-    showSuccess(tChecklists('archived'));
-    goBack();
+    closeEditor(tChecklists('archived'));
   }
 
   return (
