@@ -5,7 +5,8 @@ import {
   startClaimReviewEndpoint,
   submitClaimEndpoint,
 } from '@car-wash/domain';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import {
   backend,
   changeDeviceSettings,
@@ -51,6 +52,29 @@ describe('filing', () => {
     await restartApp(device, '/claims/new');
 
     expect(await screen.findByRole('button', { name: 'Remove Left mirror' })).toBeOnTheScreen();
+  });
+
+  test('system back returns to the previous step', async () => {
+    await launchAppAs(staff);
+    await press('Damage claim');
+    await press('Continue');
+
+    act(() => router.back());
+
+    expect(await screen.findByRole('tab', { name: 'Vehicle', selected: true })).toBeOnTheScreen();
+  });
+
+  test('a draft discarded on a later step is gone', async () => {
+    await launchAppAs(staff);
+    await press('Damage claim');
+    await fillField('VIN', VIN);
+    await press('Customer', 'tab');
+
+    await press('Discard draft');
+    await press('Discard');
+
+    await press('Damage claim');
+    expect(await screen.findByText('Step 1 of 3')).toBeOnTheScreen();
   });
 
   test('a barcode fills the VIN only after confirmation', async () => {

@@ -1,13 +1,14 @@
 import { CLAIM_EVENT_LABELS, formatVehicleName, type Claim, type ClaimStatus } from '@car-wash/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFormat, useLocale } from '../../i18n';
+import { useLocale } from '../../i18n';
 import { Pill, Row, SendingPill, type Tone } from '../../ui';
 import { PhotoThumbnail } from '../photos';
-import { useIsSending, useMembership, useSiteName } from '../session';
+import { ReportDateline } from '../reports';
+import { useIsSending } from '../session';
 import { getClaimPartitionKey } from './commands';
 
-const THUMBNAIL_SIZE = 56;
+const THUMBNAIL_SIZE = 64;
 
 const STATUS_TONES: Record<ClaimStatus, Tone> = {
   submitted: 'warning',
@@ -23,21 +24,17 @@ export function ClaimStatusPill({ claim }: { claim: Claim }): ReactElement {
 }
 
 export function ClaimRow({ claim }: { claim: Claim }): ReactElement {
-  const format = useFormat();
-  const getSiteName = useSiteName();
-  const hasSeveralSites = useMembership().sites.length > 1;
   const [firstPhoto] = claim.photos;
-  const day = format.formatDay(format.getDate(claim.createdAt), 'monthDay');
   return (
     <Row
       leading={firstPhoto && <PhotoThumbnail photo={firstPhoto} size={THUMBNAIL_SIZE} />}
       title={formatVehicleName(claim) || claim.vin}
-      caption={[day, claim.customerName].filter(Boolean).join(' · ')}
+      caption={[claim.customerName, claim.plate].filter(Boolean).join(' · ')}
+      trailing={null}
       onPress={() => router.push(`/claims/${claim.id}`)}
     >
       <ClaimStatusPill claim={claim} />
-      {claim.plate ? <Pill label={claim.plate} /> : null}
-      {hasSeveralSites && <Pill label={getSiteName(claim.siteId)} />}
+      <ReportDateline instant={claim.createdAt} siteId={claim.siteId} />
     </Row>
   );
 }

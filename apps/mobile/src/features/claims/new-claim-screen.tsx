@@ -19,10 +19,11 @@ import { VehicleStep } from './vehicle-step';
 import { VinBarcodeScreen, VinScanSheet } from './vin-scan-views';
 
 /** While `onBack` is set, swipe-back and Android's back button run it instead of leaving the screen. */
-function useBackOverride(onBack: (() => void) | undefined): void {
+function useBackOverride(onBack: (() => void) | undefined, isLeaving: () => boolean): void {
   const navigation = useNavigation();
   usePreventRemove(onBack !== undefined, ({ data: { action } }) => {
-    if (action.type === 'GO_BACK' || action.type === 'POP') onBack?.();
+    const isBackAction = action.type === 'GO_BACK' || action.type === 'POP';
+    if (isBackAction && !isLeaving()) onBack?.();
     else navigation.dispatch(action);
   });
 }
@@ -41,7 +42,9 @@ export function NewClaimScreen(): ReactElement {
   const discardAction = useDiscardDraftAction(form);
   const isScanningBarcode = scan.state.status === 'scanning_barcode';
   const openPreviousStep = previousStep && (() => openStep(previousStep));
-  useBackOverride(isScanningBarcode ? scan.close : openPreviousStep);
+  // Discarding the draft resets its step and leaves before the next render.
+  const isDraftDiscarded = (): boolean => form.getValues('step') !== step;
+  useBackOverride(isScanningBarcode ? scan.close : openPreviousStep, isDraftDiscarded);
 
   function submitClaim(values: ClaimFormOutput): void {
     const claimId = system.generateUuid();

@@ -1,4 +1,5 @@
 import { normalizeVin, validateVin, VIN_LENGTH } from '@car-wash/domain';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useEffect, type ReactElement } from 'react';
@@ -27,7 +28,6 @@ import { ColourField } from './colour-field';
 import { claimStrings } from './strings';
 import type { ClaimForm } from './use-claim-form';
 import type { VinScan } from './use-vin-scan';
-import { VinPill } from './vehicle-row';
 
 const SCAN_ICON_SIZE = 28;
 
@@ -54,7 +54,9 @@ function VinField(field: BoundField<string>): ReactElement {
   const { status } = validateVin(field.value);
   const trailing =
     status === 'valid' ? (
-      <VinPill vin={field.value} />
+      <View accessible role="img" aria-label={t('vinOk')}>
+        <Icon icon={CircleCheck} color="success" />
+      </View>
     ) : (
       <Text variant="caption" color="textMuted" isTabular>
         {`${normalizeVin(field.value).length}/${VIN_LENGTH}`}

@@ -6,7 +6,8 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { Card, HStack, IconTile, Pill, Row, SendingPill, Text, VStack, type IconComponent, type Tone } from '../../ui';
-import { useIsSending, useMembership, useSiteName } from '../session';
+import { ReportDateline } from '../reports';
+import { useIsSending } from '../session';
 import { getIncidentPartitionKey } from './commands';
 import { incidentStrings } from './strings';
 
@@ -31,9 +32,6 @@ function IncidentStatusPill({ incident }: { incident: Incident }): ReactElement 
 
 export function IncidentRow({ incident }: { incident: Incident }): ReactElement {
   const t = useStrings(incidentStrings);
-  const format = useFormat();
-  const getSiteName = useSiteName();
-  const hasSeveralSites = useMembership().sites.length > 1;
   return (
     <Row
       icon={INCIDENT_TYPE_ICONS[incident.type]}
@@ -41,11 +39,11 @@ export function IncidentRow({ incident }: { incident: Incident }): ReactElement 
       title={t(`${incident.type}Title`)}
       caption={incident.description}
       captionLineCount={2}
+      trailing={null}
       onPress={() => router.push(`/incidents/${incident.id}`)}
     >
       <IncidentStatusPill incident={incident} />
-      <Pill label={format.formatDay(format.getDate(incident.occurredAt), 'monthDay')} />
-      {hasSeveralSites && <Pill label={getSiteName(incident.siteId)} />}
+      <ReportDateline instant={incident.occurredAt} siteId={incident.siteId} />
     </Row>
   );
 }
