@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { createTestMember } from '../../apps/server/test/support/factories';
 import type { DemoContext } from './demo-context';
 import { getDemoEmail, type DemoSiteKey } from './demo-team';
-import { deactivateMemberEndpoint, inviteMemberEndpoint, type Language } from '@car-wash/domain';
+import {
+  deactivateMemberEndpoint,
+  inviteMemberEndpoint,
+  listManagedMembersEndpoint,
+  updateMemberEndpoint,
+  type Language,
+} from '@car-wash/domain';
 
 interface DemoInvite {
   personKey: string;
@@ -41,7 +47,15 @@ async function seedFormerMember(demo: DemoContext): Promise<void> {
   await members.olivia.call(deactivateMemberEndpoint, { memberId: formerMember.id });
 }
 
+async function seedPayrollIds({ members: { olivia } }: DemoContext): Promise<void> {
+  const { items } = await olivia.call(listManagedMembersEndpoint, {});
+  for (const [index, member] of items.entries()) {
+    await olivia.call(updateMemberEndpoint, { ...member, memberId: member.id, payrollId: `BW-${101 + index}` });
+  }
+}
+
 export async function seedAdmin(demo: DemoContext): Promise<void> {
+  await seedPayrollIds(demo);
   await seedFormerMember(demo);
   for (const invite of DEMO_INVITES) await seedInvite(demo, invite);
 }

@@ -1,3 +1,13 @@
 import type { PermissionService } from './permission';
 
-export type PushService = PermissionService;
+export interface PushService extends PermissionService {
+  /** Resolves to null when the push service is unreachable. It can stay pending on iOS, so nothing waits for it. */
+  getToken(): Promise<string | null>;
+  /**
+   * Calls `listener` once with the payload of each tapped push, starting with a tap made before the subscription.
+   * Returns a function that unsubscribes.
+   */
+  subscribeToTaps(listener: (payload: unknown) => void): () => void;
+  /** Removes the app's pushes from the system's notification list. */
+  dismissAll(): Promise<void>;
+}

@@ -7,11 +7,11 @@ import {
   revokeInviteEndpoint,
   setSiteArchivedEndpoint,
 } from '@car-wash/domain';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createLogger } from '../../src/logger';
 import { createWorkspaceFixture, deactivateTestMember } from '../support/factories';
 import { startSuiteServer } from '../support/suite-server';
-import { inviteTestMember, receiveInviteToken } from './support';
+import { inviteTestMember, receiveInviteToken, recordEvents } from './support';
 
 const server = await startSuiteServer({ logger: createLogger('silent') });
 let fixture, owner;
@@ -27,6 +27,10 @@ const findUser = (email) =>
   server.database.selectFrom('users').where('email', '=', email).select('id').executeTakeFirst();
 const acceptInvite = (inviteToken) =>
   server.call(acceptInviteEndpoint, { inviteToken, name: 'Nora Diaz', language: 'en', password: 'new-password' });
+
+function waitUntilMemberListIsInvalidated(events) {
+  return vi.waitFor(() => expect(events.flatMap(({ queryNames }) => queryNames)).toContain('listManagedMembers'));
+}
 
 describe('inviteMember', () => {
   test('gives the invitee the role, sites and technician flag', async () => {
@@ -61,6 +65,16 @@ describe('inviteMember', () => {
     await server.runDueJobs();
 
     expect((await getMember(invite)).invite.mailStatus).toBe('failed');
+  });
+
+  test('invalidates the member list when the mail fails', async () => {
+    server.inbox.isRefusing = true;
+    await inviteTestMember(fixture);
+    const events = recordEvents(server, fixture.workspace);
+
+    await server.runDueJobs();
+
+    await waitUntilMemberListIsInvalidated(events);
   });
 
   test('refuses a member’s e-mail address in another letter case', async () => {
@@ -104,6 +118,14 @@ describe('pending invite', () => {
   beforeEach(async () => {
     invite = await inviteTestMember(fixture);
     inviteToken = await receiveInviteToken(server, invite.email);
+  });
+
+  test('acceptInvite invalidates the member list', async () => {
+    const events = recordEvents(server, fixture.workspace);
+
+    await acceptInvite(inviteToken);
+
+    await waitUntilMemberListIsInvalidated(events);
   });
 
   test('resendInvite mails a link that works', async () => {

@@ -1,9 +1,7 @@
 import {
-  getManagedMemberEndpoint,
   getMembershipEndpoint,
-  listManagedMembersEndpoint,
-  listManagedSitesEndpoint,
   listSiteMembersEndpoint,
+  MANAGED_MEMBER_QUERIES,
   type LocalizedText,
   type MemberScope,
   type Role,
@@ -13,16 +11,15 @@ import { publishInvalidation } from '../../realtime/publish';
 import { notifyMembers } from '../notifications/notify-members';
 
 const ROLE_CHANGE_TITLES: Record<Role, LocalizedText> = {
-  owner: { en: 'You are now an owner', es: 'Ahora tienes el rol de propietario' },
+  owner: { en: 'You are now an owner', es: 'Ahora tienes el rol de dueño' },
   manager: { en: 'You are now a manager', es: 'Ahora tienes el rol de gerente' },
   staff: { en: 'Your role is now staff', es: 'Ahora tienes el rol de personal' },
 };
 
 /** Makes the member, the owners and the coworkers at `siteIds` refetch the queries that show the member. */
 export function publishMemberChange(context: WorkspaceContext, memberId: string, siteIds: string[]): void {
-  const adminQueries = [listManagedMembersEndpoint, getManagedMemberEndpoint, listManagedSitesEndpoint];
   publishInvalidation(context, { memberIds: [memberId] }, [getMembershipEndpoint]);
-  publishInvalidation(context, { minimumRole: 'owner' }, adminQueries);
+  publishInvalidation(context, { minimumRole: 'owner' }, MANAGED_MEMBER_QUERIES);
   if (siteIds.length > 0) publishInvalidation(context, { siteIds }, [listSiteMembersEndpoint]);
 }
 
@@ -30,7 +27,7 @@ export function publishMemberChange(context: WorkspaceContext, memberId: string,
 export function describeAccessChange(before: MemberScope, after: MemberScope): LocalizedText | null {
   if (before.role !== after.role) return ROLE_CHANGE_TITLES[after.role];
   if (before.siteIds.toSorted().join() !== after.siteIds.toSorted().join()) {
-    return { en: 'The sites where you work have changed', es: 'Cambiaron los locales donde trabajas' };
+    return { en: 'The sites where you work have changed', es: 'Cambiaron las sucursales donde trabajas' };
   }
   if (before.isTechnician === after.isTechnician) return null;
   return after.isTechnician

@@ -1,4 +1,4 @@
-import { getMembershipEndpoint, type WorkspaceSettings } from '@car-wash/domain';
+import { WORKSPACE_DEPENDENT_QUERIES, type WorkspaceSettings } from '@car-wash/domain';
 import type { WorkspaceContext } from '../../context';
 import { publishInvalidation } from '../../realtime/publish';
 
@@ -15,5 +15,5 @@ export async function updateWorkspace(
   changes: WorkspaceSettings | { isSetupComplete: true },
 ): Promise<void> {
   await context.database.updateTable('workspaces').set(changes).where('id', '=', context.workspace.id).execute();
-  publishInvalidation(context, {}, [getMembershipEndpoint]);
+  publishInvalidation(context, {}, WORKSPACE_DEPENDENT_QUERIES);
 }

@@ -13,6 +13,7 @@ import { ConflictError, InvalidInputError } from '../../http/errors';
 import { enqueueJob } from '../../jobs/job';
 import { hashPassword } from '../../security/passwords';
 import { hashToken } from '../../security/tokens';
+import { publishMemberChange } from '../admin/member-events';
 import { sendInviteMailJob } from './jobs';
 import { createSession } from './sessions';
 
@@ -79,5 +80,9 @@ export async function acceptInvite(
   }
   await database.updateTable('members').set({ name, language, joinedAt: now }).where('id', '=', memberId).execute();
   await database.deleteFrom('invites').where('memberId', '=', memberId).execute();
-  return createSession(context, memberId);
+
+  const signedIn = await createSession(context, memberId);
+  const { workspace, member } = signedIn.membership;
+  publishMemberChange({ ...context, workspace }, memberId, member.siteIds);
+  return signedIn;
 }

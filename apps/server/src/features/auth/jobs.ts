@@ -6,43 +6,62 @@ import {
   RESET_CODE_LIFETIME_MINUTES,
   type Language,
 } from '@car-wash/domain';
+import { runInTransaction, type OperationContext } from '../../context';
 import type { MaintenanceJob, QueuedJob } from '../../jobs/job';
 import { composeMail } from '../../mail/compose-mail';
 import { generateNumericCode, generateToken, hashToken, hashWithSecret } from '../../security/tokens';
+import { publishMemberChange } from '../admin/member-events';
+import { getWorkspace } from '../workspace/queries';
 import { getInviteMailContent, getResetMailContent } from './mail-content';
 
 /** Exceeds any plausible time that a phone holds an unacknowledged command. */
 const IDEMPOTENCY_RETENTION_DAYS = 400;
 
+async function setInviteMailStatus(
+  context: OperationContext,
+  invite: { id: string; memberId: string; workspaceId: string },
+  mailStatus: 'sent' | 'failed',
+): Promise<void> {
+  const workspace = await getWorkspace(context.database, invite.workspaceId);
+  await runInTransaction({ ...context, workspace }, async (writeContext) => {
+    await writeContext.database.updateTable('invites').set({ mailStatus }).where('id', '=', invite.id).execute();
+    publishMemberChange(writeContext, invite.memberId, []);
+  });
+}
+
 // Each mail job generates the secret that it sends, so that no job payload holds one.
 
 export const sendInviteMailJob: QueuedJob<{ inviteId: string }> = {
   name: 'send_invite_mail',
-  async run({ database, services }, { inviteId }) {
-    const recipient = await database
+  async run(context, { inviteId }) {
+    const { database, services } = context;
+    const invite = await database
       .selectFrom('invites')
       .innerJoin('members', 'members.id', 'invites.memberId')
       .innerJoin('users', 'users.id', 'members.userId')
       .innerJoin('workspaces', 'workspaces.id', 'members.workspaceId')
-      .select(['email', 'language', 'workspaces.name as workspaceName'])
+      .select(['invites.id', 'memberId', 'workspaceId', 'email', 'language', 'workspaces.name as workspaceName'])
       .where('invites.id', '=', inviteId)
       .where('mailStatus', '!=', 'sent')
       .executeTakeFirst();
-    if (!recipient) return;
+    if (!invite) return;
 
     const inviteToken = generateToken();
     const link = buildInviteLink(`${services.config.publicUrl}/`, inviteToken);
-    const inviteUpdate = database.updateTable('invites').where('id', '=', inviteId);
-    await inviteUpdate.set({ tokenHash: hashToken(inviteToken) }).execute();
+    await database
+      .updateTable('invites')
+      .set({ tokenHash: hashToken(inviteToken) })
+      .where('id', '=', inviteId)
+      .execute();
     try {
       await services.mailer.sendMail(
-        composeMail(recipient.email, getInviteMailContent(recipient.language, recipient.workspaceName, link)),
+        composeMail(invite.email, getInviteMailContent(invite.language, invite.workspaceName, link)),
       );
     } catch (error) {
-      await inviteUpdate.set({ mailStatus: 'failed' }).execute();
+      await setInviteMailStatus(context, invite, 'failed');
       throw error;
     }
-    await inviteUpdate.set({ mailStatus: 'sent' }).execute();
+    await setInviteMailStatus(context, invite, 'sent');
   },
 };
 

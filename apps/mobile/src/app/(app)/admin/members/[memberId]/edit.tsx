@@ -1,0 +1,1 @@
+export { EditMemberScreen as default } from '../../../../../features/admin/members/edit-member-screen';

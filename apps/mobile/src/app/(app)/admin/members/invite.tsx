@@ -1,0 +1,1 @@
+export { InviteMemberScreen as default } from '../../../../features/admin/members/invite-member-screen';

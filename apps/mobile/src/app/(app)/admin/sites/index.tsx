@@ -1,0 +1,1 @@
+export { SiteListScreen as default } from '../../../../features/admin/sites/site-list-screen';

@@ -1,0 +1,1 @@
+export { PushSettingsScreen as default } from '../../../features/notifications/push-settings-screen';

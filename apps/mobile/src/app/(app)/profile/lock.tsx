@@ -1,0 +1,1 @@
+export { LockSettingsScreen as default } from '../../../features/profile/lock-settings-screen';

@@ -1,0 +1,1 @@
+export { SetupStepScreen as default } from '../../../features/admin/setup/setup-step-screen';

@@ -1,0 +1,83 @@
+import { ApiError, setSiteArchivedEndpoint, type Site } from '@car-wash/domain';
+import { useLocalSearchParams } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import type { ReactElement } from 'react';
+import { commonStrings, useStrings } from '../../../i18n';
+import { ErrorState, goBack, Notice, Row, RowGroup, Screen, useFeedback } from '../../../ui';
+import { useMembership, useRuntime } from '../../session';
+import { restrictToOwners } from '../restrict-to-owners';
+import { useSavedExit } from '../use-saved-exit';
+import { SITE_QUERIES, SiteForm } from './site-form';
+import { siteStrings } from './strings';
+
+function ArchiveRow({ site: { id: siteId, name, isArchived } }: { site: Site }): ReactElement {
+  const t = useStrings(siteStrings);
+  const { writeOnline } = useRuntime();
+  const { confirm, showSuccess } = useFeedback();
+
+  async function setArchived(willBeArchived: boolean): Promise<void> {
+    await writeOnline(setSiteArchivedEndpoint, { siteId, isArchived: willBeArchived }, SITE_QUERIES);
+    showSuccess(t(willBeArchived ? 'siteArchived' : 'siteRestored'));
+    goBack();
+  }
+
+  async function archiveSite(): Promise<void> {
+    const question = { title: t('archiveTitle', { name }), message: t('archiveMessage'), confirmLabel: t('archive') };
+    if (await confirm({ ...question, icon: Archive, isDestructive: true })) await setArchived(true);
+  }
+
+  return (
+    <RowGroup>
+      {isArchived ? (
+        <Row icon={ArchiveRestore} title={t('restore')} trailing={null} onPress={() => setArchived(false)} />
+      ) : (
+        <Row
+          icon={Archive}
+          iconTone="danger"
+          title={t('archive')}
+          titleColor="danger"
+          trailing={null}
+          onPress={archiveSite}
+        />
+      )}
+    </RowGroup>
+  );
+}
+
+function SiteEditor(): ReactElement {
+  const t = useStrings(siteStrings);
+  const tCommon = useStrings(commonStrings);
+  const { siteId } = useLocalSearchParams<{ siteId: string }>();
+  const { synchronize } = useRuntime();
+  const exitScreen = useSavedExit();
+  const site = useMembership().sites.find(({ id }) => id === siteId);
+
+  if (!site) {
+    const error = new ApiError(404, { code: 'not_found', message: `siteId=${siteId} is not in the membership` });
+    return (
+      <Screen title={t('editSite')}>
+        <ErrorState error={error} onRetry={synchronize} />
+      </Screen>
+    );
+  }
+  return (
+    <SiteForm
+      site={site}
+      title={t('editSite')}
+      introduction={site.isArchived && <Notice tone="neutral" icon={Archive} message={t('archivedNote')} />}
+      submitLabel={tCommon('save')}
+      onSaved={exitScreen}
+    >
+      <ArchiveRow site={site} />
+    </SiteForm>
+  );
+}
+
+function SiteCreator(): ReactElement {
+  const t = useStrings(siteStrings);
+  return <SiteForm title={t('newSite')} submitLabel={t('addSite')} onSaved={useSavedExit()} />;
+}
+
+export const EditSiteScreen = restrictToOwners(SiteEditor);
+export const NewSiteScreen = restrictToOwners(SiteCreator);

@@ -1,0 +1,80 @@
+import { listSiteMembersEndpoint, matchesSearchText, type TeamMember } from '@car-wash/domain';
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Phone from 'lucide-react-native/icons/phone';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+import { commonStrings, useStrings } from '../../i18n';
+import { Avatar, EmptyState, HStack, IconButton, Pill, QueryList, Row, Screen, SearchField } from '../../ui';
+import { sessionStrings, SwitchSiteSheet, useCurrentSite, useEndpointQuery, useRoleName, useRuntime } from '../session';
+import { profileStrings } from './strings';
+import { usePhoneCall } from './use-phone-call';
+
+function ContactButtons({ member: { id, name, phone } }: { member: TeamMember }): ReactElement {
+  const t = useStrings(profileStrings);
+  const callPhone = usePhoneCall();
+  return (
+    <HStack gap="xs">
+      {phone !== '' && (
+        <IconButton
+          icon={Phone}
+          label={t('call', { name })}
+          color="success"
+          background="successMuted"
+          onPress={() => callPhone(phone)}
+        />
+      )}
+      <IconButton
+        icon={MessageCircle}
+        label={t('message', { name })}
+        background="primaryMuted"
+        onPress={() => router.push({ pathname: '/chat/direct/[memberId]', params: { memberId: id } })}
+      />
+    </HStack>
+  );
+}
+
+export function DirectoryScreen(): ReactElement {
+  const t = useStrings(profileStrings);
+  const tCommon = useStrings(commonStrings);
+  const tSession = useStrings(sessionStrings);
+  const { memberId } = useRuntime();
+  const { site, activeSites } = useCurrentSite();
+  const getRoleName = useRoleName();
+  const query = useEndpointQuery(listSiteMembersEndpoint, { siteId: site.id });
+  const [searchText, setSearchText] = useState('');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const switchSiteAction = { icon: MapPin, label: tSession('switchSite'), onPress: () => setIsSheetOpen(true) };
+
+  function listMatches({ members }: { members: TeamMember[] }): TeamMember[] {
+    const matches = members.filter((member) => matchesSearchText(searchText, member.name, getRoleName(member)));
+    return [...matches.filter(({ role }) => role !== 'staff'), ...matches.filter(({ role }) => role === 'staff')];
+  }
+
+  return (
+    <Screen
+      title={t('directory')}
+      subtitle={site.name}
+      actions={[activeSites.length > 1 && switchSiteAction]}
+      toolbar={<SearchField value={searchText} onChange={setSearchText} placeholder={t('searchPeople')} />}
+      isScrollable={false}
+    >
+      <QueryList
+        query={query}
+        getItems={listMatches}
+        getSectionTitle={({ role }) => t(role === 'staff' ? 'crew' : 'leaders')}
+        renderItem={(member) => (
+          <Row
+            leading={<Avatar member={member} />}
+            title={member.name}
+            caption={getRoleName(member)}
+            trailing={member.id === memberId ? <Pill label={t('you')} /> : <ContactButtons member={member} />}
+          />
+        )}
+        empty={<EmptyState icon={SearchX} tone="neutral" title={tCommon('noMatches')} />}
+      />
+      {isSheetOpen && <SwitchSiteSheet onClose={() => setIsSheetOpen(false)} />}
+    </Screen>
+  );
+}
