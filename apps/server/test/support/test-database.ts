@@ -6,16 +6,22 @@ import { createLogger } from '../../src/logger';
 import { dropDatabase, getSiblingDatabaseUrl, hasDatabase, runOnMaintenanceDatabase } from './database-administration';
 
 export interface TestDatabase {
+  name: string;
   url: string;
   drop(): Promise<void>;
 }
 
-/** Returns the name of a migrated template database. The name changes with the migrations. */
-async function ensureTemplateDatabase(client: pg.Client): Promise<string> {
+/** The name changes with the migrations. */
+export async function getTemplateDatabaseName(): Promise<string> {
   const migrationsHash = createHash('sha256')
     .update(JSON.stringify(await readMigrationFiles()))
     .digest('hex');
-  const templateName = `car_wash_template_${migrationsHash.slice(0, 12)}`;
+  return `car_wash_template_${migrationsHash.slice(0, 12)}`;
+}
+
+/** Returns the name of a migrated template database. */
+async function ensureTemplateDatabase(client: pg.Client): Promise<string> {
+  const templateName = await getTemplateDatabaseName();
   await client.query('select pg_advisory_lock(hashtext($1))', [templateName]);
 
   if (!(await hasDatabase(client, templateName))) {
@@ -38,6 +44,7 @@ export function createTestDatabase(): Promise<TestDatabase> {
   return runOnMaintenanceDatabase(async (client) => {
     await client.query(`create database ${databaseName} template ${await ensureTemplateDatabase(client)}`);
     return {
+      name: databaseName,
       url: getSiblingDatabaseUrl(databaseName),
       drop: () => runOnMaintenanceDatabase((dropClient) => dropDatabase(dropClient, databaseName)),
     };
