@@ -20,7 +20,7 @@ async function fillInjury(phone) {
 }
 
 defineScreenshots('incidents', [
-  { name: 'new-injury', ...NEW_INCIDENT, act: fillInjury, height: 1120, hasDark: true },
+  { name: 'new-injury', ...NEW_INCIDENT, act: fillInjury, height: 1180, hasDark: true },
   {
     name: 'new-spanish',
     ...NEW_INCIDENT,

@@ -21,10 +21,6 @@ const PAINT_COLORS: Record<VehicleColour, string> = {
   purple: '#6A3FA0',
 };
 
-export function ColourSwatch({ colour, size }: { colour: VehicleColour; size: number }): ReactElement {
-  return <View style={[useStyles().swatch, { width: size, height: size, backgroundColor: PAINT_COLORS[colour] }]} />;
-}
-
 export function ColourField({ value, onChange, ...field }: BoundField<VehicleColour | null>): ReactElement {
   const styles = useStyles();
   const t = useStrings(claimStrings);
@@ -43,7 +39,7 @@ export function ColourField({ value, onChange, ...field }: BoundField<VehicleCol
             style={styles.option}
           >
             <View style={[styles.ring, colour === value && styles.selectedRing]}>
-              <ColourSwatch colour={colour} size={36} />
+              <View style={[styles.swatch, { backgroundColor: PAINT_COLORS[colour] }]} />
             </View>
           </Touchable>
         ))}
@@ -53,7 +49,7 @@ export function ColourField({ value, onChange, ...field }: BoundField<VehicleCol
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  swatch: { borderRadius: RADIUS.pill, borderWidth: 1, borderColor: colors.borderStrong },
+  swatch: { width: 36, height: 36, borderRadius: RADIUS.pill, borderWidth: 1, borderColor: colors.borderStrong },
   option: { width: '16.66%', minHeight: SIZE.minTouchTarget + 2, alignItems: 'center', justifyContent: 'center' },
   ring: { padding: 3, borderRadius: RADIUS.pill, borderWidth: 3, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.primary },

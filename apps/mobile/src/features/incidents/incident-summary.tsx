@@ -1,6 +1,6 @@
 import type { Incident, IncidentStatus, IncidentType } from '@car-wash/domain';
 import { router } from 'expo-router';
-import Bandage from 'lucide-react-native/icons/bandage';
+import BriefcaseMedical from 'lucide-react-native/icons/briefcase-medical';
 import Construction from 'lucide-react-native/icons/construction';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
@@ -12,7 +12,7 @@ import { getIncidentPartitionKey } from './commands';
 import { incidentStrings } from './strings';
 
 export const INCIDENT_TYPE_ICONS: Record<IncidentType, IconComponent> = {
-  injury: Bandage,
+  injury: BriefcaseMedical,
   property: Construction,
   customer: UserRound,
 };

@@ -81,7 +81,6 @@ export function NewIncidentScreen(): ReactElement {
       submitLabel={t('submit')}
       onSubmit={reportIncident}
     >
-      {type === 'injury' && <EmergencyNotice />}
       <FormField form={form} name="type">
         {(field) => (
           <ChoiceField
@@ -95,6 +94,8 @@ export function NewIncidentScreen(): ReactElement {
           />
         )}
       </FormField>
+      {/* Above the choices, its call button would appear under the finger that chose Injury. */}
+      {type === 'injury' && <EmergencyNotice />}
       <FormField form={form} name="occurredAt">
         {(field) => <InstantField {...field} />}
       </FormField>

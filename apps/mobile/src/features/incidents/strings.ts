@@ -64,7 +64,7 @@ export const incidentStrings = defineStrings(
     callEmergency: 'Llamar al {{number}}',
     people: 'Personas involucradas',
     coworker: 'Compañero',
-    someoneElse: 'Otra persona',
+    someoneElse: 'Otro',
     addCoworker: 'Agregar un compañero',
     addSomeoneElse: 'Agregar a otra persona',
     personName: 'Nombre o descripción',
