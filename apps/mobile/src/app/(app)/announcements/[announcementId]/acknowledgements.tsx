@@ -1,0 +1,1 @@
+export { AcknowledgementsScreen as default } from '../../../../features/announcements/acknowledgements-screen';

@@ -1,0 +1,1 @@
+export { EditAnnouncementScreen as default } from '../../../../features/announcements/announcement-form-screen';

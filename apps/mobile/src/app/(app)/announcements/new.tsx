@@ -1,0 +1,1 @@
+export { NewAnnouncementScreen as default } from '../../../features/announcements/announcement-form-screen';
