@@ -10,7 +10,7 @@ const MAX_PM_INTERVAL_DAYS = 3650;
 export const pmPlanFieldsSchema = z.object({
   title: nameSchema,
   instructions: createTextSchema(MAX_WORK_ORDER_TEXT_LENGTH),
-  everyDays: z.int({ error: 'whole_days_required' }).min(1).max(MAX_PM_INTERVAL_DAYS),
+  everyDays: z.number().int({ error: 'whole_days_required' }).min(1).max(MAX_PM_INTERVAL_DAYS),
   nextDue: dateSchema,
   defaultAssigneeId: idSchema.nullable(),
 });

@@ -54,11 +54,21 @@ export const workOrderFieldsSchema = z.object({
   description: createTextSchema(MAX_WORK_ORDER_TEXT_LENGTH),
   priority: workOrderPrioritySchema,
 });
+export type WorkOrderFields = z.infer<typeof workOrderFieldsSchema>;
 
 export const workOrderNoteSchema = z.object({
   note: createTextSchema(MAX_WORK_ORDER_TEXT_LENGTH),
   photoKeys: photoKeysSchema,
 });
+export type WorkOrderNote = z.infer<typeof workOrderNoteSchema>;
+
+export const workOrderCommentSchema = workOrderNoteSchema.refine(
+  ({ note, photoKeys }) => note !== '' || photoKeys.length > 0,
+  { path: ['note'], error: 'comment_empty' },
+);
+
+const HOLD_REASON_ISSUE = { path: ['note'], error: 'hold_reason_required' };
+export const workOrderHoldNoteSchema = workOrderNoteSchema.refine(({ note }) => note !== '', HOLD_REASON_ISSUE);
 
 const workOrderIdSchema = z.object({ workOrderId: idSchema });
 const eventIdsSchema = workOrderIdSchema.extend({ eventId: idSchema });
@@ -126,10 +136,7 @@ export const changeWorkOrderStatusEndpoint = defineCommand({
   access: 'staff',
   input: eventIdsSchema
     .extend({ status: workOrderStatusSchema, ...workOrderNoteSchema.shape })
-    .refine(({ status, note }) => status !== 'on_hold' || note !== '', {
-      path: ['note'],
-      error: 'hold_reason_required',
-    }),
+    .refine(({ status, note }) => status !== 'on_hold' || note !== '', HOLD_REASON_ISSUE),
 });
 
 export const addWorkOrderCommentEndpoint = defineCommand({
@@ -138,7 +145,5 @@ export const addWorkOrderCommentEndpoint = defineCommand({
   method: 'POST',
   path: '/v1/work-orders/:workOrderId/comments',
   access: 'staff',
-  input: eventIdsSchema
-    .extend(workOrderNoteSchema.shape)
-    .refine(({ note, photoKeys }) => note !== '' || photoKeys.length > 0, { path: ['note'], error: 'comment_empty' }),
+  input: workOrderCommentSchema.safeExtend(eventIdsSchema.shape),
 });

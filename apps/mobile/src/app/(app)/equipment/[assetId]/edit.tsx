@@ -1,0 +1,1 @@
+export { EditAssetScreen as default } from '../../../../features/equipment/asset-form-screen';

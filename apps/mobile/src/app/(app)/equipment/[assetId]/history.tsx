@@ -1,0 +1,1 @@
+export { AssetHistoryScreen as default } from '../../../../features/equipment/asset-history-screen';

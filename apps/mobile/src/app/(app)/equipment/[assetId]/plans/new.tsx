@@ -1,0 +1,1 @@
+export { PmPlanFormScreen as default } from '../../../../../features/equipment/pm-plan-form-screen';

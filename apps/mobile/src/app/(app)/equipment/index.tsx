@@ -1,0 +1,1 @@
+export { AssetListScreen as default } from '../../../features/equipment/asset-list-screen';

@@ -1,0 +1,1 @@
+export { MaintenanceScreen as default } from '../../../features/equipment/maintenance-screen';

@@ -1,0 +1,1 @@
+export { NewAssetScreen as default } from '../../../features/equipment/asset-form-screen';

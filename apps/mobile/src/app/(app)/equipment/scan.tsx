@@ -1,0 +1,1 @@
+export { ScanLabelScreen as default } from '../../../features/equipment/scan-label-screen';

@@ -1,0 +1,1 @@
+export { EditWorkOrderScreen as default } from '../../../../features/equipment/edit-work-order-screen';

@@ -1,0 +1,1 @@
+export { WorkOrderScreen as default } from '../../../../features/equipment/work-order-screen';

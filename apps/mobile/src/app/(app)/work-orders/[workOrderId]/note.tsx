@@ -1,0 +1,1 @@
+export { WorkOrderNoteScreen as default } from '../../../../features/equipment/work-order-note-screen';

@@ -1,0 +1,1 @@
+export { WorkOrderListScreen as default } from '../../../features/equipment/work-order-list-screen';

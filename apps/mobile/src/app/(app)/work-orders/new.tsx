@@ -1,0 +1,1 @@
+export { NewWorkOrderScreen as default } from '../../../features/equipment/new-work-order-screen';

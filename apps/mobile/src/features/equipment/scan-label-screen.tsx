@@ -1,0 +1,30 @@
+import { parseAssetLink } from '@car-wash/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useStrings } from '../../i18n';
+import { Button } from '../../ui';
+import { ScannerScreen } from '../scanner';
+import { equipmentStrings } from './strings';
+
+export function ScanLabelScreen(): ReactElement {
+  const t = useStrings(equipmentStrings);
+  const [hasOtherCode, setHasOtherCode] = useState(false);
+
+  function openAsset(scannedText: string): void {
+    const assetId = parseAssetLink(scannedText);
+    if (assetId === null) setHasOtherCode(true);
+    else router.replace(`/equipment/${assetId}`);
+  }
+
+  return (
+    <ScannerScreen
+      title={t('scanLabel')}
+      instruction={t('scanInstruction')}
+      formats={['qr']}
+      frameShape="square"
+      error={hasOtherCode ? t('notALabel') : undefined}
+      onScan={openAsset}
+      footer={<Button variant="secondary" label={t('chooseFromList')} onPress={() => router.dismissTo('/equipment')} />}
+    />
+  );
+}

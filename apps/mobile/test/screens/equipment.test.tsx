@@ -1,0 +1,122 @@
+import { buildAssetLink, getSiteEquipmentEndpoint, getWorkOrderEndpoint } from '@car-wash/domain';
+import { screen, within } from '@testing-library/react-native';
+import {
+  changeTestStatus,
+  createTestAsset,
+  createTestPmPlan,
+  createTestWorkOrder,
+} from '../../../server/test/equipment/equipment-factories';
+import {
+  backend,
+  changeDeviceSettings,
+  fillField,
+  launchAppAs,
+  navigateTo,
+  press,
+  server,
+  waitUntilCached,
+  waitUntilOutboxIsEmpty,
+} from '../support/app';
+
+let site, manager, staff, technician, assetId;
+
+beforeEach(async () => {
+  ({ site, manager, staff, technician } = await backend.createWorkspaceFixture(server));
+  assetId = await createTestAsset(manager, site);
+});
+
+async function launchOffline(member, url, settings?) {
+  const device = await launchAppAs(member, url, settings);
+  await waitUntilCached(device, getSiteEquipmentEndpoint);
+  changeDeviceSettings(device, { isOnline: false });
+  return device;
+}
+
+test('scanning a label offline opens its asset', async () => {
+  await launchOffline(staff, '/equipment', { scannedText: buildAssetLink('carwashstaff://', assetId) });
+
+  await press('Scan QR label');
+
+  expect(await screen.findByText('Serial CV-120-4471')).toBeOnTheScreen();
+});
+
+test('the form lists the open work orders of the chosen asset', async () => {
+  await createTestWorkOrder(manager, assetId, { title: 'Guide rail is loose' });
+  await createTestWorkOrder(manager, await createTestAsset(manager, site, { name: 'Blower' }), { title: 'Rattles' });
+  await launchAppAs(staff, '/work-orders/new');
+
+  await press(/^Equipment:/);
+  await press(/Conveyor/, 'radio');
+
+  expect(await screen.findByText('Guide rail is loose')).toBeOnTheScreen();
+  expect(screen.queryByText('Rattles')).toBeNull();
+});
+
+test('a plan that is started and closed offline shows its next due date at once', async () => {
+  await createTestPmPlan(manager, assetId, { everyDays: 30, nextDue: '2026-07-25' });
+  await launchOffline(technician, `/equipment/${assetId}`);
+
+  await press(/Check chain tension/);
+  await press('Start now');
+  await press('Mark done');
+  await screen.findByLabelText('What did you do?');
+  await press('Mark done');
+  await screen.findByRole('button', { name: 'Reopen' });
+  await press('Back');
+
+  expect(within(await screen.findByRole('button', { name: 'Every 30 days' })).getByText('Aug 13')).toBeOnTheScreen();
+});
+
+test('a hold that arrives after a coworker’s close shows an error and keeps its reason', async () => {
+  const workOrderId = await createTestWorkOrder(staff, assetId);
+  const device = await launchOffline(technician, `/work-orders/${workOrderId}`);
+  await changeTestStatus(manager, workOrderId, 'done');
+  await press('Put on hold');
+  await fillField('Why is it on hold?', 'Waiting for a roller');
+  await press('Put on hold');
+
+  changeDeviceSettings(device, { isOnline: true });
+  await screen.findByRole('button', { name: 'Reopen' });
+
+  expect(await screen.findByText('Waiting for a roller')).toBeOnTheScreen();
+  navigateTo('/outbox');
+  expect(await screen.findByText(/This work order is already done/)).toBeOnTheScreen();
+});
+
+test('a manager assigns a technician', async () => {
+  const workOrderId = await createTestWorkOrder(staff, assetId);
+  const device = await launchAppAs(manager, `/work-orders/${workOrderId}`);
+
+  await press(/Unassigned/);
+  await press(/Theo Banks/, 'radio');
+  await waitUntilOutboxIsEmpty(device);
+
+  expect((await staff.call(getWorkOrderEndpoint, { workOrderId })).assignee).toMatchObject({ id: technician.id });
+});
+
+test('a manager adds an asset with a photo', async () => {
+  await launchAppAs(manager, '/equipment/new');
+  await fillField('Name', 'Blower');
+  await press('Tunnel');
+  await press('Take photo');
+  await screen.findByRole('button', { name: /Remove/ });
+
+  await press('Save');
+  await screen.findByText('Equipment added');
+
+  expect((await staff.call(getSiteEquipmentEndpoint, { siteId: site.id })).assets[0]).toMatchObject({
+    name: 'Blower',
+    type: 'Tunnel',
+    photo: { key: expect.any(String) },
+  });
+});
+
+test('the plan form refuses an interval of 0 days beside the field', async () => {
+  await launchAppAs(manager, `/equipment/${assetId}/plans/new`);
+  await fillField('What needs doing', 'Grease the bearings');
+  await fillField('Repeat every', '0');
+
+  await press('Save');
+
+  expect(await screen.findByText('The minimum is 1')).toBeOnTheScreen();
+});
