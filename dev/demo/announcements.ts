@@ -67,7 +67,7 @@ const DEMO_ANNOUNCEMENTS: DemoAnnouncement[] = [
   },
   {
     authorKey: 'dana',
-    hoursAgo: 5,
+    hoursAgo: 2,
     title: 'New tire shine starts Monday',
     body: 'We are switching to a water-based tire shine. It is thinner than the old one, so use one pass per tire and wipe off any that lands on the paint.\n\nIt makes the floor slippery: rinse spills right away. The safety data sheet is in the binder by the eyewash station.',
     siteKeys: ['riverside'],

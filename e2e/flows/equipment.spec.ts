@@ -16,14 +16,14 @@ test('a washer’s offline report reaches the technician, who closes it', async 
   await washer.fillField('What’s wrong?', 'Roller jams at the entrance');
   await washer.press('Urgent', 'radio');
   await washer.press('Take photo');
-  await washer.getControl(/^Remove/).waitFor();
+  await washer.getControl('Photo 1 of 1').waitFor();
   await washer.press('Send work order');
   await expect(washer.getText('Sending')).toBeVisible();
   await expect(technician.getText('No open work orders')).toBeVisible();
 
   await washer.changeSettings({ isOnline: true });
   await technician.press('Roller jams at the entrance');
-  await expect(technician.getControl(/photo/i)).toBeVisible();
+  await expect(technician.getControl('Photo 1 of 1')).toBeVisible();
   await technician.press('Take this job');
   await technician.press('Start work');
   await technician.getControl('Back to open').waitFor();

@@ -40,6 +40,14 @@ test('scanning a label offline opens its asset', async () => {
   expect(await screen.findByText('Serial CV-120-4471')).toBeOnTheScreen();
 });
 
+test('scanning a label from the form selects its asset', async () => {
+  await launchAppAs(staff, '/work-orders/new', { scannedText: buildAssetLink('carwashstaff://', assetId) });
+
+  await press('Scan QR label');
+
+  expect(await screen.findByRole('button', { name: 'Equipment: Conveyor' })).toBeOnTheScreen();
+});
+
 test('the form lists the open work orders of the chosen asset', async () => {
   await createTestWorkOrder(manager, assetId, { title: 'Guide rail is loose' });
   await createTestWorkOrder(manager, await createTestAsset(manager, site, { name: 'Blower' }), { title: 'Rattles' });
@@ -99,7 +107,7 @@ test('a manager adds an asset with a photo', async () => {
   await fillField('Name', 'Blower');
   await press('Tunnel');
   await press('Take photo');
-  await screen.findByRole('button', { name: /Remove/ });
+  await screen.findByRole('button', { name: 'Photo 1 of 1' });
 
   await press('Save');
   await screen.findByText('Equipment added');

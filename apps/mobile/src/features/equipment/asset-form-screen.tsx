@@ -127,6 +127,7 @@ function AssetForm({ siteId, asset }: { siteId: string; asset?: Asset }): ReactE
             isOptional
             entity="asset"
             maxCount={1}
+            allowsLibrary
             savedPhotos={photo ? [photo] : []}
             captureId={`asset:${asset?.id ?? 'new'}`}
           />

@@ -99,7 +99,7 @@ function NewWorkOrderForm({ equipment, assetId }: { equipment: Equipment; assetI
         !assetId && {
           icon: ScanQrCode,
           label: tEquipment('scanLabel'),
-          onPress: () => router.replace('/equipment/scan'),
+          onPress: () => router.replace('/equipment/scan?purpose=report'),
         },
       ]}
       form={form}

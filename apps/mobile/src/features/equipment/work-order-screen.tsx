@@ -35,7 +35,7 @@ import { workOrderStrings } from './work-order-strings';
 import { WorkOrderTimeline } from './work-order-timeline';
 
 /** Returns the status changes that apply now, the most likely one first. */
-function useStatusActions(workOrder: WorkOrder): [Action, ...Action[]] {
+function useStatusActions(workOrder: WorkOrder): Action[] {
   const t = useStrings(workOrderStrings);
   const { changeStatus } = useWorkOrderActions(workOrder);
   const { id, status } = workOrder;
@@ -90,13 +90,16 @@ function WorkOrderContent({ workOrder, query }: { workOrder: WorkOrder; query: Q
   const getSiteName = useSiteName();
   const { synchronize } = useRuntime();
   const canWork = canWorkOnEquipment(useMembership().member);
-  const [mainStatusAction, ...otherStatusActions] = useStatusActions(workOrder);
+  const statusActions = useStatusActions(workOrder);
   const { id, assetId, assetName, siteId, status } = workOrder;
   const commentAction = {
     label: t('addComment'),
     icon: MessageSquare,
     onPress: () => router.push(`/work-orders/${id}/note`),
   };
+  // Reopen stays out of the footer, where a double tap on Mark done would reach it.
+  const footerAction = (canWork && status !== 'done' && statusActions[0]) || commentAction;
+  const otherStatusActions = statusActions.filter((action) => action !== footerAction);
 
   return (
     <Screen
@@ -106,12 +109,7 @@ function WorkOrderContent({ workOrder, query }: { workOrder: WorkOrder; query: Q
       actions={[
         canWork && { icon: Pencil, label: tCommon('edit'), onPress: () => router.push(`/work-orders/${id}/edit`) },
       ]}
-      footer={
-        <Button
-          {...(canWork ? mainStatusAction : commentAction)}
-          variant={status === 'done' ? 'secondary' : 'primary'}
-        />
-      }
+      footer={<Button {...footerAction} />}
     >
       <RefreshErrorNotice query={query} />
       <SummaryCard workOrder={workOrder} />
@@ -126,7 +124,7 @@ function WorkOrderContent({ workOrder, query }: { workOrder: WorkOrder; query: Q
         <Row icon={Cog} title={assetName} caption={t('asset')} onPress={() => router.push(`/equipment/${assetId}`)} />
         <AssigneeRow workOrder={workOrder} />
       </RowGroup>
-      <Section title={t('activity')} action={canWork ? commentAction : undefined}>
+      <Section title={t('activity')} action={footerAction === commentAction ? undefined : commentAction}>
         <WorkOrderTimeline workOrder={workOrder} />
       </Section>
     </Screen>

@@ -102,7 +102,7 @@ export const workOrderStrings = defineStrings(
     hold: 'Poner en espera',
     finish: 'Terminar',
     reopen: 'Reabrir',
-    moveToOpen: 'Volver a abierta',
+    moveToOpen: 'Reabrir',
     holdReason: '¿Por qué queda en espera?',
     closingNote: '¿Qué hiciste?',
     comment: 'Comentario',
