@@ -6,8 +6,8 @@ import { PhotoThumbnail } from './photo-thumbnail';
 import { PhotoViewer } from './photo-viewer';
 import { photoStrings } from './strings';
 
-/** Three tiles fit a row of a 360 pt screen. */
-export const PHOTO_TILE_SIZE = 104;
+/** Three tiles fit a row of a 360 pt screen, or of a card on a 390 pt one. */
+export const PHOTO_TILE_SIZE = 102;
 
 interface PhotoTileProps {
   photo: Photo;

@@ -7,7 +7,7 @@ import { commonStrings, useStrings } from '../../../i18n';
 import { Button, Card, HStack, Notice, ProgressRing, Row, RowGroup, Screen, Section, Text, VStack } from '../../../ui';
 import { trainingStrings } from '../strings';
 
-const SCORE_RING_SIZE = 168;
+const SCORE_RING_SIZE = 200;
 
 /** A result with the questions and the pass mark that it was graded against. */
 export interface GradedAttempt extends Pick<Course, 'quiz' | 'passPercent'> {

@@ -1,4 +1,4 @@
-import type { Course } from '@car-wash/domain';
+import { getNextLessonId, type Course } from '@car-wash/domain';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useIsScreenVisible, useRuntime } from '../../session';
 import { recordLessonProgressCommand } from '../commands';
@@ -13,7 +13,8 @@ export interface LessonProgressRecorder {
 }
 
 /** Records the lesson as the resume point when it opens, and its video position as it plays and when it is left. */
-export function useLessonProgress({ id: courseId, enrollment }: Course, lessonId: string): LessonProgressRecorder {
+export function useLessonProgress(course: Course, lessonId: string): LessonProgressRecorder {
+  const { id: courseId, enrollment } = course;
   const { outbox } = useRuntime();
   const isVisible = useIsScreenVisible();
   const isResumeLesson = enrollment.resumeLessonId === lessonId;
@@ -27,7 +28,8 @@ export function useLessonProgress({ id: courseId, enrollment }: Course, lessonId
   }
 
   const recordOpening = useEffectEvent(() => {
-    if (!isResumeLesson && !isCompleted) recordProgress({ isCompleted: false, positionSeconds: 0 });
+    const isAlreadyNext = enrollment.resumeSavedAt !== null && getNextLessonId(course) === lessonId;
+    if (!isAlreadyNext && !isCompleted) recordProgress({ isCompleted: false, positionSeconds: 0 });
   });
   useEffect(() => recordOpening(), []);
 
