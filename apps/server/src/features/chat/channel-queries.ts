@@ -1,5 +1,6 @@
 import { belongsToChannelKind, MESSAGE_PREVIEW_LENGTH, type Channel, type ChannelMember } from '@car-wash/domain';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { selectIsoInstant } from '../../database/iso-instant';
 import { NotFoundError } from '../../http/errors';
 import { createMemberSummary, IS_ACTIVE_MEMBER } from '../workspace/members';
 import {
@@ -28,7 +29,7 @@ const LAST_MESSAGE = sql<Channel['lastMessage']>`(
   select json_build_object(
     'id', messages.id, 'authorId', author_id, 'authorName', (select name from members where id = author_id),
     'text', left(text, ${sql.lit(MESSAGE_PREVIEW_LENGTH)}), 'photoCount', cardinality(photo_keys),
-    'receivedAt', to_char(received_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+    'receivedAt', ${selectIsoInstant('receivedAt')},
     'isDeleted', deleted_by is not null)
   from messages where channel_id = channels.id and sequence = channels.last_sequence)`;
 

@@ -2,6 +2,7 @@ import { messageSequenceSchema, type ChatMessage, type MemberSummary, type Page 
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { OperationContext } from '../../context';
+import { selectIsoInstant } from '../../database/iso-instant';
 import { createPage, PAGE_QUERY_LIMIT, parseCursor } from '../../database/pagination';
 import { signPhotos } from '../../media/signed-urls';
 import { createMemberSummary } from '../workspace/members';
@@ -22,17 +23,17 @@ async function listMatchingMessages(context: OperationContext, condition: RawBui
         .as('messages'),
     )
     .innerJoin('members', 'members.id', 'messages.authorId')
-    .select(['messages.id', 'sequence', 'text', 'photoKeys', 'sentAt', 'receivedAt', 'deletedBy'])
-    .select(['authorId', 'name', 'photoKey'])
+    .select(['messages.id', 'sequence', 'text', 'photoKeys', 'deletedBy', 'authorId', 'name', 'photoKey'])
+    .select([selectIsoInstant('sentAt').as('sentAt'), selectIsoInstant('receivedAt').as('receivedAt')])
     .orderBy('sequence', 'desc')
     .execute();
 
   // Signing a profile photo's URLs is the main cost of a row, so it happens once per author.
   const authorsById = new Map<string, MemberSummary>();
-  return rows.map(({ authorId, name, photoKey, photoKeys, ...row }) => {
+  return rows.map(({ id, sequence, text, photoKeys, sentAt, receivedAt, deletedBy, authorId, name, photoKey }) => {
     const author = authorsById.get(authorId) ?? createMemberSummary(context, { id: authorId, name, photoKey });
     authorsById.set(authorId, author);
-    return { ...row, author, photos: signPhotos(context, photoKeys) };
+    return { id, sequence, author, text, photos: signPhotos(context, photoKeys), sentAt, receivedAt, deletedBy };
   });
 }
 
