@@ -120,3 +120,33 @@ test('a manager removes a reported message', async () => {
   expect(await screen.findByText('No messages to review')).toBeOnTheScreen();
   expect(await listMessages()).toMatchObject([{ deletedBy: 'moderator' }]);
 });
+
+test('a long press copies the text', async () => {
+  await sendTestMessage(coworker, channelId, 'Gate code 4471');
+  const device = await launchAppAs(staff, threadUrl);
+
+  await longPress('Gate code 4471');
+  await press('Copy text');
+
+  expect(device.settings.getState().copiedText).toBe('Gate code 4471');
+});
+
+test('the switch in the details mutes the channel', async () => {
+  const device = await launchAppAs(staff, `${threadUrl}/details`);
+
+  fireEvent(await screen.findByLabelText('Mute'), 'valueChange', true);
+  await waitUntilOutboxIsEmpty(device);
+
+  expect((await getSiteChannel(staff, site)).isMuted).toBe(true);
+});
+
+test('a photo from the camera is sent without text', async () => {
+  const device = await launchAppAs(staff, threadUrl);
+
+  await press('Take photo');
+  await screen.findByLabelText('Remove photo 1');
+  await press('Send');
+  await waitUntilOutboxIsEmpty(device);
+
+  expect(await listMessages()).toMatchObject([{ text: '', photos: [{ url: expect.any(String) }] }]);
+});
