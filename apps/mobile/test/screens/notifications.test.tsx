@@ -113,7 +113,7 @@ describe('with a registered token', () => {
   test('switching a kind off mutes it on the server', async () => {
     await press('Notification settings');
 
-    fireEvent(await screen.findByRole('switch', { name: 'Chat' }), 'valueChange', false);
+    fireEvent(await screen.findByLabelText('Chat'), 'valueChange', false);
     await waitUntilOutboxIsEmpty(device);
 
     expect(await staff.call(getPushSettingsEndpoint, {})).toEqual({ mutedKinds: ['chat'] });
