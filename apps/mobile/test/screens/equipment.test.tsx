@@ -1,5 +1,5 @@
 import { buildAssetLink, getSiteEquipmentEndpoint, getWorkOrderEndpoint } from '@car-wash/domain';
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import {
   changeTestStatus,
   createTestAsset,
@@ -127,4 +127,33 @@ test('the plan form refuses an interval of 0 days beside the field', async () =>
   await press('Save');
 
   expect(await screen.findByText('The minimum is 1')).toBeOnTheScreen();
+});
+
+test('search finds an asset by its serial in any letter case', async () => {
+  await createTestAsset(manager, site, { name: 'Blower', serial: 'BL-15' });
+  await launchAppAs(staff, '/equipment');
+
+  await fillField('Search name, type or serial', 'cv-120');
+
+  expect(await screen.findByText('Conveyor')).toBeOnTheScreen();
+  expect(screen.queryByText('Blower')).toBeNull();
+});
+
+test('Mine lists what the member reported, and not a coworker’s report', async () => {
+  await createTestWorkOrder(staff, assetId, { title: 'Guide rail is loose' });
+  await createTestWorkOrder(manager, assetId, { title: 'Rattles' });
+  await launchAppAs(staff, '/work-orders');
+
+  await press('Mine', 'tab');
+
+  expect(await screen.findByText('Guide rail is loose')).toBeOnTheScreen();
+  expect(screen.queryByText('Rattles')).toBeNull();
+});
+
+test('printing labels shares the site’s PDF', async () => {
+  const device = await launchAppAs(manager, '/equipment');
+
+  await press('Print QR labels');
+
+  await waitFor(() => expect(device.sharedFiles).toMatchObject([{ fileName: 'QR-labels-Riverside.pdf' }]));
 });
