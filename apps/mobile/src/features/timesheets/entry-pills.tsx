@@ -18,7 +18,8 @@ export function FlagPill({ flag, entry }: { flag: TimesheetFlag; entry?: TimeEnt
     if (flag === 'conflict') return t('conflict');
     if (flag !== 'off_site' || !entry) return tClock(flag);
     const distanceM = Math.max(entry.clockInDistanceM ?? 0, entry.clockOutDistanceM ?? 0);
-    return tClock('offSiteBy', { distance: formatDistance(distanceM) });
+    // A deleted member's entries keep the flag and lose the distances.
+    return distanceM === 0 ? tClock(flag) : tClock('offSiteBy', { distance: formatDistance(distanceM) });
   }
 
   return (
