@@ -1,26 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { getTestInstant } from '../../apps/server/test/support/factories';
-import { startTestServer } from '../../apps/server/test/support/test-server';
-import { seedDemoData } from '../../dev/demo/seed-demo-data';
+import { DEMO_NOW, test } from './demo-test';
 import { createPhone, PHONE_VIEWPORT } from './phone';
-import { previewTest } from './preview-test';
 
-const SCREENSHOT_NOW = getTestInstant('2027-01-14 09:41');
 const SMALL_VIEWPORT = { width: 320, height: 640 };
 const SETTLE_DELAY_MS = 300;
-
-const test = previewTest.extend({
-  demo: [
-    async ({ previewUrl }, provide) => {
-      const server = await startTestServer({ appUrl: `${previewUrl}/` });
-      server.clock.setNow(SCREENSHOT_NOW);
-      await provide(await seedDemoData(server));
-      await server.stop();
-    },
-    { scope: 'worker', timeout: 180_000 },
-  ],
-});
 
 async function waitUntilSettled(page, pendingRequests) {
   do {
@@ -75,7 +59,7 @@ async function simulateState(phone, state) {
 
 async function captureScreen({ browser, previewUrl, demo }, outputPrefix, shot) {
   const { server } = demo;
-  server.clock.setNow(SCREENSHOT_NOW);
+  server.clock.setNow(DEMO_NOW);
   const member = typeof shot.member === 'function' ? await shot.member(demo) : demo.members[shot.member];
   const url = typeof shot.url === 'function' ? await shot.url(demo, member) : (shot.url ?? shot.route);
   const language = shot.language ?? 'en';
@@ -88,7 +72,7 @@ async function captureScreen({ browser, previewUrl, demo }, outputPrefix, shot) 
     server,
     member,
     language,
-    now: SCREENSHOT_NOW,
+    now: DEMO_NOW,
     settings: shot.settings,
     contextOptions,
   });
@@ -128,7 +112,11 @@ async function captureScreen({ browser, previewUrl, demo }, outputPrefix, shot) 
  */
 export function defineScreenshots(featureName, shots) {
   for (const shot of shots) {
-    test(`${featureName}/${shot.name}`, ({ browser, previewUrl, demo }) =>
-      captureScreen({ browser, previewUrl, demo }, `screenshots/${featureName}/${shot.name}`, shot));
+    test(
+      `${featureName}/${shot.name}`,
+      { annotation: { type: 'route', description: shot.route } },
+      ({ browser, previewUrl, demo }) =>
+        captureScreen({ browser, previewUrl, demo }, `screenshots/${featureName}/${shot.name}`, shot),
+    );
   }
 }

@@ -76,7 +76,7 @@ export function createQueryCache(api: ApiClient): QueryCache {
   }
 
   function fetchResponse(endpoint: Endpoint, input: Record<string, unknown>): Promise<unknown> {
-    if (endpoint.isHomeSection) return fetchHomeSection(endpoint);
+    if (endpoint.isHomeSection) return fetchHomeSection(endpoint, input);
     return 'cursor' in endpoint.input.shape ? fetchLoadedPages(endpoint, input) : api.call(endpoint, input);
   }
 

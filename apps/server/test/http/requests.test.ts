@@ -95,6 +95,15 @@ describe('Home', () => {
     expect(Object.keys(home).sort()).toEqual(['getMembership', 'getTimeClock']);
   });
 
+  test('omits the section of a site that the caller cannot access', async () => {
+    const home = await staff.call(getHomeEndpoint, {
+      sections: 'getSiteChecklists,getMembership',
+      siteId: randomUUID(),
+    });
+
+    expect(Object.keys(home)).toEqual(['getMembership']);
+  });
+
   test('omits the sections above the role of the caller', async () => {
     const managerSections = ROUTES.filter(({ endpoint }) => endpoint.isHomeSection && endpoint.access !== 'staff').map(
       ({ endpoint }) => endpoint.name,

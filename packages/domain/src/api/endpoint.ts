@@ -22,7 +22,7 @@ export interface Endpoint<
   kind: 'query' | 'command' | 'action';
   method: 'GET' | WriteMethod;
   response: ResponseSchema;
-  /** The query takes no input and can be fetched together with the other Home sections. */
+  /** The query can be fetched together with the other Home sections. Its input is empty, or `siteId` alone. */
   isHomeSection?: boolean;
   /** A member deactivated within `DEACTIVATION_GRACE_DAYS` may still call the command. */
   allowsDeactivatedMember?: boolean;

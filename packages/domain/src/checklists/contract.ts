@@ -126,6 +126,7 @@ export const getSiteChecklistsEndpoint = defineQuery({
   summary: 'Returns a site’s checklist templates, and its runs of yesterday and today.',
   path: '/v1/sites/:siteId/checklists',
   access: 'staff',
+  isHomeSection: true,
   input: z.object({ siteId: idSchema }),
   response: siteChecklistsSchema,
 });

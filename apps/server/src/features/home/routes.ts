@@ -1,4 +1,4 @@
-import { getHomeEndpoint } from '@car-wash/domain';
+import { canAccessSite, getHomeEndpoint } from '@car-wash/domain';
 import { canCallEndpoint } from '../../http/register-endpoint';
 import { createRoute, type MemberRoute, type Route } from '../../http/route';
 
@@ -6,11 +6,17 @@ import { createRoute, type MemberRoute, type Route } from '../../http/route';
 export function createHomeRoute(routes: Route[]): Route {
   const sectionRoutes = routes.filter((route): route is MemberRoute => route.endpoint.isHomeSection === true);
 
-  return createRoute(getHomeEndpoint, async (context, { sections }) => {
+  return createRoute(getHomeEndpoint, async (context, { sections, siteId }) => {
     const sectionNames = sections.split(',');
+    // A lost site must not fail the request, because its membership section tells the phone of the loss.
+    const hasSiteAccess = siteId !== undefined && canAccessSite(context.member, siteId);
     const responses = sectionRoutes
       .filter(({ endpoint }) => sectionNames.includes(endpoint.name) && canCallEndpoint(context, endpoint))
-      .map(async ({ endpoint, handler }) => [endpoint.name, endpoint.response.parse(await handler(context, {}))]);
+      .filter(({ endpoint }) => hasSiteAccess || !('siteId' in endpoint.input.shape))
+      .map(async ({ endpoint, handler }) => [
+        endpoint.name,
+        endpoint.response.parse(await handler(context, { siteId })),
+      ]);
     return Object.fromEntries(await Promise.all(responses));
   });
 }
