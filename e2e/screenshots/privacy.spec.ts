@@ -48,6 +48,16 @@ defineScreenshots('privacy', [
     language: 'es',
   },
   { name: 'request-completed', ...REQUEST, url: getRequestUrl('completed') },
+  { name: 'profile-row', route: '/profile', member: createRequestingOwner },
+  {
+    name: 'deleted-member',
+    route: '/admin/members/[memberId]',
+    member: 'olivia',
+    async url(_demo, owner) {
+      const { items } = await owner.call(listDeletionRequestsEndpoint, { status: 'completed' });
+      return `/admin/members/${items[0].member.id}`;
+    },
+  },
   { name: 'web-page', route: '/delete-account', url: ({ server }) => `${server.url}/delete-account`, height: 1150 },
   {
     name: 'web-page-code',

@@ -16,8 +16,8 @@ async function createRequest(member) {
   return (await listRequests('pending'))[0].id;
 }
 
-test('a member requests deletion from More', async () => {
-  await launchAppAs(staff, '/more');
+test('a member requests deletion from Profile', async () => {
+  await launchAppAs(staff, '/profile');
 
   await press(/^Delete my data/);
   await press('Request deletion');

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import * as domain from '@car-wash/domain';
 import { beforeEach, expect, onTestFinished, test } from 'vitest';
 import { createOperationContext } from '../../src/context';
@@ -19,6 +20,15 @@ const signIn = ({ email }) => server.call(domain.signInEndpoint, { email, passwo
 const listSubjects = ({ email }) => server.inbox.listMailsTo(email).map(({ subject }) => subject);
 const getCompletion = async (requestId) =>
   (await owner.call(domain.getDeletionRequestEndpoint, { requestId })).completion;
+const buildMemberFields = (values) => ({
+  name: staff.name,
+  role: 'staff',
+  siteIds: [site.id],
+  isTechnician: false,
+  phone: '',
+  payrollId: '',
+  ...values,
+});
 
 async function countLockedJobs() {
   return (await server.services.pool.query('select from graphile_worker.jobs where locked_at is not null')).rowCount;
@@ -180,4 +190,25 @@ test('a deleted member cannot be reactivated', async () => {
   await expect(owner.call(domain.reactivateMemberEndpoint, { memberId: staff.id })).rejects.toMatchObject({
     code: 'member_erased',
   });
+});
+
+test('a deleted member cannot be edited', async () => {
+  await deleteTestMember(server, owner, staff);
+
+  const update = owner.call(domain.updateMemberEndpoint, buildMemberFields({ memberId: staff.id, phone: '555-0100' }));
+
+  await expect(update).rejects.toMatchObject({ code: 'member_erased' });
+});
+
+test('a deleted member can be invited again with the same e-mail and payroll id', async () => {
+  await owner.call(domain.updateMemberEndpoint, buildMemberFields({ memberId: staff.id, payrollId: 'P-7' }));
+  await deleteTestMember(server, owner, staff);
+  const memberId = randomUUID();
+
+  await owner.call(
+    domain.inviteMemberEndpoint,
+    buildMemberFields({ memberId, email: staff.email, language: 'en', payrollId: 'P-7' }),
+  );
+
+  expect(await owner.call(domain.getManagedMemberEndpoint, { memberId })).toMatchObject({ status: 'invited' });
 });

@@ -20,6 +20,7 @@ import {
   useFeedback,
 } from '../../ui';
 import { usePhotoCapture } from '../photos';
+import { DeleteDataRow } from '../privacy/delete-data-row';
 import { useIsSending, useMembership, useRuntime } from '../session';
 import { PROFILE_DETAILS_PARTITION_KEY, PROFILE_PHOTO_PARTITION_KEY, updateProfileCommand } from './commands';
 import { MemberCard } from './member-card';
@@ -104,6 +105,7 @@ export function ProfileScreen(): ReactElement {
           {t('managedByOwner')}
         </Text>
       )}
+      <DeleteDataRow />
       {openSheet === 'phone' && <PhoneSheet onClose={closeSheet} />}
       {openSheet === 'language' && (
         <SelectSheet

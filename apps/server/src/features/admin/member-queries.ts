@@ -71,9 +71,10 @@ export async function findMemberByEmail(context: WorkspaceContext, email: string
   return (await findMembers(context, [sql`email = ${email}`]))[0];
 }
 
+/** Ignores deleted members, so that a person who is hired again can have their former payroll id. */
 export async function findMemberByPayrollId(
   context: WorkspaceContext,
   payrollId: string,
 ): Promise<ManagedMember | undefined> {
-  return (await findMembers(context, [sql`payroll_id = ${payrollId}`]))[0];
+  return (await findMembers(context, [sql`payroll_id = ${payrollId}`, sql`user_id is not null`]))[0];
 }

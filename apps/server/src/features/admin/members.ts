@@ -24,6 +24,10 @@ export async function assertNotLastOwner(context: WorkspaceContext, memberId: st
   }
 }
 
+function assertNotErased({ id, email }: ManagedMember): void {
+  if (email === null) throw new ConflictError('member_erased', `memberId=${id} has no account`);
+}
+
 export async function assertPayrollIdAvailable(context: WorkspaceContext, input: MemberInput): Promise<void> {
   if (input.payrollId === '') return;
   const holder = await findMemberByPayrollId(context, input.payrollId);
@@ -59,6 +63,7 @@ export async function replaceMemberSites(
 export async function updateMember(context: RequestContext, input: MemberInput): Promise<void> {
   const { memberId, siteIds, ...columns } = input;
   const before = await lockManagedMember(context, memberId);
+  assertNotErased(before);
   if (input.role !== 'owner') await assertNotLastOwner(context, memberId);
   await assertPayrollIdAvailable(context, input);
 
@@ -100,7 +105,7 @@ export async function deactivateMember(context: WorkspaceContext, memberId: stri
 export async function reactivateMember(context: WorkspaceContext, memberId: string): Promise<void> {
   const member = await lockManagedMember(context, memberId);
   if (member.status !== 'deactivated') return;
-  if (member.email === null) throw new ConflictError('member_erased', `memberId=${memberId} has no account`);
+  assertNotErased(member);
   await context.database.deleteFrom('sessions').where('memberId', '=', memberId).execute();
   await setDeactivatedAt(context, member, null);
 }

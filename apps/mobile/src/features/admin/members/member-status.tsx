@@ -4,19 +4,21 @@ import { useFormat, useStrings } from '../../../i18n';
 import { Notice, Pill, useNow, type Tone } from '../../../ui';
 import { memberStrings } from './strings';
 
-type MemberState = InviteState | 'active' | 'deactivated';
+type MemberState = InviteState | 'active' | 'deactivated' | 'erased';
 
 const STATE_TONES: Record<MemberState, Tone> = {
   active: 'success',
   deactivated: 'neutral',
+  erased: 'neutral',
   queued: 'neutral',
   sent: 'primary',
   expired: 'warning',
   failed: 'danger',
 };
 
-function useMemberState({ status, invite }: ManagedMember): MemberState {
+function useMemberState({ status, invite, email }: ManagedMember): MemberState {
   const now = useNow();
+  if (email === null) return 'erased';
   if (status !== 'invited') return status;
   return invite ? getInviteState(invite, now) : 'expired';
 }
