@@ -1,4 +1,5 @@
 import { ApiError } from '@car-wash/domain';
+import type { RequestContext } from '../context';
 
 type FieldErrors = Record<string, string>;
 
@@ -31,6 +32,16 @@ export class NotFoundError extends ApiError {
 export class ConflictError extends ApiError {
   constructor(code: string, message: string, fields?: FieldErrors) {
     super(409, { code, message, fields });
+  }
+}
+
+/** Refuses a command but keeps part of its input: `storeInput` runs in a new transaction after the rollback. */
+export class RetainedInputError extends ApiError {
+  readonly storeInput: (context: RequestContext) => Promise<void>;
+
+  constructor({ status, code, message, fields }: ApiError, storeInput: (context: RequestContext) => Promise<void>) {
+    super(status, { code, message, fields });
+    this.storeInput = storeInput;
   }
 }
 

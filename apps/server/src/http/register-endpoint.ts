@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { createOperationContext, runInTransaction, type RequestContext } from '../context';
 import type { ServerServices } from '../dependencies';
 import { authenticateSession } from './authentication';
-import { ForbiddenError, UnauthorizedError } from './errors';
+import { ForbiddenError, RetainedInputError, UnauthorizedError } from './errors';
 import { claimIdempotencyKey } from './idempotency';
 import type { MemberRoute, PublicRoute, Route } from './route';
 import { parseInput } from './validation';
@@ -62,9 +62,14 @@ async function runMemberRoute(services: ServerServices, route: MemberRoute, requ
   if (endpoint.kind === 'action') return runInTransaction(context, (writeContext) => handler(writeContext, input));
 
   const idempotencyKey = parseInput(commandHeadersSchema, request.headers)[REQUEST_HEADERS.idempotencyKey];
-  return runInTransaction(context, async (writeContext) => {
-    if (await claimIdempotencyKey(writeContext, idempotencyKey)) await handler(writeContext, input);
-  });
+  try {
+    return await runInTransaction(context, async (writeContext) => {
+      if (await claimIdempotencyKey(writeContext, idempotencyKey)) await handler(writeContext, input);
+    });
+  } catch (error) {
+    if (error instanceof RetainedInputError) await runInTransaction(context, error.storeInput);
+    throw error;
+  }
 }
 
 function runPublicRoute(services: ServerServices, route: PublicRoute, request: FastifyRequest): Promise<unknown> {

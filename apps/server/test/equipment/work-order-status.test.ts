@@ -74,6 +74,17 @@ test('of two concurrent closes, one succeeds and both notes are kept', async () 
   expect((await getWorkOrder()).events.map(({ kind }) => kind)).toEqual(['status_change', 'comment']);
 });
 
+test('more concurrent refusals than the pool has connections each keep their note', async () => {
+  const requestCount = 2 * server.services.pool.options.max;
+  await changeTestStatus(manager, workOrderId, 'done');
+
+  await Promise.allSettled(
+    Array.from({ length: requestCount }, () => changeTestStatus(technician, workOrderId, 'done', { note: 'Greased' })),
+  );
+
+  expect((await getWorkOrder()).events.filter(({ kind }) => kind === 'comment')).toHaveLength(requestCount);
+});
+
 describe('putting a closed work order on hold', () => {
   let content;
 

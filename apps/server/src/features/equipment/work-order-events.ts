@@ -18,7 +18,6 @@ interface NewWorkOrderEvent {
   photoKeys?: string[];
 }
 
-/** The lock allows another transaction to insert an event for the same work order. */
 export function lockWorkOrder(context: RequestContext, workOrderId: string): Promise<WorkOrderRow> {
   return context.database
     .selectFrom('workOrders')

@@ -6,8 +6,8 @@ import {
   type ParsedEndpointInput,
   type WorkOrderStatus,
 } from '@car-wash/domain';
-import { runInTransaction, type RequestContext } from '../../context';
-import { ConflictError } from '../../http/errors';
+import type { RequestContext } from '../../context';
+import { ConflictError, RetainedInputError } from '../../http/errors';
 import { assertCanWorkOnEquipment } from './access';
 import { notifyParticipants } from './notifications';
 import { createPmWorkOrderOpenError, lockPmPlan } from './pm-plans';
@@ -51,13 +51,10 @@ export async function changeWorkOrderStatus(
 
   const error = await findStatusChangeError(context, workOrder, status);
   if (error) {
-    // The error rolls the request's transaction back, so the comment commits in one of its own.
-    if (content.note !== '' || content.photoKeys.length > 0) {
-      await runInTransaction(context, (commentContext) =>
-        addWorkOrderEvent(commentContext, workOrder, { ...content, id: eventId, kind: 'comment' }),
-      );
-    }
-    throw error;
+    if (content.note === '' && content.photoKeys.length === 0) throw error;
+    throw new RetainedInputError(error, (commentContext) =>
+      addWorkOrderEvent(commentContext, workOrder, { ...content, id: eventId, kind: 'comment' }),
+    );
   }
 
   const { assignee: assigneeId, closedAt } = getWorkOrderStatusFields(workOrder.assigneeId, {
