@@ -56,6 +56,23 @@ test('reopening clears the closing time', async () => {
   expect(await getWorkOrder()).toMatchObject({ status: 'open', closedAt: null });
 });
 
+test('a queued change to open is refused after a later close', async () => {
+  await changeTestStatus(manager, workOrderId, 'done');
+
+  const request = changeTestStatus(technician, workOrderId, 'open', {}, { occurredAt: addMinutes(TEST_NOW, -30) });
+
+  await expect(request).rejects.toMatchObject({ status: 409, code: 'work_order_already_done' });
+});
+
+test('a phone whose clock is behind reopens a work order', async () => {
+  const deviceTime = addMinutes(TEST_NOW, -30);
+  await changeTestStatus(manager, workOrderId, 'done');
+
+  await changeTestStatus(technician, workOrderId, 'open', {}, { occurredAt: deviceTime, deviceTime });
+
+  expect(await getWorkOrder()).toMatchObject({ status: 'open' });
+});
+
 test.each([
   ['ahead of the server', 600],
   ['before the work order was created', -600],

@@ -147,6 +147,23 @@ describe('completion', () => {
     await expect(completeTask(taskId, [key])).rejects.toMatchObject({ code: 'task_done' });
   });
 
+  test('replaces a device time in the future with the server time', async () => {
+    const taskId = await createTestTask(fixture);
+
+    await completeTask(taskId, [], { occurredAt: getTestInstant('2027-07-14 07:30') });
+
+    expect(await getTask(taskId)).toMatchObject({ closedAt: TEST_NOW });
+  });
+
+  test('a queued undo keeps a manager’s later completion', async () => {
+    const taskId = await createTestTask(fixture);
+    await fixture.manager.call(completeTaskEndpoint, { taskId, photoKeys: [] });
+
+    await fixture.staff.call(reopenTaskEndpoint, { taskId }, { occurredAt: getTestInstant('2026-07-14 07:30') });
+
+    expect(await getTask(taskId)).toMatchObject({ status: 'done' });
+  });
+
   test('undo reopens the task with its evidence', async () => {
     const taskId = await createTestTask(fixture);
     const key = await createUploadedPhoto(server, fixture.staff, 'task');

@@ -195,6 +195,14 @@ describe('conflicts', () => {
     });
   });
 
+  test('a conflict on a stored entry has the site of that entry, whatever siteId the punch names', async () => {
+    await punchAt('2026-07-13 09:00', clockInEndpoint);
+
+    await punchAt('2026-07-13 12:00', endBreakEndpoint, { siteId: otherSite.id });
+
+    expect((await getRecords()).conflicts).toMatchObject([{ siteId: site.id }]);
+  });
+
   test('notifies the manager once for the conflicts of one shift', async () => {
     await punchAt('2026-07-13 12:00', startBreakEndpoint);
     await punchAt('2026-07-13 17:00', clockOutEndpoint);

@@ -8,6 +8,7 @@ import {
   type AnnouncementFields,
   type LocalizedText,
 } from '@car-wash/domain';
+import { getActionTime } from '../../action-time';
 import type { RequestContext } from '../../context';
 import { ConflictError, ForbiddenError } from '../../http/errors';
 import { publishInvalidation } from '../../realtime/publish';
@@ -119,7 +120,7 @@ export async function acknowledgeAnnouncement(context: RequestContext, announcem
       workspaceId: context.workspace.id,
       announcementId,
       memberId,
-      acknowledgedAt: context.occurredAt < context.now ? context.occurredAt : context.now,
+      acknowledgedAt: getActionTime(context),
       receivedAt: context.now,
     })
     .onConflict((conflict) => conflict.doNothing())

@@ -5,6 +5,7 @@ import {
   type sendMessageEndpoint,
 } from '@car-wash/domain';
 import { sql } from 'kysely';
+import { getActionTime } from '../../action-time';
 import type { RequestContext } from '../../context';
 import { ConflictError, ForbiddenError } from '../../http/errors';
 import { attachMediaFiles } from '../../media/attachments';
@@ -27,7 +28,7 @@ interface TargetChannel extends ChannelScope {
  */
 async function insertMessage(context: RequestContext, message: NewMessage): Promise<TargetChannel | undefined> {
   const { channelId, clientId, text, photoKeys } = message;
-  const sentAt = context.occurredAt < context.now ? context.occurredAt : context.now;
+  const sentAt = getActionTime(context);
   const { rows } = await sql<TargetChannel>`
     with updated_channel as (
       update channels set last_sequence = last_sequence + 1

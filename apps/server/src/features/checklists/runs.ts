@@ -1,5 +1,4 @@
 import {
-  addMinutes,
   applyChecklistAnswer,
   applyChecklistSubmission,
   deriveChecklistRun,
@@ -13,6 +12,7 @@ import {
   type ChecklistRun,
   type ChecklistRunAddress,
 } from '@car-wash/domain';
+import { getSkewCorrectedActionTime } from '../../action-time';
 import type { RequestContext } from '../../context';
 import { encodeJson } from '../../database/json';
 import { ConflictError, NotFoundError } from '../../http/errors';
@@ -53,12 +53,6 @@ function getUpdatedRun({ run, problem }: ChecklistOutcome): ChecklistRun {
   return run;
 }
 
-/** Answers from different phones are ordered by this time, so it is corrected for the phone's clock skew. */
-function getAnswerTime({ occurredAt, clockSkewMinutes, now }: RequestContext): string {
-  const correctedTime = addMinutes(occurredAt, -clockSkewMinutes);
-  return correctedTime < now ? correctedTime : now;
-}
-
 async function upsertAnswer(
   context: RequestContext,
   runId: string,
@@ -86,7 +80,8 @@ export async function saveChecklistAnswer(
   input: ChecklistRunAddress & ChecklistAnswerChange,
 ): Promise<void> {
   const storedRun = await lockRun(context, input);
-  const run = getUpdatedRun(applyChecklistAnswer(storedRun, input, context.member, getAnswerTime(context)));
+  const answeredAt = getSkewCorrectedActionTime(context);
+  const run = getUpdatedRun(applyChecklistAnswer(storedRun, input, context.member, answeredAt));
   const item = run.items.find(({ id }) => id === input.itemId);
   const answer = findChecklistAnswer(run, input.itemId);
   if (run === storedRun || !item || !answer) return;

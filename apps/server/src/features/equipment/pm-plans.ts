@@ -1,12 +1,12 @@
 import { MAX_PM_PLANS_PER_ASSET, type PmPlanFields } from '@car-wash/domain';
 import { sql, type Selectable } from 'kysely';
+import { getActionTime } from '../../action-time';
 import type { RequestContext, WorkspaceContext } from '../../context';
 import type { PmPlans } from '../../database/generated';
 import { ConflictError, NotFoundError } from '../../http/errors';
 import { assertAssignable, assertCanWorkOnEquipment, matchCallerSites } from './access';
 import { getAssetRow } from './assets';
 import { publishEquipmentChange } from './publish';
-import { getActionTime } from './work-order-events';
 
 /** The lock serializes everything that opens a work order for the plan. */
 export function lockPmPlan(context: RequestContext, pmPlanId: string): Promise<Selectable<PmPlans>> {

@@ -1,5 +1,6 @@
 import type { WorkOrderEvent, WorkOrderStatus } from '@car-wash/domain';
 import { sql, type Selectable } from 'kysely';
+import { getActionTime } from '../../action-time';
 import type { RequestContext } from '../../context';
 import type { WorkOrders } from '../../database/generated';
 import { NotFoundError } from '../../http/errors';
@@ -26,12 +27,6 @@ export function lockWorkOrder(context: RequestContext, workOrderId: string): Pro
     .where(matchCallerSites(context, 'workOrders'))
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => new NotFoundError('workOrderId', workOrderId));
-}
-
-/** Returns the device time of the action, clamped between `earliest` and the server time. */
-export function getActionTime({ occurredAt, now }: RequestContext, earliest?: string): string {
-  if (occurredAt > now) return now;
-  return earliest !== undefined && occurredAt < earliest ? earliest : occurredAt;
 }
 
 export async function addWorkOrderEvent(

@@ -6,19 +6,22 @@ import {
   type ParsedEndpointInput,
   type WorkOrderStatus,
 } from '@car-wash/domain';
+import { getActionTime, isActionBefore } from '../../action-time';
 import type { RequestContext } from '../../context';
 import { ConflictError, RetainedInputError } from '../../http/errors';
 import { assertCanWorkOnEquipment } from './access';
 import { notifyParticipants } from './notifications';
 import { createPmWorkOrderOpenError, lockPmPlan } from './pm-plans';
-import { addWorkOrderEvent, getActionTime, lockWorkOrder, type WorkOrderRow } from './work-order-events';
+import { addWorkOrderEvent, lockWorkOrder, type WorkOrderRow } from './work-order-events';
 
 async function findStatusChangeError(
   context: RequestContext,
-  { id, status, pmPlanId }: WorkOrderRow,
+  { id, status, pmPlanId, closedAt }: WorkOrderRow,
   newStatus: WorkOrderStatus,
 ): Promise<ConflictError | null> {
-  if (!canChangeWorkOrderStatus(status, newStatus)) {
+  // A queued change from `in_progress` to `open` must not reopen a work order that was closed after it was made.
+  const isClosedAfterAction = closedAt !== null && isActionBefore(context, closedAt);
+  if (isClosedAfterAction || !canChangeWorkOrderStatus(status, newStatus)) {
     return new ConflictError(
       `work_order_already_${status}`,
       `workOrderId=${id} cannot change from status=${status} to status=${newStatus}`,

@@ -6,6 +6,7 @@ import {
   type ParsedEndpointInput,
   type updateWorkOrderEndpoint,
 } from '@car-wash/domain';
+import { getActionTime } from '../../action-time';
 import type { RequestContext } from '../../context';
 import { ConflictError, ForbiddenError } from '../../http/errors';
 import { attachMediaFiles } from '../../media/attachments';
@@ -14,7 +15,7 @@ import { assertAssignable, assertCanWorkOnEquipment } from './access';
 import { getAssetRow } from './assets';
 import { notifyAboutWorkOrder, notifyParticipants } from './notifications';
 import { publishEquipmentChange } from './publish';
-import { addWorkOrderEvent, getActionTime, lockWorkOrder, type WorkOrderRow } from './work-order-events';
+import { addWorkOrderEvent, lockWorkOrder, type WorkOrderRow } from './work-order-events';
 
 async function notifyAboutUrgentWorkOrder(
   context: RequestContext,

@@ -10,6 +10,7 @@ import {
   type Page,
 } from '@car-wash/domain';
 import { sql } from 'kysely';
+import { getSkewCorrectedActionTime } from '../../action-time';
 import type { RequestContext, WorkspaceContext } from '../../context';
 import { createPage, instantCursorSchema, PAGE_QUERY_LIMIT, parseCursor } from '../../database/pagination';
 import type { MaintenanceJob } from '../../jobs/job';
@@ -50,13 +51,12 @@ export function listUnreadReferences(context: RequestContext): Promise<Notificat
  * created while the command waited in the outbox stays unread.
  */
 export async function markNotificationsRead(context: RequestContext, reference?: NotificationReference): Promise<void> {
-  const serverTimeOfAction = addMinutes(context.occurredAt, -context.clockSkewMinutes);
   const { numUpdatedRows } = await context.database
     .updateTable('notifications')
     .set({ readAt: context.now })
     .where('memberId', '=', context.member.id)
     .where('readAt', 'is', null)
-    .where('createdAt', '<=', serverTimeOfAction)
+    .where('createdAt', '<=', getSkewCorrectedActionTime(context))
     .where((builder) => builder.and(reference ?? {}))
     .executeTakeFirstOrThrow();
   if (numUpdatedRows > 0n) publishNotificationChange(context, [context.member.id]);

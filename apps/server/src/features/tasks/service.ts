@@ -11,6 +11,7 @@ import {
   type LocalizedText,
   type TaskFields,
 } from '@car-wash/domain';
+import { getActionTime, isActionBefore } from '../../action-time';
 import type { RequestContext } from '../../context';
 import { ConflictError, ForbiddenError, InvalidInputError } from '../../http/errors';
 import { attachMediaFiles, detachMediaFiles } from '../../media/attachments';
@@ -56,7 +57,7 @@ async function saveTaskChanges(context: RequestContext, task: TaskRow, changes: 
 }
 
 function getClosureColumns(context: RequestContext): Partial<TaskRow> {
-  return { closerId: context.member.id, closedAt: context.occurredAt, closeReceivedAt: context.now };
+  return { closerId: context.member.id, closedAt: getActionTime(context), closeReceivedAt: context.now };
 }
 
 function assertTaskOpen({ id, status }: TaskRow): void {
@@ -129,7 +130,8 @@ export async function cancelTask(context: RequestContext, taskId: string): Promi
 export async function reopenTask(context: RequestContext, taskId: string): Promise<void> {
   const task = await lockTask(context, taskId);
   if (!canReopenTask(context.member, task.assigneeId, task.status)) throw createNotAssigneeError(context, task);
-  if (task.status === 'open') return;
+  // A queued undo does not apply to a later completion or cancellation.
+  if (task.closedAt === null || isActionBefore(context, task.closedAt)) return;
   await saveTaskChanges(context, task, { status: 'open', closerId: null, closedAt: null, closeReceivedAt: null });
   await notifyAssignee(context, task, { en: `Task reopened: ${task.title}`, es: `Tarea reabierta: ${task.title}` });
 }

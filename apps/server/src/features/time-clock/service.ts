@@ -52,14 +52,14 @@ export function recordClockIn(context: RequestContext, punch: Punch & { location
   });
 }
 
-/** Records a break or clock-out punch on the caller's entry. */
-export function recordEntryPunch(
+/** Records a break or clock-out punch on the caller's entry. The punch belongs to the stored entry's site. */
+export async function recordEntryPunch(
   context: RequestContext,
   punch: Punch,
   getOutcome: (entry: TimeEntry) => PunchOutcome | Promise<PunchOutcome>,
 ): Promise<void> {
-  return recordPunch(context, punch, async () => {
-    const storedEntry = await lockOwnEntry(context, punch.entryId);
+  const storedEntry = await lockOwnEntry(context, punch.entryId);
+  return recordPunch(context, { ...punch, siteId: storedEntry?.siteId ?? punch.siteId }, async () => {
     if (!storedEntry) return 'entry_not_open';
 
     const { entry, conflictReason } = await getOutcome(storedEntry);

@@ -11,6 +11,7 @@ import {
   type QuizResult,
   type submitQuizEndpoint,
 } from '@car-wash/domain';
+import { getActionTime } from '../../action-time';
 import type { RequestContext } from '../../context';
 import { encodeJson } from '../../database/json';
 import { ConflictError, InvalidInputError, NotFoundError } from '../../http/errors';
@@ -73,7 +74,7 @@ export async function recordLessonProgress(
   const summary = summarizeCourse(context, await getReleasedCourse(context, courseId));
   const enrollment = await lockOwnEnrollment(context, courseId);
   // A resume point dated in the future would outrank every later one.
-  const occurredAt = context.occurredAt < context.now ? context.occurredAt : context.now;
+  const occurredAt = getActionTime(context);
   await updateOwnEnrollment(context, courseId, applyLessonProgress({ ...summary, enrollment }, progress, occurredAt));
 }
 
