@@ -16,7 +16,7 @@ import { getSkewCorrectedActionTime } from '../../action-time';
 import type { RequestContext } from '../../context';
 import { encodeJson } from '../../database/json';
 import { ConflictError, NotFoundError } from '../../http/errors';
-import { attachMediaFiles, detachMediaFiles } from '../../media/attachments';
+import { replaceMediaFiles } from '../../media/attachments';
 import { notifyOutOfRangeReading, publishChecklistChange } from './events';
 import { generateChecklistRuns } from './jobs';
 import { findRun, type StoredRun } from './queries';
@@ -86,10 +86,8 @@ export async function saveChecklistAnswer(
   const answer = findChecklistAnswer(run, input.itemId);
   if (run === storedRun || !item || !answer) return;
 
-  const previousPhotos = findChecklistAnswer(storedRun, item.id)?.photos ?? [];
-  const removedKeys = previousPhotos.filter((photo) => !answer.photos.includes(photo)).map((photo) => photo.key);
-  await attachMediaFiles(context, input.addedPhotoKeys, storedRun.id);
-  await detachMediaFiles(context, removedKeys);
+  const previousKeys = findChecklistAnswer(storedRun, item.id)?.photos.map(({ key }) => key) ?? [];
+  await replaceMediaFiles(context, { previousKeys, keys: answer.photos.map(({ key }) => key) }, storedRun.id);
 
   const isOutOfRange = getReadingDeviation(item, answer.value) !== null;
   await upsertAnswer(context, storedRun.id, answer, isOutOfRange);

@@ -29,13 +29,25 @@ export function lockWorkOrder(context: RequestContext, workOrderId: string): Pro
     .executeTakeFirstOrThrow(() => new NotFoundError('workOrderId', workOrderId));
 }
 
+/** The photos of a refused status change are already in the timeline when it is retried. */
+async function attachEventPhotos(context: RequestContext, workOrderId: string, photoKeys: string[]): Promise<void> {
+  if (photoKeys.length === 0) return;
+  const events = await context.database
+    .selectFrom('workOrderEvents')
+    .select('photoKeys')
+    .where('workOrderId', '=', workOrderId)
+    .execute();
+  const newKeys = photoKeys.filter((key) => !events.some((event) => event.photoKeys.includes(key)));
+  await attachMediaFiles(context, newKeys, workOrderId);
+}
+
 export async function addWorkOrderEvent(
   context: RequestContext,
   workOrder: WorkOrderRow,
   event: NewWorkOrderEvent,
 ): Promise<void> {
   const actorId = context.member.id;
-  await attachMediaFiles(context, event.photoKeys ?? [], workOrder.id);
+  await attachEventPhotos(context, workOrder.id, event.photoKeys ?? []);
   await context.database
     .insertInto('workOrderEvents')
     .values({

@@ -18,7 +18,7 @@ import {
 import type { RequestContext } from '../../context';
 import { encodeJson } from '../../database/json';
 import { ConflictError, ForbiddenError } from '../../http/errors';
-import { attachMediaFiles, detachMediaFiles } from '../../media/attachments';
+import { replaceMediaFiles } from '../../media/attachments';
 import { publishInvalidation } from '../../realtime/publish';
 import { notifyMembers } from '../notifications/notify-members';
 import { createTask } from '../tasks/service';
@@ -98,10 +98,9 @@ export async function saveInspectionResult(
   assertInProgress(inspection);
   const previous = getInspectionResult(inspection, getItem(inspection, itemId).id);
 
-  const retainedKeys = [...columns.photoKeys, ...(await listSpawnedTaskPhotoKeys(context, previous.taskId))];
-  const removedKeys = previous.photos.map(({ key }) => key).filter((key) => !retainedKeys.includes(key));
-  await attachMediaFiles(context, columns.photoKeys, inspectionId);
-  await detachMediaFiles(context, removedKeys);
+  const taskKeys = await listSpawnedTaskPhotoKeys(context, previous.taskId);
+  const previousKeys = [...previous.photos.map(({ key }) => key), ...taskKeys];
+  await replaceMediaFiles(context, { previousKeys, keys: [...columns.photoKeys, ...taskKeys] }, inspectionId);
   await context.database
     .insertInto('inspectionResults')
     .values({ workspaceId: context.workspace.id, inspectionId, itemId, ...columns })

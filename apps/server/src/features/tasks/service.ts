@@ -14,7 +14,7 @@ import {
 import { getActionTime, isActionBefore } from '../../action-time';
 import type { RequestContext } from '../../context';
 import { ConflictError, ForbiddenError, InvalidInputError } from '../../http/errors';
-import { attachMediaFiles, detachMediaFiles } from '../../media/attachments';
+import { replaceMediaFiles } from '../../media/attachments';
 import { publishInvalidation } from '../../realtime/publish';
 import { notifyMembers } from '../notifications/notify-members';
 import { assertSiteAccess } from '../workspace/access';
@@ -113,9 +113,7 @@ export async function completeTask(context: RequestContext, taskId: string, phot
     throw new InvalidInputError('task_photo_required', message, { photoKeys: 'task_photo_required' });
   }
 
-  const removedPhotoKeys = task.photoKeys.filter((key) => !photoKeys.includes(key));
-  await attachMediaFiles(context, photoKeys, taskId);
-  await detachMediaFiles(context, removedPhotoKeys);
+  await replaceMediaFiles(context, { previousKeys: task.photoKeys, keys: photoKeys }, taskId);
   await saveTaskChanges(context, task, { status: 'done', photoKeys, ...getClosureColumns(context) });
 }
 

@@ -17,7 +17,7 @@ import type { RequestContext } from '../../context';
 import { encodeJson } from '../../database/json';
 import { createPage, instantCursorSchema, PAGE_QUERY_LIMIT, parseCursor } from '../../database/pagination';
 import { ConflictError, InvalidInputError, NotFoundError } from '../../http/errors';
-import { attachMediaFiles, detachMediaFiles } from '../../media/attachments';
+import { replaceMediaFiles } from '../../media/attachments';
 import { publishInvalidation } from '../../realtime/publish';
 import { convertCourseRow, findCourse, getCourse, summarizeCourse, type StoredCourse } from './courses';
 import { LEARNER_QUERIES } from './enrollments';
@@ -115,10 +115,8 @@ export async function saveCourse(
       .executeTakeFirstOrThrow(() => new NotFoundError('courseId', courseId));
   }
 
-  const mediaKeys = listLessonMediaKeys(content.lessons);
-  const removedKeys = listLessonMediaKeys(previous?.lessons ?? []).filter((key) => !mediaKeys.includes(key));
-  await attachMediaFiles(context, mediaKeys, courseId);
-  await detachMediaFiles(context, removedKeys);
+  const previousKeys = listLessonMediaKeys(previous?.lessons ?? []);
+  await replaceMediaFiles(context, { previousKeys, keys: listLessonMediaKeys(content.lessons) }, courseId);
 }
 
 export async function setCourseStatus(context: RequestContext, courseId: string, status: CourseStatus): Promise<void> {
