@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { getTimeClockEndpoint, listChannelsEndpoint } from '@car-wash/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
@@ -56,7 +57,9 @@ function buildUrl(pattern) {
 
 async function showsFailure(pattern) {
   navigateTo(buildUrl(pattern));
-  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull(), { interval: 20 });
+  const assertLoaded = () =>
+    assert(screen.queryAllByLabelText('Loading').length === 0, `route=${pattern} is still loading`);
+  await waitFor(assertLoaded, { interval: 20 });
   const hasFailureText = screen.queryByText(FAILURE_TEXT) !== null;
   act(() => router.dismissTo('/more'));
   return hasFailureText;
