@@ -1,5 +1,6 @@
 import assert from 'node:assert';
-import { getTimeClockEndpoint, listChannelsEndpoint } from '@car-wash/domain';
+import { randomUUID } from 'node:crypto';
+import { clockInEndpoint, getTimeClockEndpoint, listChannelsEndpoint } from '@car-wash/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { backend, launchAppAs, navigateTo, server } from '../support/app';
@@ -22,6 +23,8 @@ async function loadParameterValues() {
     .selectAll()
     .where('status', '=', 'published')
     .executeTakeFirstOrThrow();
+  const ownEntryId = randomUUID();
+  await olivia.call(clockInEndpoint, { entryId: ownEntryId, siteId: demo.sites.riverside.id, location: null });
   const pmPlan = await findRow('pmPlans');
   return {
     announcementId: (await findWorkspaceRow('announcements')).id,
@@ -35,7 +38,9 @@ async function loadParameterValues() {
     inspectionId: (await findRow('inspections')).id,
     lessonId: course.lessons[0].id,
     memberId: ana.id,
+    ownEntryId,
     pmPlanId: pmPlan.id,
+    requestId: (await findWorkspaceRow('deletionRequests')).id,
     shiftId: (await findRow('shifts')).id,
     siteId: demo.sites.riverside.id,
     stepKey: 'workspace',
@@ -49,9 +54,9 @@ async function loadParameterValues() {
 }
 
 function buildUrl(pattern) {
-  const values = pattern.startsWith('/inspections')
-    ? { ...parameterValues, templateId: parameterValues.inspectionTemplateId }
-    : parameterValues;
+  const values = { ...parameterValues };
+  if (pattern.startsWith('/inspections')) values.templateId = values.inspectionTemplateId;
+  if (pattern.startsWith('/time-clock')) values.entryId = values.ownEntryId;
   return pattern.replace(/\[(\w+)\]/g, (_match, name) => values[name]);
 }
 

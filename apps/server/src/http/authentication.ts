@@ -1,4 +1,5 @@
 import { addMinutes, DEACTIVATION_GRACE_DAYS, MINUTES_PER_DAY, type Workspace } from '@car-wash/domain';
+import { sql } from 'kysely';
 import type { AuthenticatedMember, OperationContext } from '../context';
 import { MEMBER_SITE_IDS } from '../features/workspace/members';
 import { hashToken } from '../security/tokens';
@@ -11,6 +12,13 @@ export interface AuthenticatedSession {
   sessionId: string;
   member: AuthenticatedMember;
   workspace: Workspace;
+}
+
+interface SessionRow extends AuthenticatedMember, Omit<Workspace, 'id' | 'name'> {
+  sessionId: string;
+  expiresAt: string;
+  workspaceId: string;
+  workspaceName: string;
 }
 
 export function getSessionExpiry(now: string): string {
@@ -37,16 +45,17 @@ export async function authenticateSession(
   sessionToken: string,
   options: { allowsDeactivatedMember?: boolean } = {},
 ): Promise<AuthenticatedSession> {
-  const row = await context.database
-    .selectFrom('sessions')
-    .innerJoin('members', 'members.id', 'sessions.memberId')
-    .innerJoin('workspaces', 'workspaces.id', 'members.workspaceId')
-    .select(['sessions.id as sessionId', 'sessions.expiresAt'])
-    .select(['members.id', 'members.name', 'role', 'isTechnician', 'language', 'deactivatedAt', MEMBER_SITE_IDS])
-    .select(['workspaceId', 'workspaces.name as workspaceName', 'timezone', 'payPeriodStartDay', 'isSetupComplete'])
-    .where('tokenHash', '=', hashToken(sessionToken))
-    .where('sessions.expiresAt', '>', context.now)
-    .executeTakeFirst();
+  // Every request runs this query, and a template compiles several times faster than the query builder.
+  const { rows } = await sql<SessionRow>`
+    select sessions.id as session_id, expires_at,
+      members.id, members.name, role, is_technician, language, deactivated_at, ${MEMBER_SITE_IDS},
+      workspace_id, workspaces.name as workspace_name, timezone, pay_period_start_day, is_setup_complete
+    from sessions
+    join members on members.id = member_id
+    join workspaces on workspaces.id = workspace_id
+    where token_hash = ${hashToken(sessionToken)} and expires_at > ${context.now}
+  `.execute(context.database);
+  const [row] = rows;
   if (!row) throw new UnauthorizedError('session_expired', 'The session token is unknown or expired');
 
   const { sessionId, expiresAt, workspaceId, workspaceName, timezone, payPeriodStartDay, isSetupComplete, ...member } =

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { RequestContext } from '../context';
 
 /**
@@ -5,10 +6,10 @@ import type { RequestContext } from '../context';
  * committed. A concurrent request with the same key waits here until the first one commits or rolls back.
  */
 export async function claimIdempotencyKey(context: RequestContext, idempotencyKey: string): Promise<boolean> {
-  const result = await context.database
-    .insertInto('idempotencyRecords')
-    .values({ memberId: context.member.id, idempotencyKey, receivedAt: context.now })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return result.numInsertedOrUpdatedRows === 1n;
+  const { numAffectedRows } = await sql`
+    insert into idempotency_records (member_id, idempotency_key, received_at)
+    values (${context.member.id}, ${idempotencyKey}, ${context.now})
+    on conflict do nothing
+  `.execute(context.database);
+  return numAffectedRows === 1n;
 }
