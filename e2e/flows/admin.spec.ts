@@ -38,8 +38,9 @@ test('an owner completes the first-run setup', async ({ server, openPhone }) => 
   await expect(phone.getControl('Location', 'textbox')).toHaveValue('39.7392, -104.9903');
   await phone.fillField('Clock radius', '150');
   await phone.press('Continue');
-  await expect(phone.getText('Step 3 of 4')).toBeVisible();
+  await expect(phone.getText('Step 3 of 5')).toBeVisible();
   await phone.press('Continue');
+  await phone.press('Skip for now');
   await inviteWasher(phone, email);
   await phone.press('Finish setup');
 

@@ -14,6 +14,7 @@ import { useFormat, useLocale, useStrings } from '../../i18n';
 import { DateField, EmptyState, QueryList, Row, Screen, Segments, Skeleton, useNow, type HeaderAction } from '../../ui';
 import { RoleGuard, useCurrentSite, useEndpointQuery } from '../session';
 import { useSiteSwitcher } from '../session/use-site-switcher';
+import { StarterContentButton } from '../starter-content/starter-content-button';
 import { getRunPartitionKey } from './commands';
 import { ReadingCard } from './reading-card';
 import { KIND_ICONS, RunSummaryRow } from './run-rows';
@@ -49,7 +50,9 @@ function RunHistory({ siteId }: { siteId: string }): ReactElement {
         )
       }
       empty={
-        <EmptyState icon={ListChecks} title={t('historyEmpty')} action={isUnused ? newTemplateAction : undefined} />
+        <EmptyState icon={ListChecks} title={t('historyEmpty')} action={isUnused ? newTemplateAction : undefined}>
+          {isUnused && <StarterContentButton category="checklists" />}
+        </EmptyState>
       }
     />
   );
@@ -93,7 +96,11 @@ function TemplateList(): ReactElement {
           onPress={() => router.push(`/checklists/templates/${template.id}`)}
         />
       )}
-      empty={<EmptyState icon={ListChecks} title={t('templatesEmpty')} action={useNewTemplateAction()} />}
+      empty={
+        <EmptyState icon={ListChecks} title={t('templatesEmpty')} action={useNewTemplateAction()}>
+          <StarterContentButton category="checklists" />
+        </EmptyState>
+      }
     />
   );
 }

@@ -9,6 +9,7 @@ import { useStrings } from '../../i18n';
 import { Button, EmptyState, IconTile, SIZE } from '../../ui';
 import { PhotoThumbnail } from '../photos';
 import { useIsManager, useRuntime } from '../session';
+import { StarterContentButton } from '../starter-content/starter-content-button';
 import { equipmentStrings } from './strings';
 
 export function AssetPicture({ asset, size = SIZE.leading }: { asset: Asset; size?: number }): ReactElement {
@@ -20,7 +21,9 @@ export function NoAssetsState(): ReactElement {
   const t = useStrings(equipmentStrings);
   const addAction = { label: t('addAsset'), icon: Plus, onPress: () => router.push('/equipment/new') };
   return useIsManager() ? (
-    <EmptyState icon={Cog} title={t('noAssets')} action={addAction} />
+    <EmptyState icon={Cog} title={t('noAssets')} action={addAction}>
+      <StarterContentButton category="equipment" />
+    </EmptyState>
   ) : (
     <EmptyState icon={Cog} title={t('noAssets')} message={t('askManager')} />
   );

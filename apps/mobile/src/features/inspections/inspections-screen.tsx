@@ -4,7 +4,7 @@ import {
   type InspectionTemplate,
   type SiteInspections,
 } from '@car-wash/domain';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -17,6 +17,7 @@ import { ItemProgress } from '../checklists/item-frame';
 import { checklistStrings } from '../checklists/strings';
 import { useCurrentSite, useIsManager, useMembership, useRuntime } from '../session';
 import { useSiteSwitcher } from '../session/use-site-switcher';
+import { StarterContentButton } from '../starter-content/starter-content-button';
 import { startInspectionCommand } from './commands';
 import { InspectionHistory } from './inspection-history';
 import { inspectionStrings } from './strings';
@@ -107,7 +108,8 @@ export function InspectionsScreen(): ReactElement {
   const { site } = useCurrentSite();
   const siteSwitcher = useSiteSwitcher();
   const query = useSiteInspections();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('inspect');
+  const params = useLocalSearchParams<{ view?: string }>();
+  const [view, setView] = useState<(typeof VIEWS)[number]>(params.view === 'history' ? 'history' : 'inspect');
   const newTemplateAction = useIsManager()
     ? { label: t('newTemplate'), icon: Plus, onPress: () => router.push('/inspections/templates/new') }
     : undefined;
@@ -130,7 +132,11 @@ export function InspectionsScreen(): ReactElement {
           getItems={listRows}
           getSectionTitle={(row) => t('status' in row ? 'inProgress' : 'startOne')}
           renderItem={(row) => ('status' in row ? <UnfinishedRow inspection={row} /> : <TemplateRow template={row} />)}
-          empty={<EmptyState icon={ClipboardCheck} title={t('templatesEmpty')} action={newTemplateAction} />}
+          empty={
+            <EmptyState icon={ClipboardCheck} title={t('templatesEmpty')} action={newTemplateAction}>
+              <StarterContentButton category="inspections" />
+            </EmptyState>
+          }
         />
       )}
       {siteSwitcher.sheet}

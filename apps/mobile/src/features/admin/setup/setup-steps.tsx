@@ -2,11 +2,14 @@ import type { LocalizedText } from '@car-wash/domain';
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentType, ReactElement } from 'react';
 import type { IconComponent } from '../../../ui';
 import { useCurrentSite } from '../../session';
+import { StarterContentForm } from '../../starter-content/starter-content-form';
+import { starterStrings } from '../../starter-content/strings';
 import type { FormFrame } from '../form-frame';
 import { SiteForm } from '../sites/site-form';
 import { WorkspaceForm } from '../workspace/workspace-form';
@@ -29,6 +32,10 @@ function SiteStep(frame: FormFrame): ReactElement {
   return <SiteForm {...frame} site={useCurrentSite().site} />;
 }
 
+function StarterContentStep(frame: FormFrame): ReactElement {
+  return <StarterContentForm {...frame} isSkippable />;
+}
+
 const getText = setupStrings.getLocalizedText;
 
 /** In order. Completing the last step ends the setup. */
@@ -42,6 +49,13 @@ export const SETUP_STEPS: [SetupStep, ...SetupStep[]] = [
   },
   { key: 'site', icon: MapPin, title: getText('site'), detail: getText('siteDetail'), Step: SiteStep },
   { key: 'pay', icon: Wallet, title: getText('pay'), detail: getText('payDetail'), Step: PayStep },
+  {
+    key: 'content',
+    icon: PackagePlus,
+    title: starterStrings.getLocalizedText('title'),
+    detail: starterStrings.getLocalizedText('stepDetail'),
+    Step: StarterContentStep,
+  },
   { key: 'team', icon: UsersRound, title: getText('team'), detail: getText('teamDetail'), Step: TeamStep },
 ];
 

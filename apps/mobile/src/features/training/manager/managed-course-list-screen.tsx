@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useStrings } from '../../../i18n';
 import { Button, EmptyState, QueryList, Row, Screen, Segments, type Choice } from '../../../ui';
 import { RoleGuard, useEndpointQuery } from '../../session';
+import { StarterContentButton } from '../../starter-content/starter-content-button';
 import { CourseCover, useCourseSizeText } from '../course-parts';
 import { trainingStrings } from '../strings';
 import { courseManagerStrings } from './strings';
@@ -40,7 +41,11 @@ function ManagedCourseList(): ReactElement {
             onPress={() => router.push(`/courses/${course.id}`)}
           />
         )}
-        empty={<EmptyState icon={BookOpenText} title={t(`empty_${status}`)} />}
+        empty={
+          <EmptyState icon={BookOpenText} title={t(`empty_${status}`)}>
+            {status === 'published' && <StarterContentButton category="courses" />}
+          </EmptyState>
+        }
       />
     </Screen>
   );

@@ -1,0 +1,1 @@
+export { StarterContentScreen as default } from '../../features/starter-content/starter-content-screen';
