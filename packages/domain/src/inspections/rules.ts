@@ -2,6 +2,9 @@ import { hasMinimumRole, type MemberScope } from '../access';
 import { addDays, convertLocalTimeToInstant, getLocalDate } from '../time';
 import type { Inspection, InspectionItem, InspectionOutcome, InspectionResult } from './contract';
 
+/** A score below this is poor. */
+export const POOR_INSPECTION_SCORE_LIMIT = 70;
+
 const SPAWNED_TASK_DUE_TIME = '17:00';
 
 type Outcomes = Pick<InspectionResult, 'outcome'>[];

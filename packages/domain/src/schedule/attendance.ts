@@ -4,7 +4,7 @@ import { emptyInputSchema, idSchema, instantSchema } from '../input';
 import { getMinutesBetween } from '../time';
 import { memberSummarySchema } from '../workspace';
 
-const LATE_GRACE_MINUTES = 5;
+export const LATE_GRACE_MINUTES = 5;
 
 const attendanceSchema = z.object({
   member: memberSummarySchema,

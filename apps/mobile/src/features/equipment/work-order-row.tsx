@@ -32,13 +32,20 @@ export const STATUS_STYLES: Record<WorkOrderStatus, { tone: Tone; icon?: IconCom
   done: { tone: 'success', icon: Check },
 };
 
-export function WorkOrderPills({ workOrder: { id, priority, status } }: { workOrder: WorkOrder }): ReactElement {
+export function WorkOrderPills({
+  workOrder: { id, priority, status, dueDate },
+}: {
+  workOrder: WorkOrder;
+}): ReactElement {
   const t = useStrings(workOrderStrings);
   const isSending = useIsSending(getWorkOrderPartitionKey(id));
+  const today = useFormat().getToday();
+  const isOverdue = status !== 'done' && dueDate !== null && dueDate < today;
   return (
     <>
       {status !== 'done' && <Pill label={t(priority)} {...PRIORITY_STYLES[priority]} />}
       <Pill label={t(status)} {...STATUS_STYLES[status]} />
+      {isOverdue && <Pill tone="warning" label={t('overdue')} />}
       {isSending && <SendingPill />}
     </>
   );

@@ -1,4 +1,4 @@
-import { inspectionOutcomeSchema, type InspectionOutcome } from '@car-wash/domain';
+import { inspectionOutcomeSchema, POOR_INSPECTION_SCORE_LIMIT, type InspectionOutcome } from '@car-wash/domain';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
@@ -30,7 +30,7 @@ export const OUTCOME_APPEARANCES: Record<InspectionOutcome, { icon: IconComponen
 export function getScoreTone(score: number | null): Tone {
   if (score === null) return 'neutral';
   if (score >= 90) return 'success';
-  return score >= 70 ? 'warning' : 'danger';
+  return score >= POOR_INSPECTION_SCORE_LIMIT ? 'warning' : 'danger';
 }
 
 interface OutcomeButtonsProps {

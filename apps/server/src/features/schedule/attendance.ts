@@ -1,20 +1,39 @@
 import { addMinutes, findOpenBreak, getLocalDate, type Attendance, type Break } from '@car-wash/domain';
-import { sql, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { RequestContext } from '../../context';
+import type { DB } from '../../database/generated';
 import { createMemberSummary } from '../workspace/members';
 import { IS_STAFFED_SHIFT, matchShiftsOverlapping } from './shift-queries';
 
 /** A shift is listed this long before its start, so that the phone can mark it late without a new request. */
 const LOOKAHEAD_MINUTES = 60;
 
-async function listClockedInMembers(context: RequestContext): Promise<Attendance[]> {
-  const rows = await context.database
+/** Selects the open entries of active members at the caller's sites. */
+export function selectOpenEntries(context: RequestContext): SelectQueryBuilder<DB, 'timeEntries' | 'members', object> {
+  return context.database
     .selectFrom('timeEntries')
     .innerJoin('members', 'members.id', 'timeEntries.memberId')
-    .select(['members.id', 'name', 'photoKey', 'siteId', 'clockIn', 'clockOut', sql<Break[]>`breaks`.as('breaks')])
     .where('status', '=', sql.lit('open'))
     .where('siteId', '=', sql<string>`any(${context.member.siteIds})`)
-    .where('deactivatedAt', 'is', null)
+    .where('deactivatedAt', 'is', null);
+}
+
+/** Matches a `shifts` row whose member has worked no part of it and has no approved time off today. */
+export function matchAwaitedShifts({ now, workspace }: RequestContext): RawBuilder<SqlBool> {
+  const today = getLocalDate(now, workspace.timezone);
+  return sql`(
+    not exists (
+      select from time_entries
+      where member_id = shifts.member_id and status <> 'voided'
+        and tstzrange(clock_in, clock_out) && tstzrange(shifts.starts_at, shifts.ends_at))
+    and not exists (
+      select from time_off_requests
+      where member_id = shifts.member_id and status = 'approved' and end_date >= ${today} and start_date <= ${today}))`;
+}
+
+async function listClockedInMembers(context: RequestContext): Promise<Attendance[]> {
+  const rows = await selectOpenEntries(context)
+    .select(['members.id', 'name', 'photoKey', 'siteId', 'clockIn', 'clockOut', sql<Break[]>`breaks`.as('breaks')])
     .orderBy('clockIn')
     .execute();
   return rows.map((row) => {
@@ -28,10 +47,8 @@ async function listClockedInMembers(context: RequestContext): Promise<Attendance
   });
 }
 
-/** A member who already worked part of the shift, or who has approved time off today, is not expected. */
 async function listExpectedMembers(context: RequestContext): Promise<Attendance[]> {
   const { now, workspace } = context;
-  const today = getLocalDate(now, workspace.timezone);
   const rows = await context.database
     .selectFrom('shifts')
     .innerJoin('members', 'members.id', 'shifts.memberId')
@@ -40,17 +57,7 @@ async function listExpectedMembers(context: RequestContext): Promise<Attendance[
     .where('siteId', '=', sql<string>`any(${context.member.siteIds})`)
     .where('isPublished', '=', true)
     .where(matchShiftsOverlapping({ start: now, end: addMinutes(now, LOOKAHEAD_MINUTES) }))
-    .where(
-      sql<SqlBool>`not exists (
-        select from time_entries
-        where member_id = shifts.member_id and status <> 'voided'
-          and tstzrange(clock_in, clock_out) && tstzrange(shifts.starts_at, shifts.ends_at))`,
-    )
-    .where(
-      sql<SqlBool>`not exists (
-        select from time_off_requests
-        where member_id = shifts.member_id and status = 'approved' and end_date >= ${today} and start_date <= ${today})`,
-    )
+    .where(matchAwaitedShifts(context))
     .where(IS_STAFFED_SHIFT)
     .orderBy('startsAt')
     .execute();

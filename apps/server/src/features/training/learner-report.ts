@@ -21,7 +21,7 @@ const HAS_STARTED = sql<SqlBool>`(resume_saved_at is not null or best_score is n
 const memberCursorSchema = z.tuple([idSchema]);
 
 /** The SQL form of `getEnrollmentStatus`, for filtering and counting in the database. */
-function buildStatusExpression(context: RequestContext): RawBuilder<EnrollmentStatus> {
+export function buildStatusExpression(context: RequestContext): RawBuilder<EnrollmentStatus> {
   return sql`case
     when passed_at is not null then 'passed'
     when due_date < ${getLocalDate(context.now, context.workspace.timezone)} then 'overdue'

@@ -1,0 +1,1 @@
+export { SiteTrainingScreen as default } from '../../../features/overview/site-training-screen';
