@@ -3,6 +3,7 @@ import {
   completeSetupEndpoint,
   createSiteEndpoint,
   getMembershipEndpoint,
+  getMemberTimesheetEndpoint,
   listManagedSitesEndpoint,
   setSiteArchivedEndpoint,
   updateSiteEndpoint,
@@ -11,6 +12,7 @@ import {
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createWorkspaceFixture, deactivateTestMember } from '../support/factories';
 import { startSuiteServer } from '../support/suite-server';
+import { punchDay } from '../support/time-entries';
 import { recordEvents } from './support';
 
 const server = await startSuiteServer();
@@ -100,6 +102,16 @@ describe('archiving', () => {
     await archiveSite(site);
 
     expect((await getMembership(staff)).sites).toMatchObject([{ id: site.id, isArchived: true }]);
+  });
+
+  test('keeps the site’s time entries on the timesheet', async () => {
+    const entryId = await punchDay(staff, site, '2026-07-13');
+
+    await archiveSite(site);
+
+    expect((await owner.call(getMemberTimesheetEndpoint, { memberId: staff.id })).entries).toMatchObject([
+      { id: entryId },
+    ]);
   });
 
   test('can be undone', async () => {

@@ -55,6 +55,12 @@ test('the workspace name stays text in the HTML part', async () => {
   expect(mail.html).toContain('&lt;b&gt;Suds &amp; Co&lt;/b&gt;');
 });
 
+test('a line break in the workspace name stays text in the subject header', async () => {
+  const { mail } = await inviteOwner({ name: 'Suds\r\nBcc: other@example.com' });
+
+  expect(mail.subject).toBe('Join Suds Bcc: other@example.com on Car Wash Staff');
+});
+
 test('the token is in neither the invite row nor a job payload', async () => {
   const { inviteToken } = await inviteOwner();
 

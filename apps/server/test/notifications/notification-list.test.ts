@@ -9,7 +9,8 @@ import {
   PAGE_SIZE,
 } from '@car-wash/domain';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { createOperationContext } from '../../src/context';
+import { createOperationContext, runInTransaction } from '../../src/context';
+import { notifyMembers } from '../../src/features/notifications/notify-members';
 import { deleteOldNotificationsJob } from '../../src/features/notifications/queries';
 import { recordEvents } from '../admin/support';
 import {
@@ -19,7 +20,7 @@ import {
   listNotifications,
 } from '../support/factories';
 import { startSuiteServer, TEST_NOW } from '../support/suite-server';
-import { sendTestNotification } from './support';
+import { sendTestNotification, TASK_NOTIFICATION } from './support';
 
 const server = await startSuiteServer();
 let workspace, staff, coworker;
@@ -39,6 +40,16 @@ describe('notifyMembers', () => {
     expect(await listItems(staff)).toMatchObject([
       { kind: 'tasks', refType: 'task', refId: 'task-1', title: 'New task', isRead: false, createdAt: TEST_NOW },
     ]);
+  });
+
+  test('is rolled back with the transaction of its cause', async () => {
+    const transaction = runInTransaction({ ...createOperationContext(server.services), workspace }, async (context) => {
+      await notifyMembers(context, { ...TASK_NOTIFICATION, recipientIds: [staff.id] });
+      throw new Error('The cause failed');
+    });
+
+    await expect(transaction).rejects.toThrow('The cause failed');
+    expect(await listItems(staff)).toEqual([]);
   });
 
   test('writes the title in the recipient’s language', async () => {

@@ -5,6 +5,8 @@ import { memberSummarySchema } from '../workspace';
 
 export const MAX_ANNOUNCEMENT_BODY_LENGTH = 4000;
 const MAX_AUDIENCE_SITE_COUNT = 300;
+/** Holds `MAX_AUDIENCE_SITE_COUNT` ids with their commas. */
+const MAX_ID_LIST_LENGTH = 12_000;
 
 /** `staff` includes technicians. */
 export const announcementRoleSchema = z.enum(['staff', 'technician', 'manager']);
@@ -18,7 +20,10 @@ const audienceRolesSchema = z
   .array(announcementRoleSchema)
   .min(1, { error: 'audience_role_required' })
   .max(announcementRoleSchema.options.length);
-const commaSeparatedSchema = z.string().transform((text) => text.split(','));
+const commaSeparatedSchema = z
+  .string()
+  .max(MAX_ID_LIST_LENGTH)
+  .transform((text) => text.split(','));
 
 export const announcementFieldsSchema = z.object({
   title: createRequiredTextSchema(120),
