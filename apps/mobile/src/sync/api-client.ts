@@ -32,20 +32,25 @@ export interface ApiSession {
   onUnauthorized?: (error: ApiError) => void;
 }
 
-function parseErrorBody(status: number, bodyText: string): ErrorBody {
+/** Converts a response with an error status to the error that the API sent. */
+export function createResponseError(status: number, bodyText: string): ApiError {
   try {
     const body = JSON.parse(bodyText) as ErrorBody;
-    if (typeof body.code === 'string') return body;
+    if (typeof body.code === 'string') return new ApiError(status, body);
   } catch {
     // A proxy answers with a page of its own.
   }
-  return {
-    code: status === 413 ? 'request_too_large' : 'server_error',
-    message: `status=${status} has no API error body`,
-  };
+  // A proxy's 401, 403 or 404 is no decision of the server, so it must not end the session or fail a write.
+  const message = `status=${status} has no API error body`;
+  return status === 413
+    ? new ApiError(413, { code: 'request_too_large', message })
+    : new ApiError(502, { code: 'server_error', message });
 }
 
 export function createApiClient(device: DeviceServices, session?: ApiSession): ApiClient {
+  const activeRequests = new Set<AbortController>();
+  session?.signal?.addEventListener('abort', () => activeRequests.forEach((controller) => controller.abort()));
+
   async function sendRequest(
     endpoint: Endpoint,
     input: Record<string, unknown>,
@@ -54,19 +59,18 @@ export function createApiClient(device: DeviceServices, session?: ApiSession): A
     const metadata = { ...options, sessionToken: session?.sessionToken, deviceTime: device.systemClock.getNow() };
     const { url, ...init } = buildHttpRequest(endpoint, input, metadata);
     const controller = new AbortController();
-    const abortRequest = (): void => controller.abort();
-    const timeout = setTimeout(abortRequest, options.timeoutMs ?? REQUEST_TIMEOUT_MS);
-    session?.signal?.addEventListener('abort', abortRequest);
+    const timeout = setTimeout(() => controller.abort(), options.timeoutMs ?? REQUEST_TIMEOUT_MS);
+    activeRequests.add(controller);
     try {
       if (session?.signal?.aborted) throw new Error('The session has ended');
       const response = await device.fetch(device.apiUrl + url, { ...init, signal: controller.signal });
       const bodyText = await response.text();
       if (session?.signal?.aborted) throw new Error('The session has ended');
-      if (!response.ok) throw new ApiError(response.status, parseErrorBody(response.status, bodyText));
+      if (!response.ok) throw createResponseError(response.status, bodyText);
       return response.status === 204 ? undefined : JSON.parse(bodyText);
     } finally {
       clearTimeout(timeout);
-      session?.signal?.removeEventListener('abort', abortRequest);
+      activeRequests.delete(controller);
     }
   }
 

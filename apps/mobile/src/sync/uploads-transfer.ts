@@ -2,7 +2,7 @@ import { ApiError, getMediaMimeType, requestUploadUrlEndpoint } from '@car-wash/
 import { customRandom, urlAlphabet } from 'nanoid';
 import type { FileUpload } from '../device/files';
 import type { DeviceServices } from '../device/services';
-import type { ApiClient } from './api-client';
+import { createResponseError, type ApiClient } from './api-client';
 
 const RANDOM_ID_LENGTH = 21;
 /** Stalls are counted in intervals, not elapsed time, because iOS suspends timers but continues the upload. */
@@ -23,11 +23,10 @@ function createNetworkError(key: string, cause: unknown): ApiError {
   return new ApiError(0, { code: 'network_error', message: `The upload of key=${key} failed: ${String(cause)}` });
 }
 
-function createResponseError(key: string, { status, body }: { status: number; body: string }): ApiError {
-  // A proxy answers with a page of its own, which has no code.
-  const code = /"code":"(\w+)"/.exec(body)?.[1] ?? (status === 413 ? 'request_too_large' : 'server_error');
+function createUploadError({ status, body }: { status: number; body: string }): ApiError {
+  const error = createResponseError(status, body);
   // The next attempt requests a new URL, so an expired one is a timeout.
-  return new ApiError(code === 'url_expired' ? 408 : status, { code, message: `key=${key} got status=${status}` });
+  return error.code === 'url_expired' ? new ApiError(408, error) : error;
 }
 
 /** Makes one attempt to upload a file. It rejects with an `ApiError`, whose status is 0 after a stall or an abort. */
@@ -54,7 +53,7 @@ export async function transferMedia(device: DeviceServices, api: ApiClient, tran
     const response = await device.files
       .uploadFile({ fileUri, url, mimeType: getMediaMimeType(key), signal: controller.signal, onProgress })
       .catch((error: unknown) => Promise.reject(createNetworkError(key, error)));
-    if (response.status >= 300) throw createResponseError(key, response);
+    if (response.status >= 300) throw createUploadError(response);
   } finally {
     clearInterval(stallTimer);
     for (const signal of signals) signal.removeEventListener('abort', abortTransfer);
