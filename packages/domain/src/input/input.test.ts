@@ -35,6 +35,10 @@ test('instantSchema normalizes an offset to UTC with milliseconds', () => {
   expect(instantSchema.parse('2026-07-14T09:00:00-05:00')).toBe('2026-07-14T14:00:00.000Z');
 });
 
+test('instantSchema refuses an instant that its offset moves out of the supported years', () => {
+  expect(instantSchema.safeParse('1970-01-01T00:00:00+05:00').success).toBe(false);
+});
+
 test.each([
   ['pena mar', true],
   ['PEÑA', true],

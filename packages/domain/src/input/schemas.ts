@@ -14,11 +14,15 @@ function hasSupportedYear(dateOrInstant: string): boolean {
 /** A UTC instant, normalized to milliseconds so that string order equals time order. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(hasSupportedYear, { error: 'date_out_of_range' })
-  .overwrite((instant) => new Date(instant).toISOString());
+  .overwrite((instant) => new Date(instant).toISOString())
+  .refine(hasSupportedYear, { error: 'date_out_of_range' });
 
 /** A calendar date, `YYYY-MM-DD`. */
 export const dateSchema = z.iso.date({ abort: true }).refine(hasSupportedYear, { error: 'date_out_of_range' });
+
+// A value that the server computes from valid input, such as the end of its week, can lie outside the supported years.
+export const computedInstantSchema = z.iso.datetime();
+export const computedDateSchema = z.iso.date();
 
 /** A wall-clock time, `HH:mm`. */
 export const localTimeSchema = z.iso.time({ precision: -1 });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, instantSchema, localTimeSchema, weekdaySchema } from '../input';
+import { computedInstantSchema, dateSchema, idSchema, localTimeSchema, weekdaySchema } from '../input';
 import { memberSummarySchema } from '../workspace';
 
 /** Wall-clock values in the workspace timezone. An `endTime` that is not after `startTime` is on the next day. */
@@ -10,7 +10,10 @@ export const localShiftTimesSchema = z.object({
 });
 export type LocalShiftTimes = z.infer<typeof localShiftTimesSchema>;
 
-export const shiftTimesSchema = localShiftTimesSchema.extend({ start: instantSchema, end: instantSchema });
+export const shiftTimesSchema = localShiftTimesSchema.extend({
+  start: computedInstantSchema,
+  end: computedInstantSchema,
+});
 export type ShiftTimes = z.infer<typeof shiftTimesSchema>;
 
 export const shiftSchema = shiftTimesSchema.extend({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, instantSchema } from '../input';
+import { computedDateSchema, computedInstantSchema, dateSchema, idSchema, instantSchema } from '../input';
 import {
   breakSchema,
   MAX_BREAKS_PER_ENTRY,
@@ -24,13 +24,13 @@ export const paySettingsSchema = z.object({
 export type PaySettings = z.infer<typeof paySettingsSchema>;
 
 export const payPeriodSchema = z.object({
-  startDate: dateSchema,
-  endDate: dateSchema,
+  startDate: computedDateSchema,
+  endDate: computedDateSchema,
   /** An entry belongs to the period when `start <= clockIn < end`. */
-  start: instantSchema,
-  end: instantSchema,
+  start: computedInstantSchema,
+  end: computedInstantSchema,
   /** The days of the period's whole workweeks. They begin before `startDate` when a change of settings shortened it. */
-  workdays: z.array(z.object({ date: dateSchema, start: instantSchema })),
+  workdays: z.array(z.object({ date: computedDateSchema, start: computedInstantSchema })),
   timezone: z.string(),
   paidBreakLimitMinutes: z.int(),
   overtimeRule: overtimeRuleSchema,
@@ -79,7 +79,7 @@ export type TimeEntryVersion = z.infer<typeof timeEntryVersionSchema>;
 
 export const timesheetEntrySchema = timeEntrySchema.extend({
   version: z.int(),
-  date: dateSchema,
+  date: computedDateSchema,
   pay: payTotalsSchema,
 });
 export type TimesheetEntry = z.infer<typeof timesheetEntrySchema>;
