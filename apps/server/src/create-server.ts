@@ -1,7 +1,6 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import type { Runner } from 'graphile-worker';
 import { createDatabase } from './database/connection';
 import type { ServerDependencies, ServerServices } from './dependencies';
 import { FEATURES, JOBS, ROUTES } from './features';
@@ -9,7 +8,7 @@ import { trackActiveRequests } from './http/active-requests';
 import { handleError, handleUnknownRoute } from './http/error-handler';
 import { registerHealthRoute } from './http/health';
 import { registerEndpoint } from './http/register-endpoint';
-import { startWorker } from './jobs/worker';
+import { startSupervisedWorker, type SupervisedWorker } from './jobs/recovery';
 import { createEventBus } from './realtime/event-bus';
 
 const MAX_BODY_BYTES = 1024 * 1024;
@@ -44,12 +43,12 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   for (const feature of FEATURES) await feature.registerHttpRoutes?.(app, services);
   for (const route of ROUTES) registerEndpoint(app, services, route);
 
-  let jobRunner: Runner | undefined;
+  let jobRunner: SupervisedWorker | undefined;
   return {
     app,
     services,
     async startJobs() {
-      jobRunner = await startWorker(services, JOBS);
+      jobRunner = await startSupervisedWorker(services, JOBS);
     },
     async stop() {
       await app.close();

@@ -7,6 +7,8 @@ import { createPreparingPool } from './prepared-statements';
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** Releases the locks of a server whose machine vanished in a transaction. The retries of its commands wait on them. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, TIMESTAMPTZ, INT8 } = pg.types.builtins;
@@ -24,6 +26,7 @@ export function createPool(databaseUrl: string, logger: Logger, poolSize?: numbe
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types: createTypeParsers(),
   });
   // Without these listeners, a dropped connection terminates the process.

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import type pg from 'pg';
+import { throwConnectError, throwStatementError } from './availability';
 
 /** Statements with variable-length lists differ without bound, and each name takes memory on every connection. */
 const MAX_PREPARED_STATEMENT_COUNT = 1000;
@@ -18,10 +19,12 @@ export function createPreparingPool(pool: pg.Pool): PostgresPool {
 
   return {
     async connect() {
-      const client = await pool.connect();
+      const client = await pool.connect().catch(throwConnectError);
       const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-        client.query({ text, values, name: values.length > 0 ? getStatementName(text) : undefined });
-      return { query, release: () => client.release() } as unknown as PostgresPoolClient;
+        client
+          .query({ text, values, name: values.length > 0 ? getStatementName(text) : undefined })
+          .catch(throwStatementError);
+      return { query, release: client.release } as unknown as PostgresPoolClient;
     },
     end: () => pool.end(),
   };

@@ -1,6 +1,7 @@
 import { ApiError, type ErrorBody } from '@car-wash/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
+import { DatabaseUnavailableError } from '../database/availability';
 
 const UNIQUE_VIOLATION = '23505';
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -27,7 +28,8 @@ function convertToApiError(error: FastifyError | Error): ApiError {
 
 export function handleError(error: FastifyError | Error, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message, fields } = convertToApiError(error);
-  if (status >= 500) request.log.error({ err: error }, 'Request failed');
+  if (status >= 500)
+    request.log.error({ err: error instanceof DatabaseUnavailableError ? error.cause : error }, 'Request failed');
   void reply.status(status).send({ code, message, fields } satisfies ErrorBody);
 }
 

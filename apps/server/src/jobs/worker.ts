@@ -38,6 +38,8 @@ function createRunnerOptions(services: ServerServices, jobs: Job[]): RunnerOptio
     pgPool: services.pool,
     logger: createWorkerLogger(services.logger),
     noHandleSignals: true,
+    // Without batching, a lost connection while a job's result is written is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(services, job)])),
   };
 }

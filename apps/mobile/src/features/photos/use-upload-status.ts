@@ -4,7 +4,13 @@ import { isAwaitingUpload, type UploadsState } from '../../sync/uploads';
 import { useRuntime } from '../session';
 
 /** These resolve without anyone's action. */
-const RETRIED_ERROR_CODES = ['network_error', 'server_error', 'url_expired', 'too_many_attempts'];
+const RETRIED_ERROR_CODES = [
+  'network_error',
+  'server_error',
+  'service_unavailable',
+  'url_expired',
+  'too_many_attempts',
+];
 
 export type UploadStatus =
   { kind: 'uploaded' | 'waiting' } | { kind: 'uploading'; fraction: number } | { kind: 'failed'; errorCode: string };
