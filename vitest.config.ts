@@ -5,7 +5,7 @@ export default defineConfig({
     include: [
       'packages/domain/src/**/*.test.ts',
       'apps/server/test/**/*.test.ts',
-      'apps/mobile/test/unit/**/*.test.ts',
+      'apps/mobile/test/{unit,simulation,stored-formats}/**/*.test.ts',
     ],
     // Differs from every workspace timezone in the tests, so that a use of the process timezone fails.
     env: { TZ: 'Asia/Tokyo' },

@@ -1,0 +1,95 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { expect, vi } from 'vitest';
+import { PHONE_FAULTS, REQUEST_FAULTS, sendRequest, startKillableServer } from './faults';
+import { createRandom } from './random';
+import { createTeam, enqueueNextWrite, ensureSignedIn, listStoredCommands } from './team';
+
+const REQUEST_FAULT_PROBABILITY = 0.2;
+const COMMANDS_PER_PHONE_FAULT = 12;
+const COMMANDS_PER_SERVER_KILL = 2000;
+const MAX_PENDING_COMMAND_COUNT = 150;
+const STEP_INTERVAL_MS = 5;
+const BACKPRESSURE_INTERVAL_MS = 100;
+/** These follow the last reconnect, so the other phones learn of them only through the socket. */
+const FAULT_FREE_COMMAND_COUNT = 40;
+const DRAIN_OPTIONS = { timeout: 120_000, interval: 100 };
+
+export const FAULT_NAMES = [...Object.keys(REQUEST_FAULTS), ...Object.keys(PHONE_FAULTS), 'serverKill'];
+
+/** Runs `commandCount` writes under faults, and returns once no outbox holds a pending command. */
+export async function runSimulation(server, { seed, commandCount }) {
+  const workloadRandom = createRandom(`workload:${seed}`);
+  const faultRandom = createRandom(`faults:${seed}`);
+  const killableServer = await startKillableServer(server);
+  const actors = await createTeam(server, killableServer.url, workloadRandom);
+  const faultCounts = Object.fromEntries(FAULT_NAMES.map((name) => [name, 0]));
+  let hasRequestFaults = true;
+  const countPendingCommands = () => actors.flatMap(listStoredCommands).filter(({ failure }) => !failure).length;
+
+  function interceptRequest(url, _sendRequest, init) {
+    if (!hasRequestFaults || !faultRandom.getBoolean(REQUEST_FAULT_PROBABILITY)) return sendRequest(url, init);
+    const faultName = faultRandom.pickItem(Object.keys(REQUEST_FAULTS));
+    // A stalled upload is aborted only after 40 s, which would be most of a short run.
+    if (faultName === 'timeout' && init.body instanceof Uint8Array) return sendRequest(url, init);
+    faultCounts[faultName] += 1;
+    return REQUEST_FAULTS[faultName]({ url, init, random: faultRandom });
+  }
+
+  async function injectPhoneFault(faultIndex) {
+    const [faultName, injectFault] = Object.entries(PHONE_FAULTS)[faultIndex % Object.keys(PHONE_FAULTS).length];
+    faultCounts[faultName] += 1;
+    await injectFault(faultRandom.pickItem(actors), server);
+  }
+
+  async function reconnectPhone(actor) {
+    actor.phone.setOnline(false);
+    actor.phone.setOnline(true);
+    await ensureSignedIn(server, actor);
+  }
+
+  async function enqueueWrite() {
+    const actor = workloadRandom.pickItem(actors);
+    await ensureSignedIn(server, actor);
+    await enqueueNextWrite(actor);
+    await delay(STEP_INTERVAL_MS);
+  }
+
+  async function waitForBacklog() {
+    while (countPendingCommands() > MAX_PENDING_COMMAND_COUNT) {
+      await delay(BACKPRESSURE_INTERVAL_MS);
+      await reconnectPhone(faultRandom.pickItem(actors));
+    }
+  }
+
+  function waitUntilDrained() {
+    return vi.waitFor(async () => {
+      for (const actor of actors) await ensureSignedIn(server, actor);
+      expect(countPendingCommands(), 'pending commands').toBe(0);
+    }, DRAIN_OPTIONS);
+  }
+
+  const faultyCommandCount = commandCount - FAULT_FREE_COMMAND_COUNT;
+  const killInterval = Math.min(COMMANDS_PER_SERVER_KILL, faultyCommandCount);
+  await Promise.all(actors.map((actor) => ensureSignedIn(server, actor)));
+  for (const { phone } of actors) phone.interceptRequest = interceptRequest;
+
+  for (let index = 0; index < faultyCommandCount; index++) {
+    await enqueueWrite();
+    if (index % COMMANDS_PER_PHONE_FAULT === 0) {
+      await waitForBacklog();
+      await injectPhoneFault(index / COMMANDS_PER_PHONE_FAULT);
+    }
+    if (index % killInterval === Math.floor(killInterval / 2)) {
+      faultCounts.serverKill += 1;
+      await killableServer.killAndRestart();
+    }
+  }
+
+  await killableServer.waitUntilHealthy();
+  hasRequestFaults = false;
+  for (const actor of actors) await reconnectPhone(actor);
+  await waitUntilDrained();
+  for (let index = 0; index < FAULT_FREE_COMMAND_COUNT; index++) await enqueueWrite();
+  await waitUntilDrained();
+  return { actors, faultCounts };
+}
