@@ -16,12 +16,15 @@ export async function readMigrationFiles(): Promise<Record<string, string>> {
   return files;
 }
 
-async function getMigrations(): Promise<Record<string, Migration>> {
+/** Applies those of `files` that the database has not applied yet. */
+export async function applyMigrationFiles(pool: Pool, files: Record<string, string>): Promise<void> {
   const migrations: Record<string, Migration> = {};
-  for (const [fileName, sqlText] of Object.entries(await readMigrationFiles())) {
+  for (const [fileName, sqlText] of Object.entries(files)) {
     migrations[fileName] = { up: async (database) => void (await sql.raw(sqlText).execute(database)) };
   }
-  return migrations;
+  const migrator = new Migrator({ db: createDatabase(pool), provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
 }
 
 /** Applies the pending migrations of the application and of the job queue. Concurrent callers take turns. */
@@ -29,9 +32,7 @@ export async function migrateDatabase(pool: Pool, logger: Logger): Promise<void>
   const lockClient = await pool.connect();
   try {
     await lockClient.query("select pg_advisory_lock(hashtext('migrations'))");
-    const migrator = new Migrator({ db: createDatabase(pool), provider: { getMigrations } });
-    const { error } = await migrator.migrateToLatest();
-    if (error) throw error;
+    await applyMigrationFiles(pool, await readMigrationFiles());
     await migrateJobQueue({ pgPool: pool, logger: createWorkerLogger(logger) });
   } finally {
     // Closing the connection releases the lock.
