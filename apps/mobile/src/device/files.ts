@@ -20,6 +20,8 @@ export interface FileService {
   uploadFile(upload: FileUpload): Promise<{ status: number; body: string }>;
   /** The file exists only once it is complete. */
   downloadFile(url: string, fileName: string): Promise<void>;
+  /** Deletes the photos that were cached for display, and the documents that were shared. */
+  clearCache(): Promise<void>;
 }
 
 /** Returns the name under which the phone stores the photo with this key. */

@@ -8,6 +8,6 @@ export interface PushService extends PermissionService {
    * Returns a function that unsubscribes.
    */
   subscribeToTaps(listener: (payload: unknown) => void): () => void;
-  /** Removes the app's pushes from the system's notification list. */
+  /** Removes the app's pushes from the system's notification list, and discards a tap that is not yet delivered. */
   dismissAll(): Promise<void>;
 }

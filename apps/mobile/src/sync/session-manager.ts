@@ -4,6 +4,7 @@ import type { DeviceServices } from '../device/services';
 import { createApiClient } from './api-client';
 import { deletePersistedCache } from './cache-persistence';
 import { classifyError } from './classify-error';
+import { clearMemberContent } from './clear-member-content';
 import { getCommandDefinition } from './command';
 import { getStoredMemberships } from './membership-store';
 import { createSessionRuntime, type SessionRuntime, type SyncFeature } from './session-runtime';
@@ -67,6 +68,7 @@ export function createSessionManager(device: DeviceServices, features: SyncFeatu
     secureStore.setItem(SESSION_KEY, 'null');
     deletePersistedCache(keyValueStore, session.memberId);
     memberships.remove(session.memberId);
+    void clearMemberContent(device, runtime);
     store.setState({ runtime: null, signOutReason: reason });
     void revokeEndedSessions();
   }

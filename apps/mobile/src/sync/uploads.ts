@@ -58,6 +58,8 @@ export interface Uploads {
   markMissing(photoKeys: string[]): void;
   /** Deletes the files that neither one of `commands` nor a draft refers to. */
   deleteUnusedPhotos(commands: Command[]): void;
+  /** Like `deleteUnusedPhotos`, for the photos that are on the server, however recent. */
+  deleteUploadedPhotos(commands: Command[]): void;
   /** Makes one attempt to upload a file that is too large to queue. */
   uploadVideo(transfer: MediaTransfer): Promise<void>;
 }
@@ -151,11 +153,22 @@ export function createUploads({ device, api, backoff, drafts, memberId, signal }
     await attemptUpload(key);
   }
 
-  function deleteUnusedPhotos(commands: Command[]): void {
+  function listUnreferencedPhotos(commands: Command[]): LocalPhoto[] {
     const referencingText = JSON.stringify([commands, drafts.getKeys().map((draftKey) => drafts.get(draftKey))]);
-    for (const { key, updatedAt, unclaimedTarget } of Object.values(store.getState().photos)) {
-      const isRecent = getMinutesBetween(updatedAt, device.systemClock.getNow()) < UNUSED_PHOTO_RETENTION_MINUTES;
-      if (!isRecent && !unclaimedTarget && !referencingText.includes(key)) deletePhoto(key);
+    return Object.values(store.getState().photos).filter(
+      ({ key, unclaimedTarget }) => !unclaimedTarget && !referencingText.includes(key),
+    );
+  }
+
+  function deleteUnusedPhotos(commands: Command[]): void {
+    for (const { key, updatedAt } of listUnreferencedPhotos(commands)) {
+      if (getMinutesBetween(updatedAt, device.systemClock.getNow()) >= UNUSED_PHOTO_RETENTION_MINUTES) deletePhoto(key);
+    }
+  }
+
+  function deleteUploadedPhotos(commands: Command[]): void {
+    for (const { key, state } of listUnreferencedPhotos(commands)) {
+      if (state === 'uploaded') deletePhoto(key);
     }
   }
 
@@ -177,6 +190,7 @@ export function createUploads({ device, api, backoff, drafts, memberId, signal }
     },
     markMissing: (photoKeys) => photoKeys.forEach((key) => updatePhoto(key, { state: 'required' })),
     deleteUnusedPhotos,
+    deleteUploadedPhotos,
     uploadVideo: (transfer) => transferMedia(device, api, { ...transfer, signals: [...transfer.signals, signal] }),
   };
 }

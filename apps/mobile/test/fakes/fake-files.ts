@@ -24,6 +24,8 @@ export function createFakeFiles({ openStore, fetch }: FakeContext): FileService 
       const response = await fetch(url, { method: 'PUT', headers, body: decodeDataUri(fileUri), signal });
       return { status: response.status, body: await response.text() };
     },
+    // The fake displays and shares files without a cache.
+    clearCache: async () => {},
     async downloadFile(url, fileName) {
       const response = await fetch(url);
       if (!response.ok) throw new Error(`The download of fileName=${fileName} got status=${response.status}`);

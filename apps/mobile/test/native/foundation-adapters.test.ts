@@ -1,7 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as Location from 'expo-location';
-import { createMMKV } from 'react-native-mmkv';
+import { AppState } from 'react-native';
+import { createMMKV, deleteMMKV } from 'react-native-mmkv';
+import { appState } from '../../src/device/native/app-state';
 import { biometricsService } from '../../src/device/native/biometrics';
 import { locationService } from '../../src/device/native/location';
 import { observeIsOnline } from '../../src/device/native/network';
@@ -10,7 +12,7 @@ import { createKeyValueStore, createSecureStore } from '../../src/device/native/
 jest.mock('expo-location');
 jest.mock('expo-local-authentication');
 jest.mock('expo-crypto', () => ({ getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)) }));
-jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn() }));
+jest.mock('react-native-mmkv', () => ({ createMMKV: jest.fn(), deleteMMKV: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
@@ -72,7 +74,28 @@ describe('biometrics', () => {
   });
 });
 
+describe('app state', () => {
+  test.each([
+    ['inactive', 'inactive'],
+    ['background', 'background'],
+    ['unknown', 'active'],
+  ])('currentState=%s is %s', (currentState, expectedState) => {
+    AppState.currentState = currentState;
+
+    expect(appState.getValue()).toBe(expectedState);
+  });
+});
+
 describe('network', () => {
+  test('refreshes when the app returns to the foreground', () => {
+    observeIsOnline('https://wash.example.com');
+
+    AppState.currentState = 'active';
+    AppState.addEventListener.mock.lastCall[1]('active');
+
+    expect(NetInfo.refresh).toHaveBeenCalled();
+  });
+
   test('probes the health endpoint of the server', () => {
     observeIsOnline('https://wash.example.com');
 
@@ -114,6 +137,25 @@ describe('storage', () => {
     installApp();
 
     expect(createSecureStore().getItem('session')).toBeNull();
+  });
+
+  test('the store is deleted when its key is missing, as after a transfer to another phone', () => {
+    installApp();
+    deleteMMKV.mockClear();
+
+    createKeyValueStore({ getItem: () => null, setItem: () => {} });
+
+    expect(deleteMMKV).toHaveBeenCalledWith('data');
+  });
+
+  test('the store survives a restart', () => {
+    installApp();
+    createKeyValueStore(createSecureStore());
+    deleteMMKV.mockClear();
+
+    createKeyValueStore(createSecureStore());
+
+    expect(deleteMMKV).not.toHaveBeenCalled();
   });
 
   test('MMKV is opened with the same 32-byte key at every start', () => {

@@ -1,10 +1,12 @@
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { useVideoPlayer } from 'expo-video';
+import { Platform } from 'react-native';
 import { cameraService } from '../../src/device/native/camera';
-import { fileService } from '../../src/device/native/files';
+import { fileService, getSharedFileDirectory } from '../../src/device/native/files';
 import { videoService } from '../../src/device/native/video';
 
 jest.mock('expo-image-picker');
@@ -12,21 +14,26 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
 }));
-jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));
+jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() } }));
+jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: 'VideoView' }));
 jest.mock('expo-file-system', () => {
   class MockFile {
     static existingUris = new Set();
     constructor(...parts) {
-      this.uri = parts.join('/');
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
     }
     get exists() {
       return MockFile.existingUris.has(this.uri);
+    }
+    delete() {
+      MockFile.existingUris.delete(this.uri);
     }
     async move(destination) {
       MockFile.existingUris.add(destination.uri);
     }
   }
-  return { File: MockFile, Paths: { document: 'file:///container-a/Documents', cache: 'file:///container-a/Caches' } };
+  const Paths = { document: 'file:///container-a/Documents', cache: { uri: 'file:///container-a/Caches' } };
+  return { File: MockFile, Directory: MockFile, Paths };
 });
 
 const createResult = (asset) => ({ canceled: false, assets: [asset] });
@@ -62,6 +69,25 @@ describe('camera', () => {
 
     expect(await cameraService.takePhoto()).toBe('file:///encoded.jpg');
     expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+  });
+
+  test.each([
+    ['file:///container-a/Caches/ImagePicker/original.jpg', false],
+    ['file:///storage/DCIM/original.jpg', true],
+  ])('after encoding, the original at %s exists: %s', async (uri, expectedExists) => {
+    arrangeImage(800, 600);
+    File.existingUris.add(uri);
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue(createResult({ uri }));
+
+    await cameraService.pickPhoto();
+
+    expect(File.existingUris.has(uri)).toBe(expectedExists);
+  });
+
+  test('a refused permission that cannot be asked again is blocked', async () => {
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+
+    expect(await cameraService.requestPermission()).toBe('blocked');
   });
 
   test('returns null when the member cancels', async () => {
@@ -108,6 +134,20 @@ describe('files', () => {
     expect(onProgress).toHaveBeenCalledWith(0.25);
   });
 
+  test('clearCache clears the disk cache of images', async () => {
+    await fileService.clearCache();
+
+    expect(Image.clearDiskCache).toHaveBeenCalled();
+  });
+
+  test('clearCache deletes the shared files', async () => {
+    File.existingUris.add(getSharedFileDirectory().uri);
+
+    await fileService.clearCache();
+
+    expect(getSharedFileDirectory().exists).toBe(false);
+  });
+
   test('leaves no document after a failed download', async () => {
     File.downloadFileAsync = async (_url, destination) => {
       File.existingUris.add(destination.uri);
@@ -132,8 +172,17 @@ describe('video', () => {
       setUpPlayer(player);
       return player;
     });
-    render(<videoService.Player url="https://example.com/video.mp4" startSeconds={0} isVisible {...props} />);
-    return { player, emitEvent: (name, payload) => act(() => void listeners[name](payload)) };
+    const createElement = (changes) => (
+      <videoService.Player url="https://example.com/video.mp4" startSeconds={0} isVisible {...props} {...changes} />
+    );
+    const view = { exitFullscreen: jest.fn() };
+    render(createElement({}), { createNodeMock: () => view });
+    return {
+      player,
+      view,
+      hidePlayer: () => screen.rerender(createElement({ isVisible: false })),
+      emitEvent: (name, payload) => act(() => void listeners[name](payload)),
+    };
   }
 
   test('starts at startSeconds', () => {
@@ -142,6 +191,24 @@ describe('video', () => {
 
   test('pauses while it is not visible', () => {
     expect(renderPlayer({ isVisible: false }).player.pause).toHaveBeenCalled();
+  });
+
+  test('keeps playing in fullscreen on Android only, where fullscreen hides the app', () => {
+    const { player, hidePlayer } = renderPlayer({});
+    fireEvent(screen.root, 'fullscreenEnter');
+
+    hidePlayer();
+
+    expect(player.pause).toHaveBeenCalledTimes(Platform.OS === 'android' ? 0 : 1);
+  });
+
+  test('leaves fullscreen on iOS only, where it would cover the app lock', () => {
+    const { view, hidePlayer } = renderPlayer({});
+    fireEvent(screen.root, 'fullscreenEnter');
+
+    hidePlayer();
+
+    expect(view.exitFullscreen).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
   });
 
   test('reports the playback position', () => {

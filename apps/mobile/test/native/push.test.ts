@@ -10,6 +10,7 @@ jest.mock('expo-notifications', () => ({
   getExpoPushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
 }));
 
@@ -82,4 +83,14 @@ test('does not deliver a live tap to a later subscription again', () => {
   push.subscribeToTaps(listener);
 
   expect(listener.mock.calls).toEqual([[PAYLOAD]]);
+});
+
+test('dismissAll discards a tap that is not yet delivered', async () => {
+  lastResponse = RESPONSE;
+  const listener = jest.fn();
+
+  await push.dismissAll();
+  push.subscribeToTaps(listener);
+
+  expect(listener).not.toHaveBeenCalled();
 });

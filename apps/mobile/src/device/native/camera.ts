@@ -1,4 +1,5 @@
 import { MAX_PHOTO_EDGE_PIXELS } from '@car-wash/domain';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import type { CameraService } from '../camera';
@@ -23,9 +24,19 @@ async function encodeJpeg(uri: string): Promise<string> {
   return result.uri;
 }
 
+/** A file elsewhere belongs to the member's photo library. */
+function deleteCachedFile(uri: string): void {
+  const file = new File(uri);
+  if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+}
+
 async function convertResult({ assets }: ImagePicker.ImagePickerResult): Promise<string | null> {
   const [asset] = assets ?? [];
-  return asset ? encodeJpeg(asset.uri) : null;
+  if (!asset) return null;
+  const jpegUri = await encodeJpeg(asset.uri);
+  // The picker's copy is several megabytes, and can hold a GPS position.
+  deleteCachedFile(asset.uri);
+  return jpegUri;
 }
 
 export const cameraService: CameraService = {

@@ -1,5 +1,5 @@
 import NativePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import type { DateTimePickerProps, DateTimePickerService } from '../date-time-picker';
 
@@ -19,6 +19,20 @@ function Picker({
   onChange,
   onDismiss,
 }: DateTimePickerProps): ReactElement {
+  // On Android, a new handler resets the open dialog to `value`, so these two keep their identity.
+  const handlersRef = useRef({ onChange, onDismiss });
+  useEffect(() => {
+    handlersRef.current = { onChange, onDismiss };
+  });
+  const handleDismiss = useCallback(() => handlersRef.current.onDismiss(), []);
+  const handleValueChange = useCallback(
+    (_event: unknown, date: Date) => {
+      const instant = date.toISOString();
+      handlersRef.current.onChange(mode === 'date' ? instant.slice(0, 10) : instant.slice(11, 16));
+    },
+    [mode],
+  );
+
   const iosDisplay = mode === 'date' ? 'inline' : 'spinner';
   return (
     <NativePicker
@@ -29,10 +43,8 @@ function Picker({
       value={new Date(mode === 'date' ? `${value}T12:00:00Z` : `${TIME_PICKER_DATE}T${value}:00Z`)}
       minimumDate={convertToDate(minimumDate)}
       maximumDate={convertToDate(maximumDate)}
-      onValueChange={(_event, date) =>
-        onChange(mode === 'date' ? date.toISOString().slice(0, 10) : date.toISOString().slice(11, 16))
-      }
-      onDismiss={onDismiss}
+      onValueChange={handleValueChange}
+      onDismiss={handleDismiss}
     />
   );
 }

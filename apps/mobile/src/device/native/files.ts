@@ -1,8 +1,14 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import type { FileService } from '../files';
 
 function getDocument(fileName: string): File {
   return new File(Paths.document, fileName);
+}
+
+/** A shared file outlives its share sheet, because the receiving app can read it later. */
+export function getSharedFileDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared-files');
 }
 
 export const fileService: FileService = {
@@ -27,5 +33,10 @@ export const fileService: FileService = {
     // On Android, a failed download leaves a partial file at its destination.
     const download = await File.downloadFileAsync(url, new File(Paths.cache, fileName), { idempotent: true });
     await download.move(getDocument(fileName), { overwrite: true });
+  },
+  async clearCache() {
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+    const sharedFileDirectory = getSharedFileDirectory();
+    if (sharedFileDirectory.exists) sharedFileDirectory.delete();
   },
 };

@@ -54,6 +54,9 @@ export function createPushService(): PushService {
       if (earlierResponse) deliverResponse(earlierResponse);
       return () => subscription.remove();
     },
-    dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+    dismissAll() {
+      Notifications.clearLastNotificationResponse();
+      return Notifications.dismissAllNotificationsAsync();
+    },
   };
 }

@@ -1,12 +1,13 @@
 import { getRandomBytes } from 'expo-crypto';
 import * as ExpoSecureStore from 'expo-secure-store';
 import { customRandom, urlAlphabet } from 'nanoid';
-import { createMMKV } from 'react-native-mmkv';
+import { createMMKV, deleteMMKV } from 'react-native-mmkv';
 import type { KeyValueStore, SecureStore } from '../storage';
 
 /** MMKV accepts a key of at most 32 bytes. */
 const ENCRYPTION_KEY_LENGTH = 32;
 const ENCRYPTION_KEY_NAME = 'encryption-key';
+const DATA_STORE_ID = 'data';
 const INSTALLATION_ID_KEY = 'installation-id';
 
 // iOS can launch the app while the phone is locked, and the default accessibility would then fail the read.
@@ -33,8 +34,10 @@ export function createSecureStore(): SecureStore {
 export function createKeyValueStore(secureStore: SecureStore): KeyValueStore {
   let encryptionKey = secureStore.getItem(ENCRYPTION_KEY_NAME);
   if (encryptionKey === null) {
+    // A transfer to another phone copies the store without its key, so nothing can decrypt it.
+    deleteMMKV(DATA_STORE_ID);
     encryptionKey = generateSecret();
     secureStore.setItem(ENCRYPTION_KEY_NAME, encryptionKey);
   }
-  return createMMKV({ id: 'data', encryptionKey, encryptionType: 'AES-256' });
+  return createMMKV({ id: DATA_STORE_ID, encryptionKey, encryptionType: 'AES-256' });
 }

@@ -1,12 +1,13 @@
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
 import * as Clipboard from 'expo-clipboard';
 import { getRandomBytes, randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import type { SystemService } from '../services';
+import { getSharedFileDirectory } from './files';
 
 const HAPTICS = {
   selection: () => Haptics.selectionAsync(),
@@ -27,7 +28,9 @@ export function createSystemService(): SystemService {
     copyText: async (text) => void (await Clipboard.setStringAsync(text)),
     readCopiedText: () => Clipboard.getStringAsync(),
     async shareFile({ fileName, mimeType, base64 }) {
-      const file = new File(Paths.cache, fileName);
+      const directory = getSharedFileDirectory();
+      directory.create({ idempotent: true });
+      const file = new File(directory, fileName);
       file.write(base64, { encoding: 'base64' });
       await shareAsync(file.uri, { mimeType });
     },

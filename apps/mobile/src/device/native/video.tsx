@@ -1,8 +1,8 @@
 import { useEventListener } from 'expo';
 import * as ImagePicker from 'expo-image-picker';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import type { VideoFile, VideoPlayerProps, VideoService } from '../video';
 
 const POSITION_INTERVAL_SECONDS = 1;
@@ -21,11 +21,28 @@ function Player({ url, startSeconds, isVisible, onPositionChange, onError }: Vid
   });
   useEventListener(player, 'timeUpdate', ({ currentTime }) => player.playing && onPositionChange(currentTime));
   useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError());
+
+  const viewRef = useRef<VideoView>(null);
+  const isFullscreenRef = useRef(false);
   useEffect(() => {
-    if (!isVisible) player.pause();
+    // Android's fullscreen player is another activity, which puts the app in the background and pauses by itself.
+    if (isVisible || (isFullscreenRef.current && Platform.OS === 'android')) return;
+    player.pause();
+    // On iOS, the fullscreen player would stay above the app lock.
+    if (isFullscreenRef.current) void viewRef.current?.exitFullscreen();
   }, [player, isVisible]);
 
-  return <VideoView player={player} nativeControls contentFit="contain" style={StyleSheet.absoluteFill} />;
+  return (
+    <VideoView
+      ref={viewRef}
+      player={player}
+      nativeControls
+      contentFit="contain"
+      onFullscreenEnter={() => (isFullscreenRef.current = true)}
+      onFullscreenExit={() => (isFullscreenRef.current = false)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
 
 function convertResult({ assets }: ImagePicker.ImagePickerResult): VideoFile | null {

@@ -2,7 +2,7 @@ import { notificationReferenceSchema } from '@car-wash/domain';
 import { useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { useAppState, useDevice, useIsOnline } from '../../device/context';
 import { IsObscuredContext } from '../../ui';
-import { useRuntime, useSessionManager } from '../session';
+import { useRuntime } from '../session';
 import { registerPushToken } from './register-push-token';
 import { useOpenNotification } from './use-open-notification';
 
@@ -33,19 +33,8 @@ function usePushTaps(): void {
   useEffect(() => (isObscured ? undefined : push.subscribeToTaps((payload) => handleTap(payload))), [push, isObscured]);
 }
 
-/** The next member on a shared phone must not see this member's pushes. */
-function useDismissalAtSignOut(): void {
-  const { push, system } = useDevice();
-  const { store } = useSessionManager();
-  useEffect(
-    () => store.subscribe(({ runtime }) => runtime === null && void push.dismissAll().catch(system.reportError)),
-    [store, push, system],
-  );
-}
-
 export function PushEffects(): null {
   usePushRegistration();
   usePushTaps();
-  useDismissalAtSignOut();
   return null;
 }

@@ -1,28 +1,22 @@
 import { listCoursesEndpoint, type Course } from '@car-wash/domain';
 import { useEffect, useState } from 'react';
 import { useDevice, useIsOnline } from '../../../device/context';
-import { getPhotoFileName } from '../../../device/files';
-import type { DeviceServices } from '../../../device/services';
 import { createConcurrencyLimit } from '../../../sync/concurrency-limit';
-import { createJsonStore } from '../../../sync/json-store';
+import { getDownloadedPhotos, type DownloadedPhotos } from '../../../sync/downloaded-photos';
 import { useEndpointQuery, useRuntime } from '../../session';
 
 /** Makes the phone's files match the image lessons of `courses`. */
-async function synchronizeLessonImages(device: DeviceServices, memberId: string, courses: Course[]): Promise<void> {
-  const { files, keyValueStore } = device;
-  const downloadedKeys = createJsonStore<true>(keyValueStore, `lesson-image:${memberId}:`);
+async function synchronizeLessonImages(
+  downloadedPhotos: DownloadedPhotos,
+  courses: Course[],
+  signal: AbortSignal,
+): Promise<void> {
   const photos = courses.flatMap(({ lessons }) => lessons.flatMap(({ photo }) => photo ?? []));
-
-  for (const key of downloadedKeys.getKeys()) {
-    if (photos.some((photo) => photo.key === key)) continue;
-    files.deleteFile(getPhotoFileName(key));
-    downloadedKeys.remove(key);
-  }
-  for (const { key, url } of photos) {
-    if (url === null || files.getFileUri(getPhotoFileName(key)) !== null) continue;
-    downloadedKeys.set(key, true);
+  downloadedPhotos.deletePhotosExcept(photos.map(({ key }) => key));
+  for (const photo of photos) {
+    if (signal.aborted) return;
     // A failed download is repeated when the connection returns or the courses change.
-    await files.downloadFile(url, getPhotoFileName(key)).catch(() => {});
+    await downloadedPhotos.downloadPhoto(photo).catch(() => {});
   }
 }
 
@@ -36,8 +30,13 @@ export function LessonImageDownloads(): null {
   const [runSerially] = useState(() => createConcurrencyLimit(1));
 
   useEffect(() => {
-    if (!courses || !isOnline) return;
-    runSerially(() => synchronizeLessonImages(device, memberId, courses)).catch(device.system.reportError);
+    if (!courses || !isOnline) return undefined;
+    const controller = new AbortController();
+    const downloadedPhotos = getDownloadedPhotos(device, memberId);
+    runSerially(() => synchronizeLessonImages(downloadedPhotos, courses, controller.signal)).catch(
+      device.system.reportError,
+    );
+    return () => controller.abort();
   }, [device, memberId, courses, isOnline, runSerially]);
 
   return null;
