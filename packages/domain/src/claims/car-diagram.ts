@@ -1,9 +1,10 @@
 import type { DamageArea } from './contract';
 
 // A top view with the front at the left, so the car's left side is at the bottom.
+// The sides are drawn wider than a real car's, so that a finger can select them.
 
 export const CAR_DIAGRAM_WIDTH = 340;
-export const CAR_DIAGRAM_HEIGHT = 208;
+export const CAR_DIAGRAM_HEIGHT = 256;
 export const CAR_FRONT_LABEL_CENTER = { x: 65, y: CAR_DIAGRAM_HEIGHT / 2 };
 
 export interface CarShape {
@@ -26,90 +27,90 @@ interface Outline {
 const CENTER_OUTLINES = {
   front_bumper: {
     material: 'panel',
-    path: 'M35,-61 C14,-54 6,-32 6,0 C6,32 14,54 35,61 L40,47 C28,39 24,21 24,0 C24,-21 28,-39 40,-47 Z',
+    path: 'M35,-62 C14,-51 6,-25 6,0 C6,25 14,51 35,62 L40,41 C28,32 24,17 24,0 C24,-17 28,-32 40,-41 Z',
     xRange: [0, 38],
-    offsetRange: [-70, 70],
+    offsetRange: [-78, 78],
   },
   hood: {
     material: 'panel',
-    path: 'M43,-44 C32,-36 28,-20 28,0 C28,20 32,36 43,44 L110,42 C104,28 102,14 102,0 C102,-14 104,-28 110,-42 Z',
+    path: 'M43,-38 C32,-29 28,-16 28,0 C28,16 32,29 43,38 L110,36 C104,22 102,11 102,0 C102,-11 104,-22 110,-36 Z',
     xRange: [38, 104],
-    offsetRange: [-36, 36],
+    offsetRange: [-28, 28],
   },
   windshield: {
     material: 'glass',
-    path: 'M114,-42 C108,-28 106,-14 106,0 C106,14 108,28 114,42 L147,34 C144,22 143,11 143,0 C143,-11 144,-22 147,-34 Z',
+    path: 'M114,-36 C108,-22 106,-11 106,0 C106,11 108,22 114,36 L147,27 C144,17 143,9 143,0 C143,-9 144,-17 147,-27 Z',
     xRange: [104, 148],
-    offsetRange: [-36, 36],
+    offsetRange: [-28, 28],
   },
   roof: {
     material: 'panel',
-    path: 'M151,-34 C148,-22 147,-11 147,0 C147,11 148,22 151,34 L236,34 C238,22 239,11 239,0 C239,-11 238,-22 236,-34 Z',
+    path: 'M151,-27 C148,-17 147,-9 147,0 C147,9 148,17 151,27 L236,27 C238,17 239,9 239,0 C239,-9 238,-17 236,-27 Z',
     xRange: [148, 234],
-    offsetRange: [-36, 36],
+    offsetRange: [-28, 28],
   },
   rear_window: {
     material: 'glass',
-    path: 'M240,-34 C242,-22 243,-11 243,0 C243,11 242,22 240,34 L264,41 C269,28 271,14 271,0 C271,-14 269,-28 264,-41 Z',
+    path: 'M240,-27 C242,-17 243,-9 243,0 C243,9 242,17 240,27 L264,34 C269,22 271,11 271,0 C271,-11 269,-22 264,-34 Z',
     xRange: [234, 272],
-    offsetRange: [-36, 36],
+    offsetRange: [-28, 28],
   },
   trunk: {
     material: 'panel',
-    path: 'M268,-42 C273,-28 275,-14 275,0 C275,14 273,28 268,42 L301,44 C310,36 313,20 313,0 C313,-20 310,-36 301,-44 Z',
+    path: 'M268,-36 C273,-22 275,-11 275,0 C275,11 273,22 268,36 L301,38 C310,29 313,16 313,0 C313,-16 310,-29 301,-38 Z',
     xRange: [272, 308],
-    offsetRange: [-36, 36],
+    offsetRange: [-28, 28],
   },
   rear_bumper: {
     material: 'panel',
-    path: 'M309,-61 C328,-55 334,-32 334,0 C334,32 328,55 309,61 L304,47 C314,39 317,21 317,0 C317,-21 314,-39 304,-47 Z',
+    path: 'M309,-62 C328,-53 334,-25 334,0 C334,25 328,53 309,62 L304,41 C314,32 317,17 317,0 C317,-17 314,-32 304,-41 Z',
     xRange: [308, 340],
-    offsetRange: [-70, 70],
+    offsetRange: [-78, 78],
   },
 } satisfies Partial<Record<DamageArea, Outline>>;
 
 const SIDE_OUTLINES = {
   front_wheel: {
     material: 'tire',
-    path: 'M58,71 L104,73 L104,76 Q104,82 98,82 L64,82 Q58,82 58,76 Z',
+    path: 'M58,77 L104,79 L104,84 Q104,96 98,96 L64,96 Q58,96 58,84 Z',
     xRange: [50, 108],
-    offsetRange: [72, 104],
+    offsetRange: [78, 128],
   },
   rear_wheel: {
     material: 'tire',
-    path: 'M240,73 L286,71 L286,76 Q286,82 280,82 L246,82 Q240,82 240,76 Z',
+    path: 'M240,79 L286,77 L286,84 Q286,96 280,96 L246,96 Q240,96 240,84 Z',
     xRange: [232, 294],
-    offsetRange: [72, 104],
+    offsetRange: [78, 128],
   },
   mirror: {
     material: 'panel',
-    path: 'M120,74 L133,74 L138,89 Q139,94 134,94 Q123,92 120,74 Z',
+    path: 'M120,80 L133,80 L138,106 Q139,114 134,114 Q123,111 120,80 Z',
     xRange: [108, 164],
-    offsetRange: [72, 104],
+    offsetRange: [78, 128],
   },
   front_fender: {
     material: 'panel',
-    path: 'M39,62 L44,48 L111,46 L114,70 C86,70 58,68 39,62 Z',
+    path: 'M39,64 L44,42 L111,40 L114,76 C86,76 58,73 39,64 Z',
     xRange: [38, 114],
-    offsetRange: [36, 72],
+    offsetRange: [28, 78],
   },
   front_door: {
     material: 'panel',
-    path: 'M115,46 L149,38 L190,38 L190,70 L118,70 Z',
+    path: 'M115,40 L149,31 L190,31 L190,76 L118,76 Z',
     xRange: [114, 192],
-    offsetRange: [36, 72],
+    offsetRange: [28, 78],
   },
   rear_door: {
     material: 'panel',
-    path: 'M194,38 L238,38 L253,42 L248,70 L194,70 Z',
+    path: 'M194,31 L238,31 L253,36 L248,76 L194,76 Z',
     xRange: [192, 252],
-    offsetRange: [36, 72],
+    offsetRange: [28, 78],
   },
   rear_quarter: {
     material: 'panel',
-    path: 'M257,43 L266,46 L300,48 L305,62 C291,67 272,70 252,70 Z',
+    path: 'M257,37 L266,40 L300,42 L305,64 C291,71 272,76 252,76 Z',
     xRange: [252, 308],
-    offsetRange: [36, 72],
+    offsetRange: [28, 78],
   },
 } satisfies Record<string, Outline>;
 

@@ -29,6 +29,10 @@ test('no two touch boxes of the diagram overlap', () => {
   expect(overlappingShapes).toEqual([]);
 });
 
+test('every touch box of the car diagram is at least 48 units tall', () => {
+  expect(CAR_SHAPES.filter(({ touchBox }) => touchBox.height < 48)).toEqual([]);
+});
+
 test.each([
   ['', null],
   ['284.5', 28_450],

@@ -48,7 +48,9 @@ function DamageAreaField({ value: areas, onChange, error, focusRef }: BoundField
   return (
     <View ref={viewRef} collapsable={false}>
       <Card style={styles.card}>
-        <CarDiagram areas={areas} onToggleArea={toggleArea} />
+        <View style={styles.diagram}>
+          <CarDiagram areas={areas} onToggleArea={toggleArea} />
+        </View>
         <HStack wraps style={styles.areas}>
           {areas.map((area) => (
             <Touchable
@@ -129,6 +131,8 @@ export function DamageStep({ form }: { form: ClaimForm }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: SPACING.sm, paddingBottom: 0 },
+  card: { gap: 0, paddingVertical: 0 },
+  // The diagram extends into the card's padding, which enlarges its touch targets.
+  diagram: { marginHorizontal: -SPACING.md },
   areas: { minHeight: SPACING.xxl, marginTop: SPACING.xs },
 });
