@@ -1,11 +1,13 @@
 import { getAnnouncementEndpoint, listAnnouncementsEndpoint } from '@car-wash/domain';
 import { screen } from '@testing-library/react-native';
 import { createTestAnnouncement } from '../../../server/test/announcements/announcement-factories';
+import { createDrafts } from '../../src/sync/drafts';
 import {
   backend,
   changeDeviceSettings,
   fillField,
   launchAppAs,
+  navigateTo,
   press,
   server,
   waitUntilOutboxIsEmpty,
@@ -69,4 +71,15 @@ test('archiving asks first, then removes the announcement for staff', async () =
   await screen.findByText('Announcement archived');
 
   expect((await staff.call(listAnnouncementsEndpoint, { state: 'current' })).items).toEqual([]);
+});
+
+test('a draft that names a lost site posts to the remaining one', async () => {
+  const device = await launchAppAs(manager);
+  const draft = { title: 'New grease', body: 'Use the blue tube.', siteIds: [site.id, crypto.randomUUID()] };
+  createDrafts(device.keyValueStore, manager.id).set(`announcement:${site.id}`, draft);
+  navigateTo('/announcements/new');
+
+  await press('Post announcement');
+
+  expect(await screen.findByText('Announcement posted')).toBeOnTheScreen();
 });

@@ -40,6 +40,16 @@ test('scanning a label offline opens its asset', async () => {
   expect(await screen.findByText('Serial CV-120-4471')).toBeOnTheScreen();
 });
 
+test('scanning a label from the form keeps what was typed', async () => {
+  await launchAppAs(staff, '/work-orders/new', { scannedText: buildAssetLink('carwashstaff://', assetId) });
+  await fillField('What’s wrong?', 'Roller jams');
+
+  await press('Scan QR label');
+  await screen.findByRole('button', { name: 'Equipment: Conveyor' });
+
+  expect(screen.getByDisplayValue('Roller jams')).toBeOnTheScreen();
+});
+
 test('scanning a label from the form selects its asset', async () => {
   await launchAppAs(staff, '/work-orders/new', { scannedText: buildAssetLink('carwashstaff://', assetId) });
 

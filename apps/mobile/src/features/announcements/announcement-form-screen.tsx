@@ -9,7 +9,7 @@ import {
 import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pin from 'lucide-react-native/icons/pin';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDevice } from '../../device/context';
 import { commonStrings, useStrings } from '../../i18n';
@@ -68,6 +68,17 @@ function FormFields({ form, bodyHint }: FormFieldsProps): ReactElement {
   );
 }
 
+/** A restored draft can name a site that the manager has since lost, which no field would let them remove. */
+function useLostSiteRemoval({ getValues, setValue }: FormFieldsProps['form']): void {
+  const { site, activeSites } = useCurrentSite();
+  useEffect(() => {
+    const siteIds = getValues('siteIds');
+    const activeSiteIds = siteIds.filter((siteId) => activeSites.some(({ id }) => id === siteId));
+    if (activeSiteIds.length === siteIds.length) return;
+    setValue('siteIds', activeSiteIds.length > 0 ? activeSiteIds : [site.id]);
+  }, [site.id, activeSites, getValues, setValue]);
+}
+
 function NewAnnouncementForm(): ReactElement {
   const t = useStrings(announcementStrings);
   const { site } = useCurrentSite();
@@ -81,6 +92,7 @@ function NewAnnouncementForm(): ReactElement {
     roles: ['staff'],
     isPinned: false,
   });
+  useLostSiteRemoval(form);
 
   async function postAnnouncement(fields: AnnouncementFields): Promise<void> {
     await writeOnline(createAnnouncementEndpoint, { announcementId, ...fields }, ANNOUNCEMENT_QUERIES);

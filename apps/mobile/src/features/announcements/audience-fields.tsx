@@ -1,9 +1,9 @@
 import { countAnnouncementAudienceEndpoint, type AnnouncementFields } from '@car-wash/domain';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
-import { commonStrings, useStrings } from '../../i18n';
-import { Button, HStack, Notice, PickerField, SelectSheet, toggleValue, type BoundField } from '../../ui';
+import type { ReactNode } from 'react';
+import { useStrings } from '../../i18n';
+import { Notice, type BoundField } from '../../ui';
+import { MultipleSelectField } from '../../ui/multiple-select-field';
 import { useCurrentSite, useEndpointQuery, useSiteName } from '../session';
 import { announcementStrings } from './strings';
 
@@ -19,45 +19,19 @@ export function useSitesText(siteIds: string[]): string {
 }
 
 /** Renders nothing for a manager with one site. */
-export function AudienceSitesField({ value: siteIds, onChange, ...field }: BoundField<string[]>): ReactNode {
+export function AudienceSitesField(field: BoundField<string[]>): ReactNode {
   const t = useStrings(announcementStrings);
-  const tCommon = useStrings(commonStrings);
   const { activeSites } = useCurrentSite();
-  const sitesText = useSitesText(siteIds);
-  const [isOpen, setIsOpen] = useState(false);
   if (activeSites.length === 1) return null;
 
   return (
-    <>
-      <PickerField
-        {...field}
-        label={t('sites')}
-        icon={ChevronDown}
-        valueText={sitesText || null}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <SelectSheet
-          title={t('sites')}
-          role="checkbox"
-          options={activeSites.map(({ id, name }) => ({ value: id, label: name }))}
-          selectedValues={siteIds}
-          onSelect={(siteId) => onChange(toggleValue(siteIds, siteId))}
-          onClose={() => setIsOpen(false)}
-          footer={
-            <HStack>
-              <Button
-                fills
-                variant="secondary"
-                label={t('allSites')}
-                onPress={() => onChange(activeSites.map(({ id }) => id))}
-              />
-              <Button fills label={tCommon('done')} onPress={() => setIsOpen(false)} />
-            </HStack>
-          }
-        />
-      )}
-    </>
+    <MultipleSelectField
+      {...field}
+      label={t('sites')}
+      options={activeSites.map(({ id, name }) => ({ value: id, label: name }))}
+      formatCount={(count) => t('siteCount', { count })}
+      selectAllLabel={t('allSites')}
+    />
   );
 }
 

@@ -21,7 +21,6 @@ import Send from 'lucide-react-native/icons/send';
 import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { useDevice } from '../../device/context';
 import { useFormat, useLocale, useStrings } from '../../i18n';
 import {
   Card,
@@ -37,6 +36,7 @@ import {
   type TimelineItem,
 } from '../../ui';
 import { PhotoGallery } from '../photos';
+import { usePhoneCall } from '../profile/use-phone-call';
 import { reportStrings, ReportTimeline } from '../reports';
 import { useEndpointQuery } from '../session';
 import { CarDiagram } from './car-diagram';
@@ -124,14 +124,14 @@ export function EarlierClaimsSection({ claimId }: { claimId: string }): ReactNod
 export function CustomerCard({ claim }: { claim: Claim }): ReactElement {
   const t = useStrings(claimStrings);
   const format = useFormat();
-  const { system } = useDevice();
+  const callPhone = usePhoneCall();
   const { customerName, customerPhone, washedAt } = claim;
   const callButton = customerPhone ? (
     <IconButton
       icon={Phone}
       background="primaryMuted"
       label={t('callCustomer', { name: customerName })}
-      onPress={() => system.openUrl(`tel:${customerPhone.replace(/[^\d+]/g, '')}`)}
+      onPress={() => callPhone(customerPhone)}
     />
   ) : null;
   return (

@@ -6,21 +6,15 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../i18n';
 import { Button, EmptyState, QueryList, Screen, SearchField, Segments } from '../../ui';
+import { useDebouncedText } from '../../ui/use-debounced-text';
 import { useEndpointQuery, useIsManager, useRuntime, useSiteName } from '../session';
 import { ClaimRow } from './claim-row';
 import { claimStrings } from './strings';
 
-const SEARCH_DELAY_MS = 300;
-
 /** Returns `typedText` once typing pauses. The results of a search leave the cache when it ends. */
 function useSearch(typedText: string): string {
   const { queryClient } = useRuntime().cache;
-  const [search, setSearch] = useState('');
-
-  useEffect(() => {
-    const timeout = setTimeout(() => setSearch(typedText.trim()), SEARCH_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [typedText]);
+  const search = useDebouncedText(typedText.trim());
   useEffect(
     () => () => queryClient.removeQueries({ queryKey: [listClaimsEndpoint.name, { search }] }),
     [queryClient, search],

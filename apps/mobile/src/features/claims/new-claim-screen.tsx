@@ -1,10 +1,10 @@
-import { router, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useDevice } from '../../device/context';
 import { commonStrings, useStrings } from '../../i18n';
 import { Button, Notice, Screen, useFeedback } from '../../ui';
+import { useBackOverride } from '../../ui/use-back-override';
 import { reportStrings, useDiscardDraftAction } from '../reports';
 import { useRuntime } from '../session';
 import { submitClaimCommand } from './commands';
@@ -17,16 +17,6 @@ import { useClaimSteps } from './use-claim-steps';
 import { useVinScan } from './use-vin-scan';
 import { VehicleStep } from './vehicle-step';
 import { VinBarcodeScreen, VinScanSheet } from './vin-scan-views';
-
-/** While `onBack` is set, swipe-back and Android's back button run it instead of leaving the screen. */
-function useBackOverride(onBack: (() => void) | undefined, isLeaving: () => boolean): void {
-  const navigation = useNavigation();
-  usePreventRemove(onBack !== undefined, ({ data: { action } }) => {
-    const isBackAction = action.type === 'GO_BACK' || action.type === 'POP';
-    if (isBackAction && !isLeaving()) onBack?.();
-    else navigation.dispatch(action);
-  });
-}
 
 export function NewClaimScreen(): ReactElement {
   const t = useStrings(claimStrings);

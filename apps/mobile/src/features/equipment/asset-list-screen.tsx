@@ -1,6 +1,5 @@
 import { groupDuePmPlans, matchesSearchText, type Asset, type Equipment, type WorkOrder } from '@car-wash/domain';
 import { router } from 'expo-router';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
@@ -9,7 +8,8 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactElement } from 'react';
 import { commonStrings, useFormat, useStrings } from '../../i18n';
 import { Button, EmptyState, Pill, QueryList, Row, RowGroup, Screen, SearchField } from '../../ui';
-import { sessionStrings, SwitchSiteSheet, useCurrentSite, useIsManager } from '../session';
+import { useCurrentSite, useIsManager } from '../session';
+import { useSiteSwitcher } from '../session/use-site-switcher';
 import { AssetPicture, NoAssetsState, PrintLabelsButton } from './asset-parts';
 import { equipmentStrings } from './strings';
 import { useSiteEquipment } from './use-equipment';
@@ -72,11 +72,10 @@ function SiteSummary({ equipment, siteId }: { equipment: Equipment; siteId: stri
 export function AssetListScreen(): ReactElement {
   const t = useStrings(equipmentStrings);
   const tCommon = useStrings(commonStrings);
-  const tSession = useStrings(sessionStrings);
   const isManager = useIsManager();
-  const { site, activeSites } = useCurrentSite();
+  const { site } = useCurrentSite();
   const [searchText, setSearchText] = useState('');
-  const [isSwitchingSite, setIsSwitchingSite] = useState(false);
+  const siteSwitcher = useSiteSwitcher();
   const query = useSiteEquipment();
   const equipment = query.data;
   const assets = equipment?.assets.filter((asset) => isManager || !asset.isArchived) ?? [];
@@ -88,11 +87,7 @@ export function AssetListScreen(): ReactElement {
       subtitle={site.name}
       isScrollable={false}
       actions={[
-        activeSites.length > 1 && {
-          icon: MapPin,
-          label: tSession('switchSite'),
-          onPress: () => setIsSwitchingSite(true),
-        },
+        siteSwitcher.action,
         isManager && { icon: Plus, label: t('addAsset'), onPress: () => router.push('/equipment/new') },
       ]}
       toolbar={hasAssets && <SearchField value={searchText} onChange={setSearchText} placeholder={t('searchAssets')} />}
@@ -119,7 +114,7 @@ export function AssetListScreen(): ReactElement {
           hasAssets ? <EmptyState icon={SearchX} tone="neutral" title={tCommon('noMatches')} /> : <NoAssetsState />
         }
       />
-      {isSwitchingSite && <SwitchSiteSheet onClose={() => setIsSwitchingSite(false)} />}
+      {siteSwitcher.sheet}
     </Screen>
   );
 }

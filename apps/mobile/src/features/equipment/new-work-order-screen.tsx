@@ -13,10 +13,12 @@ import { useWatch } from 'react-hook-form';
 import { useStrings } from '../../i18n';
 import { Field, FormField, FormScreen, Notice, RowGroup, Screen, SelectField, useFeedback } from '../../ui';
 import { QueryGate } from '../../ui/query-gate';
+import { useBackOverride } from '../../ui/use-back-override';
 import { PhotoField } from '../photos';
 import { useCurrentSite, useDraftForm, useRuntime } from '../session';
 import { AssetPicture, NoAssetsState } from './asset-parts';
 import { createWorkOrderCommand } from './commands';
+import { LabelScanner } from './scan-label-screen';
 import { equipmentStrings } from './strings';
 import { useAssetDetail, useSiteEquipment } from './use-equipment';
 import { useWorkOrderBuilder } from './use-work-order-actions';
@@ -41,19 +43,6 @@ function ReportedWorkOrders({ workOrders }: { workOrders: WorkOrder[] }): ReactN
   );
 }
 
-function RestoredDraftNotice({ onDiscard }: { onDiscard: () => void }): ReactNode {
-  const t = useStrings(workOrderStrings);
-  const [isDiscarded, setIsDiscarded] = useState(false);
-
-  function discardDraft(): void {
-    onDiscard();
-    setIsDiscarded(true);
-  }
-
-  const action = { label: t('discardDraft'), onPress: discardDraft };
-  return !isDiscarded && <Notice tone="neutral" icon={FilePen} message={t('draftRestored')} action={action} />;
-}
-
 function NewWorkOrderForm({ equipment, assetId }: { equipment: Equipment; assetId?: string }): ReactElement {
   const t = useStrings(workOrderStrings);
   const tEquipment = useStrings(equipmentStrings);
@@ -64,8 +53,27 @@ function NewWorkOrderForm({ equipment, assetId }: { equipment: Equipment; assetI
   const draftKey = `work-order:new:${assetId ?? site.id}`;
   const defaultValues = { assetId: assetId ?? '', title: '', description: '', priority: 'normal' as const };
   const form = useDraftForm(draftKey, formSchema, { ...defaultValues, photoKeys: [] });
+  const [showsRestoredNotice, setShowsRestoredNotice] = useState(form.isRestored);
   const selectedAssetId = useWatch({ control: form.control, name: 'assetId' });
   const assets = equipment.assets.filter(({ id, isArchived }) => !isArchived || id === selectedAssetId);
+  const [isScanning, setIsScanning] = useState(false);
+  const closeScanner = (): void => setIsScanning(false);
+  useBackOverride(isScanning ? closeScanner : undefined);
+
+  function selectScannedAsset(scannedAssetId: string): void {
+    closeScanner();
+    if (assets.some(({ id }) => id === scannedAssetId)) {
+      form.setValue('assetId', scannedAssetId, { shouldDirty: true, shouldValidate: true });
+    } else {
+      // An asset of another site has its own form. This one stays below it, with its input.
+      router.push(`/work-orders/new?assetId=${scannedAssetId}`);
+    }
+  }
+
+  function discardDraft(): void {
+    form.discardDraft();
+    setShowsRestoredNotice(false);
+  }
 
   function submitWorkOrder({ photoKeys, ...fields }: FormValues): void {
     const asset = assets.find(({ id }) => id === fields.assetId);
@@ -77,6 +85,9 @@ function NewWorkOrderForm({ equipment, assetId }: { equipment: Equipment; assetI
     router.replace(`/work-orders/${workOrder.id}`);
   }
 
+  if (isScanning) {
+    return <LabelScanner onAssetScanned={selectScannedAsset} onChooseFromList={closeScanner} onClose={closeScanner} />;
+  }
   if (assets.length === 0) {
     return (
       <Screen title={t('newWorkOrder')} subtitle={site.name}>
@@ -95,18 +106,19 @@ function NewWorkOrderForm({ equipment, assetId }: { equipment: Equipment; assetI
       hasDraft
       title={t('newWorkOrder')}
       subtitle={assetId ? undefined : site.name}
-      actions={[
-        !assetId && {
-          icon: ScanQrCode,
-          label: tEquipment('scanLabel'),
-          onPress: () => router.replace('/equipment/scan?purpose=report'),
-        },
-      ]}
+      actions={[!assetId && { icon: ScanQrCode, label: tEquipment('scanLabel'), onPress: () => setIsScanning(true) }]}
       form={form}
       submitLabel={t('send')}
       onSubmit={submitWorkOrder}
     >
-      {form.isRestored && <RestoredDraftNotice onDiscard={form.discardDraft} />}
+      {showsRestoredNotice && (
+        <Notice
+          tone="neutral"
+          icon={FilePen}
+          message={t('draftRestored')}
+          action={{ label: t('discardDraft'), onPress: discardDraft }}
+        />
+      )}
       <FormField form={form} name="assetId">
         {(field) => <SelectField {...field} label={t('asset')} options={assetOptions} />}
       </FormField>

@@ -1,21 +1,26 @@
 import { parseAssetLink } from '@car-wash/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useStrings } from '../../i18n';
 import { Button } from '../../ui';
 import { ScannerScreen } from '../scanner';
 import { equipmentStrings } from './strings';
 
-/** Opens the scanned asset or, with `purpose=report`, the work order form for it. */
-export function ScanLabelScreen(): ReactElement {
+interface LabelScannerProps {
+  onAssetScanned: (assetId: string) => void;
+  onChooseFromList: () => void;
+  /** Defaults to back navigation. */
+  onClose?: () => void;
+}
+
+export function LabelScanner({ onAssetScanned, onChooseFromList, onClose }: LabelScannerProps): ReactElement {
   const t = useStrings(equipmentStrings);
-  const isReporting = useLocalSearchParams<{ purpose?: string }>().purpose === 'report';
   const [hasOtherCode, setHasOtherCode] = useState(false);
 
-  function openAsset(scannedText: string): void {
+  function handleScan(scannedText: string): void {
     const assetId = parseAssetLink(scannedText);
     if (assetId === null) setHasOtherCode(true);
-    else router.replace(isReporting ? `/work-orders/new?assetId=${assetId}` : `/equipment/${assetId}`);
+    else onAssetScanned(assetId);
   }
 
   return (
@@ -25,14 +30,18 @@ export function ScanLabelScreen(): ReactElement {
       formats={['qr']}
       frameShape="square"
       error={hasOtherCode ? t('notALabel') : undefined}
-      onScan={openAsset}
-      footer={
-        <Button
-          variant="secondary"
-          label={t('chooseFromList')}
-          onPress={() => router.dismissTo(isReporting ? '/work-orders/new' : '/equipment')}
-        />
-      }
+      onScan={handleScan}
+      onClose={onClose}
+      footer={<Button variant="secondary" label={t('chooseFromList')} onPress={onChooseFromList} />}
+    />
+  );
+}
+
+export function ScanLabelScreen(): ReactElement {
+  return (
+    <LabelScanner
+      onAssetScanned={(assetId) => router.replace(`/equipment/${assetId}`)}
+      onChooseFromList={() => router.dismissTo('/equipment')}
     />
   );
 }

@@ -2,6 +2,7 @@ import {
   getAssetEquipmentEndpoint,
   getSiteEquipmentEndpoint,
   getWorkOrderEndpoint,
+  listAssignedWorkOrdersEndpoint,
   listClosedWorkOrdersEndpoint,
   type Asset,
   type Endpoint,
@@ -63,6 +64,7 @@ export function useWorkOrder(): QueryState<WorkOrder> {
   );
   const cachedWorkOrder = findWorkOrder([
     ...useCachedResponses(getSiteEquipmentEndpoint).flatMap(({ workOrders }) => workOrders),
+    ...useCachedResponses(listAssignedWorkOrdersEndpoint).flatMap(({ workOrders }) => workOrders),
     ...useCachedResponses(listClosedWorkOrdersEndpoint).flatMap(({ items }) => items),
   ]);
   const fallbackData = unsentWorkOrder ?? cachedWorkOrder;

@@ -8,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { useStrings } from '../../i18n';
 import { Button, EmptyState, QueryList, Screen, Segments } from '../../ui';
 import { useCurrentSite, useEndpointQuery, useMembership } from '../session';
+import { useSiteSwitcher } from '../session/use-site-switcher';
 import { equipmentStrings } from './strings';
 import { useSiteEquipment } from './use-equipment';
 import { WorkOrderRow } from './work-order-row';
@@ -21,6 +22,7 @@ export function WorkOrderListScreen(): ReactElement {
   const { member } = useMembership();
   const { site } = useCurrentSite();
   const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>(member.isTechnician ? 'mine' : 'open');
+  const siteSwitcher = useSiteSwitcher();
   const openQuery = useSiteEquipment();
   const closedQuery = useEndpointQuery(listClosedWorkOrdersEndpoint, { siteId: site.id });
 
@@ -37,6 +39,7 @@ export function WorkOrderListScreen(): ReactElement {
       subtitle={site.name}
       isScrollable={false}
       actions={[
+        siteSwitcher.action,
         canWorkOnEquipment(member) && {
           icon: Repeat,
           label: tEquipment('maintenance'),
@@ -59,6 +62,7 @@ export function WorkOrderListScreen(): ReactElement {
           />
         }
       />
+      {siteSwitcher.sheet}
     </Screen>
   );
 }

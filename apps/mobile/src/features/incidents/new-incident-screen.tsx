@@ -8,6 +8,7 @@ import { useDevice } from '../../device/context';
 import { useStrings } from '../../i18n';
 import { ChoiceField, FormField, FormScreen, Notice, TextField, useFeedback } from '../../ui';
 import { PhotoField } from '../photos';
+import { usePhoneCall } from '../profile/use-phone-call';
 import {
   createPastInstantSchema,
   InstantField,
@@ -25,10 +26,10 @@ const EMERGENCY_NUMBER = '911';
 
 function EmergencyNotice(): ReactElement {
   const t = useStrings(incidentStrings);
-  const { system } = useDevice();
+  const callPhone = usePhoneCall();
   const action = {
     label: t('callEmergency', { number: EMERGENCY_NUMBER }),
-    onPress: () => system.openUrl(`tel:${EMERGENCY_NUMBER}`),
+    onPress: () => callPhone(EMERGENCY_NUMBER),
   };
   return <Notice tone="danger" icon={Phone} message={t('emergency')} action={action} />;
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '../../i18n';
 import {
@@ -16,18 +16,18 @@ import {
   Touchable,
   VStack,
 } from '../../ui';
-import { sessionStrings, SwitchSiteSheet, useCurrentSite, useMembership, useRoleName } from '../session';
+import { useCurrentSite, useMembership, useRoleName } from '../session';
+import { useSiteSwitcher } from '../session/use-site-switcher';
 import { moreStrings } from './strings';
 
 /** Opens the profile, and switches the site for a member who has several. */
 export function ProfileCard(): ReactElement {
   const styles = useStyles();
   const t = useStrings(moreStrings);
-  const tSession = useStrings(sessionStrings);
   const { member, workspace } = useMembership();
-  const { site, activeSites } = useCurrentSite();
+  const { site } = useCurrentSite();
   const getRoleName = useRoleName();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const siteSwitcher = useSiteSwitcher();
 
   return (
     <View style={styles.card}>
@@ -47,18 +47,18 @@ export function ProfileCard(): ReactElement {
         </VStack>
         <Icon icon={ChevronRight} color="onHeroMuted" />
       </Touchable>
-      {activeSites.length > 1 && (
-        <Touchable onPress={() => setIsSheetOpen(true)} style={styles.site}>
+      {siteSwitcher.action && (
+        <Touchable onPress={siteSwitcher.action.onPress} style={styles.site}>
           <Icon icon={MapPin} size={18} color="onHero" />
           <Text variant="captionStrong" color="onHero" style={styles.siteName}>
             {site.name}
           </Text>
           <Text variant="captionStrong" color="accent">
-            {tSession('switchSite')}
+            {siteSwitcher.action.label}
           </Text>
         </Touchable>
       )}
-      {isSheetOpen && <SwitchSiteSheet onClose={() => setIsSheetOpen(false)} />}
+      {siteSwitcher.sheet}
     </View>
   );
 }

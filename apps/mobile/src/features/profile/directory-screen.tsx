@@ -1,13 +1,13 @@
 import { listSiteMembersEndpoint, matchesSearchText, type TeamMember } from '@car-wash/domain';
 import { router } from 'expo-router';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../i18n';
 import { Avatar, EmptyState, HStack, IconButton, Pill, QueryList, Row, Screen, SearchField } from '../../ui';
-import { sessionStrings, SwitchSiteSheet, useCurrentSite, useEndpointQuery, useRoleName, useRuntime } from '../session';
+import { useCurrentSite, useEndpointQuery, useRoleName, useRuntime } from '../session';
+import { useSiteSwitcher } from '../session/use-site-switcher';
 import { profileStrings } from './strings';
 import { usePhoneCall } from './use-phone-call';
 
@@ -38,14 +38,12 @@ function ContactButtons({ member: { id, name, phone } }: { member: TeamMember })
 export function DirectoryScreen(): ReactElement {
   const t = useStrings(profileStrings);
   const tCommon = useStrings(commonStrings);
-  const tSession = useStrings(sessionStrings);
   const { memberId } = useRuntime();
-  const { site, activeSites } = useCurrentSite();
+  const { site } = useCurrentSite();
   const getRoleName = useRoleName();
   const query = useEndpointQuery(listSiteMembersEndpoint, { siteId: site.id });
   const [searchText, setSearchText] = useState('');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const switchSiteAction = { icon: MapPin, label: tSession('switchSite'), onPress: () => setIsSheetOpen(true) };
+  const siteSwitcher = useSiteSwitcher();
 
   function listMatches({ members }: { members: TeamMember[] }): TeamMember[] {
     const matches = members.filter((member) => matchesSearchText(searchText, member.name, getRoleName(member)));
@@ -56,7 +54,7 @@ export function DirectoryScreen(): ReactElement {
     <Screen
       title={t('directory')}
       subtitle={site.name}
-      actions={[activeSites.length > 1 && switchSiteAction]}
+      actions={[siteSwitcher.action]}
       toolbar={<SearchField value={searchText} onChange={setSearchText} placeholder={t('searchPeople')} />}
       isScrollable={false}
     >
@@ -74,7 +72,7 @@ export function DirectoryScreen(): ReactElement {
         )}
         empty={<EmptyState icon={SearchX} tone="neutral" title={tCommon('noMatches')} />}
       />
-      {isSheetOpen && <SwitchSiteSheet onClose={() => setIsSheetOpen(false)} />}
+      {siteSwitcher.sheet}
     </Screen>
   );
 }

@@ -2,7 +2,8 @@ import { updateMemberEndpoint, type ManagedMember, type ParsedEndpointInput } fr
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../../i18n';
-import { FormScreen, QueryContent, Screen, useZodForm } from '../../../ui';
+import { FormScreen, useZodForm } from '../../../ui';
+import { QueryGate } from '../../../ui/query-gate';
 import { useRuntime } from '../../session';
 import { restrictToOwners } from '../restrict-to-owners';
 import { useSavedExit } from '../use-saved-exit';
@@ -52,12 +53,10 @@ function MemberForm({ member }: { member: ManagedMember }): ReactElement {
 
 function MemberEditor(): ReactElement {
   const t = useStrings(memberStrings);
-  const query = useRouteMember();
-  if (query.data) return <MemberForm member={query.data} />;
   return (
-    <Screen title={t('editMember')} needsConnection>
-      <QueryContent query={query}>{() => null}</QueryContent>
-    </Screen>
+    <QueryGate query={useRouteMember()} title={t('editMember')}>
+      {(member) => <MemberForm member={member} />}
+    </QueryGate>
   );
 }
 

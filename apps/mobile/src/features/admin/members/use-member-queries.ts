@@ -10,22 +10,11 @@ import {
   type Page,
 } from '@car-wash/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useDebouncedText } from '../../../ui/use-debounced-text';
 import { useEndpointQuery, type EndpointQuery } from '../../session';
 
 /** The queries to refetch after a write to a member. */
 export const MEMBER_QUERIES = [...MANAGED_MEMBER_QUERIES, listSiteMembersEndpoint, getMembershipEndpoint];
-
-const SEARCH_DEBOUNCE_MS = 300;
-
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timeout = setTimeout(() => setDebouncedText(text), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timeout);
-  }, [text]);
-  return debouncedText;
-}
 
 /** Filters on the phone when the unfiltered list is fully loaded, and asks the server otherwise. */
 export function useMemberSearch(searchText: string, status?: MemberStatus): EndpointQuery<Page<ManagedMember>> {

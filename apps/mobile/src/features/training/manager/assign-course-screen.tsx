@@ -1,12 +1,10 @@
 import { assignCourseEndpoint, courseAudienceRoleSchema, type ManagedCourse } from '@car-wash/domain';
 import Bell from 'lucide-react-native/icons/bell';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { commonStrings, useFormat, useStrings } from '../../../i18n';
 import {
-  Button,
   ChoiceField,
   DateField,
   FormField,
@@ -14,21 +12,15 @@ import {
   goBack,
   MultipleChoiceField,
   Notice,
-  PickerField,
-  SelectSheet,
   TextButton,
-  toggleValue,
   useFeedback,
   useZodForm,
-  type BoundField,
-  type SelectOption,
 } from '../../../ui';
+import { MultipleSelectField } from '../../../ui/multiple-select-field';
 import { useCurrentSite, useMemberOptions, useRuntime, useSiteMembers } from '../../session';
 import { COURSE_QUERIES } from './course-queries';
 import { RouteManagedCourse } from './route-managed-course';
 import { courseManagerStrings } from './strings';
-
-const MAX_NAMED_SELECTION_COUNT = 3;
 
 const assignmentFormSchema = assignCourseEndpoint.input
   .extend({ audience: z.enum(['groups', 'people']) })
@@ -43,33 +35,6 @@ const assignmentFormSchema = assignCourseEndpoint.input
   .transform(({ audience, ...input }) =>
     audience === 'people' ? { ...input, siteIds: [], roles: [] } : { ...input, memberIds: [] },
   );
-
-type MultipleSelectFieldProps = BoundField<string[]> & { label: string; options: SelectOption<string>[] };
-
-function MultipleSelectField({ options, value: values, onChange, ...field }: MultipleSelectFieldProps): ReactElement {
-  const t = useStrings(courseManagerStrings);
-  const tCommon = useStrings(commonStrings);
-  const [isOpen, setIsOpen] = useState(false);
-  const labels = options.filter(({ value }) => values.includes(value)).map(({ label }) => label);
-  const valueText =
-    labels.length > MAX_NAMED_SELECTION_COUNT ? t('selectedCount', { count: labels.length }) : labels.join(', ');
-  return (
-    <>
-      <PickerField {...field} icon={ChevronDown} valueText={valueText || null} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <SelectSheet
-          title={field.label}
-          role="checkbox"
-          options={options}
-          selectedValues={values}
-          footer={<Button label={tCommon('done')} onPress={() => setIsOpen(false)} />}
-          onSelect={(value) => onChange(toggleValue(values, value))}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
 
 function AssignmentForm({ course }: { course: ManagedCourse }): ReactElement {
   const t = useStrings(courseManagerStrings);
@@ -91,6 +56,7 @@ function AssignmentForm({ course }: { course: ManagedCourse }): ReactElement {
   const audienceChoices = (['groups', 'people'] as const).map((value) => ({ value, label: t(value) }));
   const roleChoices = courseAudienceRoleSchema.options.map((value) => ({ value, label: tCommon(value) }));
   const siteOptions = activeSites.map(({ id, name }) => ({ value: id, label: name }));
+  const formatCount = (count: number): string => t('selectedCount', { count });
 
   async function assignCourse(input: z.output<typeof assignmentFormSchema>): Promise<void> {
     await writeOnline(assignCourseEndpoint, input, COURSE_QUERIES);
@@ -113,7 +79,9 @@ function AssignmentForm({ course }: { course: ManagedCourse }): ReactElement {
       {audience === 'groups' ? (
         <>
           <FormField form={form} name="siteIds">
-            {(field) => <MultipleSelectField {...field} label={t('sites')} options={siteOptions} />}
+            {(field) => (
+              <MultipleSelectField {...field} label={t('sites')} options={siteOptions} formatCount={formatCount} />
+            )}
           </FormField>
           <FormField form={form} name="roles">
             {(field) => (
@@ -124,7 +92,12 @@ function AssignmentForm({ course }: { course: ManagedCourse }): ReactElement {
       ) : (
         <FormField form={form} name="memberIds">
           {(field) => (
-            <MultipleSelectField {...field} label={t('peopleAt', { site: site.name })} options={memberOptions} />
+            <MultipleSelectField
+              {...field}
+              label={t('peopleAt', { site: site.name })}
+              options={memberOptions}
+              formatCount={formatCount}
+            />
           )}
         </FormField>
       )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { QueryContent, Screen, Skeleton } from '../../../ui';
+import { QueryGate } from '../../../ui/query-gate';
 import { RoleGuard } from '../../session';
 import { useManagedCourse, type ManagedCourseResponse } from './course-queries';
 
@@ -9,14 +9,10 @@ interface RouteManagedCourseProps {
 }
 
 function ManagedCourseContent({ title, children }: RouteManagedCourseProps): ReactElement {
-  const query = useManagedCourse();
-  if (query.data) return children(query.data);
   return (
-    <Screen title={title}>
-      <QueryContent query={query} skeleton={<Skeleton hasSummary />}>
-        {() => null}
-      </QueryContent>
-    </Screen>
+    <QueryGate query={useManagedCourse()} title={title}>
+      {children}
+    </QueryGate>
   );
 }
 
