@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
@@ -10,23 +10,21 @@ const ENTER_DURATION_MS = 180;
 /** True while the app lock or the privacy cover is shown. A native modal would appear above either, so it hides. */
 export const IsObscuredContext = createContext(false);
 
-interface BottomModalProps {
-  label: string;
+interface BottomPanelProps {
   onClose: () => void;
   /** Fills the screen's height, for a list. */
   isTall?: boolean;
-  overlay?: ReactNode;
+  /** The children keep their state while the panel is hidden. */
+  isHidden?: boolean;
   children: ReactNode;
 }
 
-/** A native modal with a panel at the bottom. The backdrop and Android's back button close it. */
-export function BottomModal({ label, onClose, isTall, overlay, children }: BottomModalProps): ReactNode {
+/** A panel at the bottom of a modal, above a backdrop that closes it. */
+export function BottomPanel({ onClose, isTall, isHidden, children }: BottomPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  if (useContext(IsObscuredContext)) return null;
-
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <View style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}>
       <Pressable
         accessible={false}
         focusable={false}
@@ -44,7 +42,22 @@ export function BottomModal({ label, onClose, isTall, overlay, children }: Botto
           </View>
         </Animated.View>
       </KeyboardAvoidingView>
-      {overlay}
+    </View>
+  );
+}
+
+interface BottomModalProps {
+  label: string;
+  onAndroidBack: () => void;
+  children: ReactNode;
+}
+
+/** The transparent native modal that holds a `BottomPanel`. */
+export function BottomModal({ label, onAndroidBack, children }: BottomModalProps): ReactNode {
+  if (useContext(IsObscuredContext)) return null;
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onAndroidBack}>
+      {children}
     </Modal>
   );
 }
@@ -60,4 +73,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   content: { flexShrink: 1 },
   tall: { flex: 1 },
+  hidden: { display: 'none' },
 }));

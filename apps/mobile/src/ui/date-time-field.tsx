@@ -1,10 +1,11 @@
 import { formatLocalTime } from '@car-wash/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState, type ReactElement } from 'react';
+import { memo, useCallback, useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useDevice } from '../device/context';
 import type { DateTimePickerProps } from '../device/date-time-picker';
 import { commonStrings, useFormat, useLocale, useStrings } from '../i18n';
+import { IsObscuredContext } from './bottom-modal';
 import { Button } from './button';
 import { PickerField, type FieldProps } from './field';
 import { VStack } from './layout';
@@ -19,6 +20,26 @@ interface DateTimeFieldProps extends FieldProps, Pick<DateTimePickerProps, 'mini
   placeholder?: string;
 }
 
+const MemoizedPicker = memo(function MemoizedPicker(props: DateTimePickerProps): ReactElement {
+  const { Picker } = useDevice().dateTimePicker;
+  return <Picker {...props} />;
+});
+
+/**
+ * Android's dialog returns to `value` on each render, so a parent's render must not reach it. It is a window of its
+ * own, so it closes when the app is obscured.
+ */
+function DialogPicker({ onChange, onDismiss, ...props }: DateTimePickerProps): ReactNode {
+  const handlersRef = useRef({ onChange, onDismiss });
+  useEffect(() => {
+    handlersRef.current = { onChange, onDismiss };
+  });
+  const handleChange = useCallback((value: string) => handlersRef.current.onChange(value), []);
+  const handleDismiss = useCallback(() => handlersRef.current.onDismiss(), []);
+  if (useContext(IsObscuredContext)) return null;
+  return <MemoizedPicker {...props} onChange={handleChange} onDismiss={handleDismiss} />;
+}
+
 /** The platform's picker: a dialog on Android, and a sheet with Done on iOS. */
 export function DateTimePicker({
   title,
@@ -30,7 +51,7 @@ export function DateTimePicker({
   const { presentation, Picker } = useDevice().dateTimePicker;
   const [selectedValue, setSelectedValue] = useState(props.value);
 
-  if (presentation === 'dialog') return <Picker {...props} language={language} onChange={onChange} />;
+  if (presentation === 'dialog') return <DialogPicker {...props} language={language} onChange={onChange} />;
   return (
     <Sheet
       title={title}

@@ -6,9 +6,9 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { commonStrings, useStrings } from '../i18n';
-import { BottomModal, IsObscuredContext } from './bottom-modal';
+import { BottomModal, BottomPanel, IsObscuredContext } from './bottom-modal';
 import { Button, TextButton } from './button';
-import { useFeedbackStore, type Confirmation, type Toast } from './feedback';
+import { answerConfirmation, useFeedbackStore, type Confirmation, type Toast } from './feedback';
 import { Icon, IconTile } from './icon';
 import { VStack } from './layout';
 import { Text } from './text';
@@ -50,16 +50,19 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
 
 function ConfirmationSheet({
   confirmation,
-  onAnswer,
+  isInSheet,
 }: {
   confirmation: Confirmation;
-  onAnswer: (isConfirmed: boolean) => void;
+  isInSheet?: boolean;
 }): ReactElement {
+  const store = useFeedbackStore();
   const styles = useStyles();
   const t = useStrings(commonStrings);
   const { title, message, icon, confirmLabel, cancelLabel = t('cancel'), isDestructive } = confirmation;
-  return (
-    <BottomModal label={title} onClose={() => onAnswer(false)}>
+  const cancel = (): void => answerConfirmation(store, false);
+
+  const panel = (
+    <BottomPanel onClose={cancel}>
       <ScrollView bounces={false} contentContainerStyle={styles.confirmation}>
         {icon && <IconTile icon={icon} size={56} tone={isDestructive ? 'danger' : 'primary'} />}
         <VStack gap="xs">
@@ -69,16 +72,27 @@ function ConfirmationSheet({
           <Text color="textMuted">{message}</Text>
         </VStack>
         <VStack>
-          <Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={() => onAnswer(true)} />
-          <Button label={cancelLabel} variant="neutral" onPress={() => onAnswer(false)} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => answerConfirmation(store, true)}
+          />
+          <Button label={cancelLabel} variant="neutral" onPress={cancel} />
         </VStack>
       </ScrollView>
+    </BottomPanel>
+  );
+  // A sheet often closes with its confirmation. On iOS, dismissing a modal that presents another dismisses only the latter.
+  if (isInSheet) return panel;
+  return (
+    <BottomModal label={title} onAndroidBack={cancel}>
+      {panel}
     </BottomModal>
   );
 }
 
 /** Renders the current toast and confirmation. The root and each open sheet mount one. */
-export function FeedbackHost(): ReactNode {
+export function FeedbackHost({ isInSheet }: { isInSheet?: boolean }): ReactNode {
   const store = useFeedbackStore();
   const hostId = useId();
   const isObscured = useContext(IsObscuredContext);
@@ -89,15 +103,10 @@ export function FeedbackHost(): ReactNode {
     return () => store.setState((state) => ({ hostIds: state.hostIds.filter((id) => id !== hostId) }));
   }, [store, hostId]);
 
-  function answerConfirmation(isConfirmed: boolean): void {
-    store.setState({ confirmation: null });
-    confirmation?.resolve(isConfirmed);
-  }
-
   if (isObscured || hostIds.at(-1) !== hostId) return null;
   return (
     <>
-      {confirmation && <ConfirmationSheet confirmation={confirmation} onAnswer={answerConfirmation} />}
+      {confirmation && <ConfirmationSheet confirmation={confirmation} isInSheet={isInSheet} />}
       {toast && <ToastView toast={toast} />}
     </>
   );

@@ -38,6 +38,19 @@ export function createFeedbackStore(): StoreApi<FeedbackState> {
   return createStore<FeedbackState>(() => ({ toast: null, confirmation: null, hostIds: [] }));
 }
 
+/** Closes the open confirmation, if there is one, and resolves its promise. */
+export function answerConfirmation(store: StoreApi<FeedbackState>, isConfirmed: boolean): void {
+  const { confirmation } = store.getState();
+  store.setState({ confirmation: null });
+  confirmation?.resolve(isConfirmed);
+}
+
+/** Removes the feedback that can still run an action: the confirmation, and a toast with a button. */
+export function cancelFeedbackActions(store: StoreApi<FeedbackState>): void {
+  answerConfirmation(store, false);
+  if (store.getState().toast?.action) store.setState({ toast: null });
+}
+
 export const FeedbackContext = createContext<StoreApi<FeedbackState> | null>(null);
 
 export function useFeedbackStore(): StoreApi<FeedbackState> {

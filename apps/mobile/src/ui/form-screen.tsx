@@ -10,20 +10,38 @@ import type { IconComponent } from './icon';
 import { Notice } from './notice';
 import { Screen, type ScreenProps } from './screen';
 
-/** Asks before any navigation, swipe-back and Android back included, discards unsaved input. */
-export function useDiscardConfirmation(hasUnsavedInput: boolean, isSafeToLeave: () => boolean): void {
+function useDiscardPrompt(): () => Promise<boolean> {
   const t = useStrings(commonStrings);
-  const navigation = useNavigation();
   const { confirm } = useFeedback();
-  usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const confirmation = {
+  return () =>
+    confirm({
       title: t('discardTitle'),
       message: t('discardMessage'),
       confirmLabel: t('discard'),
       cancelLabel: t('keepEditing'),
-    };
-    if (isSafeToLeave() || (await confirm({ ...confirmation, isDestructive: true }))) navigation.dispatch(data.action);
+      isDestructive: true,
+    });
+}
+
+/** Asks before any navigation, swipe-back and Android back included, discards unsaved input. */
+export function useDiscardConfirmation(hasUnsavedInput: boolean, isSafeToLeave: () => boolean): void {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardPrompt();
+  usePreventRemove(hasUnsavedInput, async ({ data }) => {
+    if (isSafeToLeave() || (await confirmDiscard())) navigation.dispatch(data.action);
   });
+}
+
+/** Returns the close handler of a sheet that holds `form`. It asks before it discards unsaved input. */
+export function useConfirmedClose<Values extends FieldValues, Output>(
+  form: ZodForm<Values, Output>,
+  onClose: () => void,
+): () => Promise<void> {
+  const confirmDiscard = useDiscardPrompt();
+  const { isDirty } = useFormState({ control: form.control });
+  return async () => {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  };
 }
 
 export interface SubmitProps<Values extends FieldValues, Output> {

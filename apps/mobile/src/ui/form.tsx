@@ -13,10 +13,13 @@ import {
   type Resolver,
   type UseFormReturn,
 } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import type { z } from 'zod';
 import { useDevice } from '../device/context';
 import { describeError, describeInputProblem, useLocale } from '../i18n';
+import { useFeedback } from './feedback';
 import type { FieldProps } from './field';
+import { useIsMountedRef } from './use-is-mounted-ref';
 
 export interface ZodForm<Values extends FieldValues, Output = unknown> extends UseFormReturn<Values, unknown, Output> {
   /** Validates, then runs `onValid`. A thrown error appears beside its fields, or as `errors.root`. */
@@ -52,10 +55,15 @@ export function useZodForm<Values extends FieldValues, Output>(
   const { language } = useLocale();
   const { system } = useDevice();
   const form = useForm<Values, unknown, Output>({ defaultValues, resolver: createResolver(schema, language) });
+  const { showError } = useFeedback();
   const isSafeToLeaveRef = useRef(false);
+  const isMountedRef = useIsMountedRef();
 
   function showSubmitError(error: unknown): void {
+    // The member can leave the form during a slow request.
+    if (!isMountedRef.current) return showError(error);
     system.playHaptic('error');
+    AccessibilityInfo.announceForAccessibility(describeError(error, language));
     if (!(error instanceof ApiError)) system.reportError(error);
     const apiFields = error instanceof ApiError ? (error.fields ?? {}) : {};
     const fieldErrors = Object.entries(apiFields).filter(([path]) => get(form.getValues(), path) !== undefined);

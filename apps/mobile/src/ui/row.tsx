@@ -103,7 +103,7 @@ export function SwitchRow({
     <View style={styles.row}>
       <RowContent {...content} />
       <Switch
-        aria-label={content.title}
+        accessibilityLabel={content.title}
         value={value}
         onValueChange={onChange}
         hitSlop={SPACING.md}

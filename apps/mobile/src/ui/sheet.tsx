@@ -1,9 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { commonStrings, useStrings } from '../i18n';
-import { BottomModal } from './bottom-modal';
+import { BottomModal, BottomPanel } from './bottom-modal';
 import { IconButton } from './button';
+import { answerConfirmation, useFeedbackStore } from './feedback';
 import { FeedbackHost } from './feedback-host';
 import { HStack, VStack } from './layout';
 import { Text } from './text';
@@ -21,24 +23,29 @@ interface SheetProps {
 /** A bottom sheet that is open while it is mounted. */
 export function Sheet({ title, onClose, footer, isScrollable = true, children }: SheetProps): ReactElement {
   const t = useStrings(commonStrings);
+  const feedbackStore = useFeedbackStore();
+  const isConfirming = useStore(feedbackStore, ({ confirmation }) => confirmation !== null);
   return (
-    <BottomModal label={title} onClose={onClose} isTall={!isScrollable} overlay={<FeedbackHost />}>
-      <HStack justify="space-between" style={styles.header}>
-        <Text variant="heading" role="heading">
-          {title}
-        </Text>
-        <IconButton icon={X} label={t('close')} color="textMuted" onPress={onClose} />
-      </HStack>
-      {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      ) : (
-        <VStack fills style={styles.content}>
-          {children}
-        </VStack>
-      )}
-      {footer ? <VStack style={styles.footer}>{footer}</VStack> : null}
+    <BottomModal label={title} onAndroidBack={isConfirming ? () => answerConfirmation(feedbackStore, false) : onClose}>
+      <BottomPanel onClose={onClose} isTall={!isScrollable} isHidden={isConfirming}>
+        <HStack justify="space-between" style={styles.header}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          <IconButton icon={X} label={t('close')} color="textMuted" onPress={onClose} />
+        </HStack>
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <VStack fills style={styles.content}>
+            {children}
+          </VStack>
+        )}
+        {footer ? <VStack style={styles.footer}>{footer}</VStack> : null}
+      </BottomPanel>
+      <FeedbackHost isInSheet />
     </BottomModal>
   );
 }

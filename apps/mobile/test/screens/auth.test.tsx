@@ -127,6 +127,19 @@ describe('lock', () => {
     expect(screen.getByTestId('privacy-cover')).toBeOnTheScreen();
   });
 
+  test('a confirmation behind the lock does not reach the sign-in screen', async () => {
+    const device = await launchAppAs(staff, '/more');
+    await press('Sign out');
+    changeDeviceSettings(device, { appState: 'background' });
+    server.clock.advanceMinutes(6);
+    changeDeviceSettings(device, { appState: 'active' });
+
+    await enterPin('0000'.repeat(5));
+
+    await screen.findByText('You were signed out');
+    expect(screen.queryByText('Sign out?')).toBeNull();
+  });
+
   test('the lock hides an open sheet', async () => {
     const device = await launchAppAs(staff, '/more');
     await press('Sign out');

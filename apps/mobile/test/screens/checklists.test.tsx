@@ -139,3 +139,13 @@ test('an owner copies a template to another site', async () => {
     (await fixture.owner.call(getSiteChecklistsEndpoint, { siteId: fixture.otherSite.id })).templates,
   ).toHaveLength(1);
 });
+
+test('a reading that is not a number is still in its field after a restart', async () => {
+  const { device } = await openRun([READING_ITEM]);
+  await fillField(READING_ITEM.label, '3..5');
+
+  await restartApp(device);
+  await press(/Opening checklist/);
+
+  expect(await screen.findByDisplayValue('3..5')).toBeOnTheScreen();
+});

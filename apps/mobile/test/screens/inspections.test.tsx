@@ -91,3 +91,16 @@ test('a manager creates a template', async () => {
 
   expect(await screen.findByRole('button', { name: 'Edit: Wash quality check' })).toBeOnTheScreen();
 });
+
+test('a photo taken while the app was killed returns to an item that has no details yet', async () => {
+  const device = await startInspectionOffline();
+  const photoUri = await device.camera.takePhoto();
+  device.camera.takePhoto = () => new Promise(() => {});
+  device.camera.getPendingPhoto = async () => photoUri;
+  await press(/^Add a note or photo/);
+  await press('Take photo');
+
+  await restartApp(device);
+
+  expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
+});

@@ -79,7 +79,7 @@ test('a sign-out with a pending punch names the count', async () => {
   expect(await screen.findByText(/^1 change hasn’t been sent/)).toBeOnTheScreen();
 });
 
-test('a refused write is listed with its reason until it is deleted', async () => {
+async function openRefusedClockIn() {
   const device = await launchAppAs(staff, '/', { isOnline: false });
   await press('Clock in');
   const { fetch } = device;
@@ -88,9 +88,23 @@ test('a refused write is listed with its reason until it is deleted', async () =
   changeDeviceSettings(device, { isOnline: true });
 
   await press('1 change wasn’t saved · Review');
+  return device;
+}
+
+test('a refused write is listed with its reason until it is deleted', async () => {
+  const device = await openRefusedClockIn();
+
   expect(await screen.findByText('Your role doesn’t allow this.')).toBeOnTheScreen();
   await press('Delete');
   await press('Delete');
 
   expect(listOutboxKeys(device)).toEqual([]);
+});
+
+test('deleting a refused punch warns that it is hours worked', async () => {
+  await openRefusedClockIn();
+
+  await press('Delete');
+
+  expect(screen.getByText(/only record of these hours worked/)).toBeOnTheScreen();
 });

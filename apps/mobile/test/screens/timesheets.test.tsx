@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  approveTimeEntryEndpoint,
   clockInEndpoint,
   clockOutEndpoint,
   getMemberTimesheetEndpoint,
@@ -195,4 +196,31 @@ test('the owner saves two-week periods with their first date', async () => {
     payPeriodWeekCount: 2,
     payPeriodFirstDate: '2026-07-06',
   });
+});
+
+test('a manager reopens an approved entry and merges punches into it', async () => {
+  await punchDay('2026-07-13', '09:00', '17:00');
+  const [{ id, version }] = (await getTimesheet('2026-07-13')).entries;
+  await manager.call(approveTimeEntryEndpoint, { entryId: id, version });
+  await punchDay('2026-07-13', '16:00', '18:00');
+  await launchAppAs(manager, `/timesheets/${staff.id}`);
+
+  await press('Reopen the entry and merge');
+  await fillField('Reason', 'Stayed late');
+  await press('Save entry');
+
+  expect(await screen.findByText('Entry saved')).toBeOnTheScreen();
+});
+
+test('closing the note sheet asks first, and Keep editing keeps the note', async () => {
+  await punchDay('2026-07-13', '09:00', '17:00');
+  await launchAppAs(manager, `/timesheets/${staff.id}`);
+  await press(/Mon, Jul 13/);
+  await press('Void entry');
+  await fillField('Reason', 'Day off');
+
+  await press('Close');
+  await press('Keep editing');
+
+  expect(screen.getByDisplayValue('Day off')).toBeOnTheScreen();
 });

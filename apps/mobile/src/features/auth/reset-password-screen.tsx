@@ -12,11 +12,11 @@ import {
   EmailField,
   FormField,
   FormScreen,
-  goBack,
   Introduction,
   PasswordField,
   TextButton,
   TextField,
+  useCloseScreen,
   useFeedback,
   useZodForm,
 } from '../../ui';
@@ -52,6 +52,7 @@ function NewPasswordForm({ email, onBack }: { email: string; onBack: () => void 
   const api = usePublicApi();
   const { language } = useLocale();
   const { showSuccess } = useFeedback();
+  const closeScreen = useCloseScreen();
   const form = useZodForm(resetPasswordEndpoint.input, { email, code: '', password: '' });
 
   async function resendCode(): Promise<void> {
@@ -67,8 +68,7 @@ function NewPasswordForm({ email, onBack }: { email: string; onBack: () => void 
       submitLabel={t('changePassword')}
       onSubmit={async (input) => {
         await api.call(resetPasswordEndpoint, input);
-        showSuccess(t('passwordChanged'));
-        goBack();
+        closeScreen(t('passwordChanged'));
       }}
     >
       <Introduction icon={MailCheck} message={t('codeSent', { email, minutes: RESET_CODE_LIFETIME_MINUTES })} />

@@ -4,12 +4,12 @@ import Ban from 'lucide-react-native/icons/ban';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
-import { useLocale, useStrings } from '../../i18n';
+import { getFirstName, useLocale, useStrings } from '../../i18n';
 import { Avatar, Icon, QueryList, Row, RowGroup, Screen, SwitchRow, Text, useFeedback, VStack } from '../../ui';
 import { useRoleName, useRuntime } from '../session';
 import { ChannelAvatar } from './channel-avatar';
 import { setChannelBlockedCommand, setChannelMutedCommand } from './commands';
-import { getChannelName, getFirstName } from './names';
+import { getChannelName } from './names';
 import { chatStrings } from './strings';
 import { useRouteChannel } from './use-channel';
 

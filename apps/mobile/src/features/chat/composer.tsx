@@ -82,7 +82,7 @@ export function Composer({ channel, onSent }: { channel: Channel; onSent: () => 
   const styles = useStyles();
   const { language } = useLocale();
   const { system } = useDevice();
-  const { outbox } = useRuntime();
+  const { outbox, uploads } = useRuntime();
   const { showError } = useFeedback();
   const [draft, setDraft] = useMessageDraft(channel.id);
   const sendTyping = useTypingSender(channel.id);
@@ -101,6 +101,7 @@ export function Composer({ channel, onSent }: { channel: Channel; onSent: () => 
   }
 
   function removePhoto(key: string): void {
+    uploads.discardPhoto(key);
     setDraft((current) => ({ ...current, photoKeys: current.photoKeys.filter((other) => other !== key) }));
   }
 

@@ -2,11 +2,10 @@ import Ban from 'lucide-react-native/icons/ban';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDevice } from '../../device/context';
-import { useFormat, useStrings } from '../../i18n';
+import { getFirstName, useFormat, useStrings } from '../../i18n';
 import { Avatar, createThemedStyles, HStack, Icon, RADIUS, SIZE, SPACING, Text, Touchable, VStack } from '../../ui';
 import { LinkedText } from './linked-text';
 import { MessagePhotos } from './message-photos';
-import { getFirstName } from './names';
 import { chatStrings } from './strings';
 import type { ThreadRow } from './thread-rows';
 

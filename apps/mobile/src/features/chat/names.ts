@@ -3,7 +3,3 @@ import { getSiteChannelName, type Channel, type Language } from '@car-wash/domai
 export function getChannelName({ kind, site, peer }: Channel, language: Language): string {
   return kind === 'direct' ? (peer?.name ?? '') : getSiteChannelName(kind, site?.name ?? '')[language];
 }
-
-export function getFirstName(name: string): string {
-  return name.split(' ')[0] ?? name;
-}

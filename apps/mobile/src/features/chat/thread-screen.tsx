@@ -8,7 +8,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { translateErrorCode, useLocale, useStrings } from '../../i18n';
+import { getFirstName, translateErrorCode, useLocale, useStrings } from '../../i18n';
 import {
   EmptyState,
   Notice,
@@ -23,7 +23,7 @@ import { useRoleName, useRuntime } from '../session';
 import { setChannelBlockedCommand } from './commands';
 import { Composer } from './composer';
 import { MessageList, type MessageListHandle } from './message-list';
-import { getChannelName, getFirstName } from './names';
+import { getChannelName } from './names';
 import { chatStrings } from './strings';
 import { ThreadSkeleton } from './thread-skeleton';
 import { useRouteChannel } from './use-channel';

@@ -19,7 +19,7 @@ export function ReadingItem({ typedTexts, ...props }: RunItemProps & { typedText
   const fieldStyles = useFieldStyles();
   const { language } = useLocale();
   const inputRef = useRef<TextInput>(null);
-  const [typedText, setTypedText] = useState<string | null>(null);
+  const [typedText, setTypedText] = useState(typedTexts.get(item.id) ?? null);
   const [isEditing, setIsEditing] = useState(false);
   const savedValue = answer?.value ?? null;
   const reading = readingTextSchema.safeParse(typedText ?? '');

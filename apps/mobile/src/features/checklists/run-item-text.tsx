@@ -7,7 +7,7 @@ import {
 } from '@car-wash/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { commonStrings, useFormat, useStrings } from '../../i18n';
+import { commonStrings, getFirstName, useFormat, useStrings } from '../../i18n';
 import { CheckMark, FieldError, SIZE, SPACING, Text, VStack } from '../../ui';
 import { checklistStrings } from './strings';
 import { useRangeFormatter } from './use-checklists';
@@ -32,7 +32,7 @@ export function RunItemText({ item, answer, isReadOnly, isSending, isHighlighted
 
   function getCaption(): string {
     if (answer && isDone) {
-      const [firstName] = answer.authorName.split(' ');
+      const firstName = getFirstName(answer.authorName);
       return `${firstName} · ${isSending ? tCommon('sending') : format.formatTime(answer.answeredAt)}`;
     }
     if (isReadOnly) return t('skipped');

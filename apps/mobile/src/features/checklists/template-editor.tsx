@@ -1,7 +1,7 @@
 import { ApiError, MAX_TEMPLATE_ITEMS } from '@car-wash/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useFormState, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { commonStrings, useStrings } from '../../i18n';
 import {
   Button,
@@ -14,7 +14,7 @@ import {
   Screen,
   Sheet,
   SubmitButton,
-  useFeedback,
+  useConfirmedClose,
   VStack,
   type BoundField,
   type QueryState,
@@ -103,19 +103,7 @@ export function ItemSheet<Values extends FieldValues, Item>({
 }: ItemSheetProps<Item> & { form: ZodForm<Values, Item>; children: ReactNode }): ReactElement {
   const t = useStrings(checklistStrings);
   const tCommon = useStrings(commonStrings);
-  const { confirm } = useFeedback();
-  const { isDirty } = useFormState({ control: form.control });
-
-  async function closeSheet(): Promise<void> {
-    const confirmation = {
-      title: tCommon('discardTitle'),
-      message: tCommon('discardMessage'),
-      confirmLabel: tCommon('discard'),
-      cancelLabel: tCommon('keepEditing'),
-      isDestructive: true,
-    };
-    if (!isDirty || (await confirm(confirmation))) onClose();
-  }
+  const closeSheet = useConfirmedClose(form, onClose);
 
   return (
     <Sheet

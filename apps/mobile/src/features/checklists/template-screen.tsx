@@ -21,7 +21,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { useDevice } from '../../device/context';
-import { commonStrings, useFormat, useLocale, useStrings } from '../../i18n';
+import { commonStrings, joinCaption, useFormat, useLocale, useStrings } from '../../i18n';
 import {
   ChoiceField,
   FormField,
@@ -31,6 +31,7 @@ import {
   RowGroup,
   SelectSheet,
   TextField,
+  useCloseScreen,
   useFeedback,
 } from '../../ui';
 import { RoleGuard, SiteField, useCurrentSite, useDraftForm, useRuntime, useSiteName } from '../session';
@@ -40,7 +41,6 @@ import { checklistStrings } from './strings';
 import { RestoredDraftNotice, TemplateItemsField, TemplateLoader } from './template-editor';
 import { ChecklistItemSheet } from './template-item-sheet';
 import { useRangeFormatter, useSiteChecklists } from './use-checklists';
-import { useCloseEditor } from './use-close-editor';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const AFFECTED_QUERIES = [
@@ -64,7 +64,7 @@ function TemplateActions({
   const { system } = useDevice();
   const { writeOnline } = useRuntime();
   const { confirm, showSuccess, showError } = useFeedback();
-  const closeEditor = useCloseEditor();
+  const closeScreen = useCloseScreen();
   const getSiteName = useSiteName();
   const otherSites = useCurrentSite().activeSites.filter(({ id }) => id !== template.siteId);
   const [isChoosingSite, setIsChoosingSite] = useState(false);
@@ -84,7 +84,7 @@ function TemplateActions({
     const confirmation = { title: t('archiveTitle'), message: t('archiveMessage'), confirmLabel: t('archive') };
     if (!(await confirm({ ...confirmation, icon: Archive, isDestructive: true }))) return;
     await writeOnline(archiveChecklistTemplateEndpoint, { templateId }, AFFECTED_QUERIES);
-    closeEditor(t('archived'));
+    closeScreen(t('archived'));
   }
 
   return (
@@ -128,7 +128,7 @@ function TemplateForm({ template }: { template: ChecklistTemplate | undefined })
   const { system } = useDevice();
   const { site } = useCurrentSite();
   const { writeOnline } = useRuntime();
-  const closeEditor = useCloseEditor();
+  const closeScreen = useCloseScreen();
   const [templateId] = useState(() => template?.id ?? system.generateUuid());
   const savedFields: ChecklistTemplateFields = template
     ? templateFormSchema.parse(template)
@@ -137,15 +137,13 @@ function TemplateForm({ template }: { template: ChecklistTemplate | undefined })
   const kind = useWatch({ control: form.control, name: 'kind' });
 
   function describeItem(item: ChecklistItem): string {
-    return [t(item.type), formatRange(item) || item.unit, !item.isRequired && tCommon('optional')]
-      .filter(Boolean)
-      .join(' · ');
+    return joinCaption(t(item.type), formatRange(item) || item.unit, !item.isRequired && tCommon('optional'));
   }
 
   async function saveTemplate(fields: ChecklistTemplateFields): Promise<void> {
     const endpoint = template ? updateChecklistTemplateEndpoint : createChecklistTemplateEndpoint;
     await writeOnline(endpoint, { templateId, ...fields }, AFFECTED_QUERIES);
-    closeEditor(tCommon('saved'));
+    closeScreen(tCommon('saved'));
   }
 
   return (

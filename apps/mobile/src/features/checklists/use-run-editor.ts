@@ -12,7 +12,7 @@ import { useDevice } from '../../device/context';
 import { useLocale, useStrings } from '../../i18n';
 import { goBack, useFeedback } from '../../ui';
 import { useMembership, useRuntime } from '../session';
-import { saveChecklistAnswerCommand, submitChecklistRunCommand } from './commands';
+import { getRunPartitionKey, saveChecklistAnswerCommand, submitChecklistRunCommand } from './commands';
 import type { ItemHighlight } from './item-frame';
 import { readingTextSchema } from './reading-item';
 import { checklistStrings } from './strings';
@@ -31,11 +31,13 @@ export function useRunEditor(run: ChecklistRun): RunEditor {
   const t = useStrings(checklistStrings);
   const { language } = useLocale();
   const { system, systemClock } = useDevice();
-  const { outbox } = useRuntime();
+  const { outbox, drafts } = useRuntime();
   const { member } = useMembership();
   const { showSuccess } = useFeedback();
   const [highlight, setHighlight] = useState<ItemHighlight | null>(null);
   const { templateId, date } = run;
+  const draftKey = `${getRunPartitionKey(run)}:invalid-readings`;
+  const isSubmitted = run.status === 'submitted';
 
   const saveAnswer = useCallback(
     (item: ChecklistItem, change: Partial<ChecklistAnswerChange>) => {
@@ -46,7 +48,7 @@ export function useRunEditor(run: ChecklistRun): RunEditor {
     [outbox, templateId, date],
   );
 
-  /** Saves the valid texts and returns the run with them applied. An invalid text stays in `texts`. */
+  /** Saves the valid texts and returns the run with them applied. An invalid text stays in `texts` and the draft. */
   function saveTypedReadings(texts: TypedTexts): ChecklistRun {
     let updatedRun = run;
     for (const item of run.items) {
@@ -57,9 +59,11 @@ export function useRunEditor(run: ChecklistRun): RunEditor {
       saveAnswer(item, change);
       updatedRun = applyChecklistAnswer(updatedRun, change, member, systemClock.getNow()).run;
     }
+    if (texts.size > 0 && !isSubmitted) drafts.set(draftKey, Object.fromEntries(texts));
+    else drafts.remove(draftKey);
     return updatedRun;
   }
-  const typedTexts = useTypedTexts(saveTypedReadings);
+  const typedTexts = useTypedTexts(saveTypedReadings, isSubmitted ? undefined : drafts.get(draftKey));
 
   function submitRun(): void {
     const missingItems = listMissingChecklistItems(saveTypedReadings(typedTexts));

@@ -5,9 +5,12 @@ import { useDevice } from '../../device/context';
 export type TypedTexts = Map<string, string>;
 
 /** A field saves its text on blur. `saveTexts` covers the exits without a blur: leaving the screen or the app. */
-export function useTypedTexts(saveTexts: (typedTexts: TypedTexts) => unknown): TypedTexts {
+export function useTypedTexts(
+  saveTexts: (typedTexts: TypedTexts) => unknown,
+  initialTexts?: Record<string, string>,
+): TypedTexts {
   const { appState } = useDevice();
-  const [typedTexts] = useState<TypedTexts>(() => new Map());
+  const [typedTexts] = useState<TypedTexts>(() => new Map(Object.entries(initialTexts ?? {})));
   const saveTypedTexts = useEffectEvent(() => void saveTexts(typedTexts));
 
   useEffect(() => {

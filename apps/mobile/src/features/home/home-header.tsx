@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStrings } from '../../i18n';
+import { getFirstName, useStrings } from '../../i18n';
 import { HStack, Icon, SIZE, SPACING, Text, Touchable, useNow } from '../../ui';
 import { NotificationBell } from '../notifications/notification-bell';
 import { sessionStrings, SwitchSiteSheet, useCurrentSite, useMembership } from '../session';
@@ -40,7 +40,7 @@ export function HomeHeader(): ReactElement {
           {canSwitchSite && <Icon icon={ChevronDown} size={16} color="textMuted" />}
         </HStack>
         <Text variant="title" numberOfLines={2}>
-          {t(partOfDay, { name: member.name.split(' ')[0] ?? '' })}
+          {t(partOfDay, { name: getFirstName(member.name) })}
         </Text>
       </Touchable>
       <NotificationBell />

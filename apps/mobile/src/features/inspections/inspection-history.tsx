@@ -2,7 +2,7 @@ import { listInspectionsEndpoint, type InspectionSummary } from '@car-wash/domai
 import { router } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useFormat, useStrings } from '../../i18n';
+import { joinCaption, useFormat, useStrings } from '../../i18n';
 import {
   Card,
   EmptyState,
@@ -72,7 +72,7 @@ function HistoryRow({ inspection }: { inspection: InspectionSummary }): ReactEle
   return (
     <Row
       title={title}
-      caption={[day, inspectorName, failCount > 0 && t('failCount', { count: failCount })].filter(Boolean).join(' · ')}
+      caption={joinCaption(day, inspectorName, failCount > 0 && t('failCount', { count: failCount }))}
       trailing={<Pill tone={getScoreTone(score)} label={score === null ? t('noScore') : `${score}%`} />}
       onPress={() => router.push(`/inspections/${id}`)}
     >

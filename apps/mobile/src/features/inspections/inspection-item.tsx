@@ -7,11 +7,13 @@ import {
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { useStrings } from '../../i18n';
 import { FieldError, HStack, IconButton, SPACING, Text, TextField, VStack } from '../../ui';
 import { isDeepEqual, ItemFrame, type ItemHighlight } from '../checklists/item-frame';
 import type { TypedTexts } from '../checklists/use-typed-texts';
 import { PhotoField } from '../photos';
+import { useRuntime } from '../session';
 import { OutcomeButtons } from './outcomes';
 import { inspectionStrings } from './strings';
 import { TaskButton, type InspectionIdentity } from './task-button';
@@ -40,6 +42,12 @@ export const InspectionItemCard = memo(function InspectionItemCard(props: Inspec
   const t = useStrings(inspectionStrings);
   const [typedNote, setTypedNote] = useState<string | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
+  const captureId = `inspection:${inspection.id}:${item.id}`;
+  // Only a mounted `PhotoField` receives a photo that is recovered after a restart.
+  const hasRecoveredPhoto = useStore(useRuntime().uploads.store, ({ photos }) =>
+    Object.values(photos).some(({ unclaimedTarget }) => unclaimedTarget?.captureId === captureId),
+  );
+  if (hasRecoveredPhoto && !isExpanded) setIsExpanded(true);
   const values = { ...getResultValues(result), note: typedNote ?? result.note };
   const showsDetails = isExpanded || result.outcome === 'fail' || values.note !== '' || result.photos.length > 0;
 
@@ -93,7 +101,7 @@ export const InspectionItemCard = memo(function InspectionItemCard(props: Inspec
               label={t('photos')}
               isOptional
               entity="inspection"
-              captureId={`inspection:${inspection.id}:${item.id}`}
+              captureId={captureId}
               value={values.photoKeys}
               savedPhotos={result.photos}
               onChange={(photoKeys) => saveResult({ photoKeys })}

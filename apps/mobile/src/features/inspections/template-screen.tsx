@@ -14,7 +14,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import { useState, type ReactElement } from 'react';
 import { useDevice } from '../../device/context';
 import { commonStrings, useStrings } from '../../i18n';
-import { FormField, FormScreen, Row, RowGroup, TextField, useFeedback, useZodForm } from '../../ui';
+import { FormField, FormScreen, Row, RowGroup, TextField, useCloseScreen, useFeedback, useZodForm } from '../../ui';
 import { checklistStrings } from '../checklists/strings';
 import {
   ItemSheet,
@@ -23,7 +23,6 @@ import {
   TemplateLoader,
   type ItemSheetProps,
 } from '../checklists/template-editor';
-import { useCloseEditor } from '../checklists/use-close-editor';
 import { RoleGuard, useDraftForm, useRuntime } from '../session';
 import { inspectionStrings } from './strings';
 import { useSiteInspections } from './use-inspections';
@@ -56,7 +55,7 @@ function TemplateForm({ template }: { template: InspectionTemplate | undefined }
   const { system } = useDevice();
   const { writeOnline } = useRuntime();
   const { confirm } = useFeedback();
-  const closeEditor = useCloseEditor();
+  const closeScreen = useCloseScreen();
   const [templateId] = useState(() => template?.id ?? system.generateUuid());
   const savedFields = { title: template?.title ?? '', items: template?.items ?? [] };
   const form = useDraftForm(
@@ -68,7 +67,7 @@ function TemplateForm({ template }: { template: InspectionTemplate | undefined }
   async function saveTemplate(fields: InspectionTemplateFields): Promise<void> {
     const endpoint = template ? updateInspectionTemplateEndpoint : createInspectionTemplateEndpoint;
     await writeOnline(endpoint, { templateId, ...fields }, [getSiteInspectionsEndpoint]);
-    closeEditor(tCommon('saved'));
+    closeScreen(tCommon('saved'));
   }
 
   async function archiveTemplate(): Promise<void> {
@@ -79,7 +78,7 @@ function TemplateForm({ template }: { template: InspectionTemplate | undefined }
     };
     if (!(await confirm({ ...confirmation, icon: Archive, isDestructive: true }))) return;
     await writeOnline(archiveInspectionTemplateEndpoint, { templateId }, [getSiteInspectionsEndpoint]);
-    closeEditor(tChecklists('archived'));
+    closeScreen(tChecklists('archived'));
   }
 
   return (

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import Delete from 'lucide-react-native/icons/delete';
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../../device/context';
 import { useStrings } from '../../i18n';
@@ -53,6 +53,11 @@ export function PinPad({
   const { system } = useDevice();
   const isCompact = useWindowDimensions().height < COMPACT_SCREEN_HEIGHT;
   const keyStyle = [styles.key, isCompact && styles.compactKey];
+
+  // `aria-live` exists only on Android.
+  useEffect(() => {
+    if (isError && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [isError, message]);
 
   function appendDigit(digit: string): void {
     system.playHaptic('selection');

@@ -4,7 +4,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { commonStrings, translateErrorCode, useFormat, useLocale, useStrings } from '../../i18n';
+import { commonStrings, joinCaption, translateErrorCode, useFormat, useLocale, useStrings } from '../../i18n';
 import { getCommandDefinition, type Command } from '../../sync/command';
 import {
   Button,
@@ -21,6 +21,7 @@ import {
   VStack,
 } from '../../ui';
 import { useRuntime } from '../session';
+import { TIME_CLOCK_PARTITION_KEY } from '../time-clock/commands';
 import { outboxStrings } from './strings';
 
 function CommandRow({ command }: { command: Command }): ReactElement {
@@ -33,18 +34,17 @@ function CommandRow({ command }: { command: Command }): ReactElement {
   const { id, failure, photoKeys, occurredAt, commandName } = command;
   const { title, content } = getCommandDefinition(registry, commandName).describe(command, language);
   const photoCount = photoKeys.length > 0 && t('photoCount', { count: photoKeys.length });
-  const caption = [format.formatDayAndTime(occurredAt), photoCount].filter(Boolean).join(' · ');
+  const caption = joinCaption(format.formatDayAndTime(occurredAt), photoCount);
 
   async function dismissCommand(): Promise<void> {
-    if (
-      await confirm({
-        title: t('dismissTitle'),
-        message: t('dismissMessage'),
-        confirmLabel: t('dismiss'),
-        isDestructive: true,
-      })
-    )
-      outbox.dismiss(id);
+    const isPunch = command.partitionKey === TIME_CLOCK_PARTITION_KEY;
+    const isConfirmed = await confirm({
+      title: t(isPunch ? 'dismissPunchTitle' : 'dismissTitle'),
+      message: t(isPunch ? 'dismissPunchMessage' : 'dismissMessage'),
+      confirmLabel: t('dismiss'),
+      isDestructive: true,
+    });
+    if (isConfirmed) outbox.dismiss(id);
   }
 
   if (!failure)

@@ -12,6 +12,9 @@ export const outboxStrings = defineStrings(
     dismiss: 'Delete',
     dismissTitle: 'Delete this change?',
     dismissMessage: 'It was never saved, and it will be removed from this phone.',
+    dismissPunchTitle: 'Delete this punch?',
+    dismissPunchMessage:
+      'This is the only record of these hours worked. Show it to your manager first, or they may not be paid.',
     photoCount_one: '{{count}} photo',
     photoCount_other: '{{count}} photos',
   },
@@ -25,6 +28,9 @@ export const outboxStrings = defineStrings(
     dismiss: 'Eliminar',
     dismissTitle: '¿Eliminar este cambio?',
     dismissMessage: 'Nunca se guardó y se quitará de este teléfono.',
+    dismissPunchTitle: '¿Eliminar este registro?',
+    dismissPunchMessage:
+      'Es el único registro de estas horas trabajadas. Muéstraselo antes a tu gerente, o podrían no pagarse.',
     photoCount_one: '{{count}} foto',
     photoCount_other: '{{count}} fotos',
   },

@@ -10,11 +10,3 @@ export function formatScheduledHours(minutes: number): string {
 export function formatShiftDay(shift: LocalShiftTimes, format: Formatter): string {
   return `${format.formatDay(shift.date)} · ${formatShiftHours(shift)}`;
 }
-
-export function getFirstName({ name }: { name: string }): string {
-  return name.split(' ')[0] ?? name;
-}
-
-export function joinCaption(...parts: (string | false | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}

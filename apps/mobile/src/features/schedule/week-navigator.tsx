@@ -9,10 +9,10 @@ import {
 } from '@car-wash/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFormat, useStrings } from '../../i18n';
+import { joinCaption, useFormat, useStrings } from '../../i18n';
 import { PeriodNavigator } from '../../ui';
 import { useMembership } from '../session';
-import { formatScheduledHours, joinCaption } from './schedule-format';
+import { formatScheduledHours } from './schedule-format';
 import { scheduleStrings } from './strings';
 
 /** Returns the route's `date` parameter, or today when it is absent or malformed. */

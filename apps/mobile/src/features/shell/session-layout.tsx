@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { cancelFeedbackActions, useFeedbackStore } from '../../ui';
 import { LockGate } from '../lock/lock-gate';
 import { CurrentSiteContext, RuntimeContext, SessionProvider, useFeatures, useSessionManager } from '../session';
 import { NoSiteScreen } from './no-site-screen';
@@ -17,7 +18,16 @@ function SessionNavigator(): ReactElement {
 }
 
 export function SessionLayout(): ReactNode {
-  const runtime = useStore(useSessionManager().store, (state) => state.runtime);
+  const { store } = useSessionManager();
+  const feedbackStore = useFeedbackStore();
+  const runtime = useStore(store, (state) => state.runtime);
+
+  // A confirmation or an Undo that was waiting behind the lock must not reach the next person at the sign-in screen.
+  useEffect(
+    () => store.subscribe((state) => state.runtime !== runtime && cancelFeedbackActions(feedbackStore)),
+    [store, runtime, feedbackStore],
+  );
+
   if (!runtime) return null;
   return (
     <RuntimeContext key={runtime.memberId} value={runtime}>

@@ -43,6 +43,8 @@ export function TabLayout(): ReactElement {
           backgroundColor: colors.surface,
           borderTopColor: colors.border,
         },
+        // The bar's height is fixed, so a scaled label would be clipped.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontFamily: FONTS.semibold, fontSize: 11, lineHeight: 15 },
         tabBarBadgeStyle: {
           backgroundColor: colors.primary,

@@ -70,7 +70,7 @@ export const taskStrings = defineStrings(
     overdueStatus: 'Vencida',
     cancelled: 'Cancelada',
     mine: 'Mías',
-    everyone: 'Todo {{site}}',
+    everyone: 'Todos en {{site}}',
     todayEmpty: 'No hay nada para hoy',
     todayTasksEmpty: 'No hay tareas para hoy',
     upcomingEmpty: 'No hay tareas próximas',

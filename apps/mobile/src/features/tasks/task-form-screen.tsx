@@ -22,9 +22,7 @@ import {
   FormScreen,
   goBack,
   HStack,
-  QueryContent,
   RowGroup,
-  Screen,
   SwitchRow,
   TextField,
   TimeField,
@@ -32,6 +30,7 @@ import {
   useZodForm,
   VStack,
 } from '../../ui';
+import { QueryGate } from '../../ui/query-gate';
 import {
   MemberField,
   RoleGuard,
@@ -170,13 +169,9 @@ export function EditTaskScreen(): ReactElement {
   const query = useTask(useLocalSearchParams<{ taskId: string }>().taskId);
   return (
     <RoleGuard minimumRole="manager">
-      {query.data ? (
-        <TaskForm task={query.data} />
-      ) : (
-        <Screen title={t('editTask')}>
-          <QueryContent query={query}>{() => null}</QueryContent>
-        </Screen>
-      )}
+      <QueryGate query={query} title={t('editTask')}>
+        {(task) => <TaskForm task={task} />}
+      </QueryGate>
     </RoleGuard>
   );
 }

@@ -4,7 +4,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFormat, useStrings } from '../../i18n';
+import { joinCaption, useFormat, useStrings } from '../../i18n';
 import { Avatar, CheckMark, HStack, Icon, SendingPill, SIZE, SPACING, Text, Touchable, VStack } from '../../ui';
 import { PhotoThumbnail } from '../photos';
 import { useCurrentSite, useRuntime, useSiteName } from '../session';
@@ -26,16 +26,14 @@ function useTaskCaption({ task, now, showsAssignee }: TaskRowProps): string {
   const { site } = useCurrentSite();
   const instant = task.closedAt ?? task.dueAt;
   const isToday = format.getDate(instant) === format.getToday();
-  return [
+  return joinCaption(
     showsAssignee && task.assignee.name,
     task.status === 'cancelled' && t('cancelled'),
     isTaskOverdue(task, now) && t('overdueStatus'),
     isToday ? format.formatTime(instant) : format.formatDayAndTime(instant),
     task.status === 'open' && task.requiresPhoto && t('photoNeeded'),
     task.siteId !== site.id && getSiteName(task.siteId),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 export function TaskRow(props: TaskRowProps): ReactElement {

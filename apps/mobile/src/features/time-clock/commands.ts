@@ -69,15 +69,21 @@ export const endBreakCommand = defineOutboxCommand(endBreakEndpoint, {
     ),
 });
 
-export const clockOutCommand = defineOutboxCommand(clockOutEndpoint, {
-  ...punchOptions,
-  describe: (_command, language) => ({ title: timeClockStrings.translate(language, 'clockOut') }),
-  getUpdates: (defineUpdate) =>
-    defineEntryUpdates(defineUpdate, (entries, { input, occurredAt }, membership) =>
-      updateItem(
-        entries,
-        input.entryId,
-        (entry) => applyClockOut(entry, input, occurredAt, getGeofence(membership, entry.siteId)).entry,
+export const clockOutCommand = defineOutboxCommand<typeof clockOutEndpoint, { leftAtText: string } | undefined>(
+  clockOutEndpoint,
+  {
+    ...punchOptions,
+    describe: ({ metadata }, language) => ({
+      title: timeClockStrings.translate(language, 'clockOut'),
+      content: metadata?.leftAtText,
+    }),
+    getUpdates: (defineUpdate) =>
+      defineEntryUpdates(defineUpdate, (entries, { input, occurredAt }, membership) =>
+        updateItem(
+          entries,
+          input.entryId,
+          (entry) => applyClockOut(entry, input, occurredAt, getGeofence(membership, entry.siteId)).entry,
+        ),
       ),
-    ),
-});
+  },
+);

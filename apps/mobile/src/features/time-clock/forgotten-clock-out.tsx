@@ -53,7 +53,11 @@ function LeftAtSheet({ entry, onClose }: { entry: TimeEntry; onClose: () => void
 
   function saveClockOut(leftAt: string): void {
     onClose();
-    outbox.enqueue(clockOutCommand, { entryId: entry.id, siteId: entry.siteId, location: null, leftAt });
+    outbox.enqueue(
+      clockOutCommand,
+      { entryId: entry.id, siteId: entry.siteId, location: null, leftAt },
+      { metadata: { leftAtText: `${format.formatDate(format.getDate(leftAt))} · ${format.formatTime(leftAt)}` } },
+    );
     showSuccess(t('clock_out'));
   }
 

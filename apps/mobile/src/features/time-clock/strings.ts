@@ -56,7 +56,6 @@ export const timeClockStrings = defineStrings(
     totalWorked: 'Total worked',
     breakLength: '{{duration}} break',
     now: 'now',
-    noHours: 'No hours this week',
   },
   {
     title: 'Reloj',
@@ -82,18 +81,18 @@ export const timeClockStrings = defineStrings(
     break: 'Descanso · {{duration}}',
     noPunches: 'Aún no has marcado hoy',
     noPunchesDetail: 'Marca tu entrada al empezar.',
-    onSite: 'En el sitio',
+    onSite: 'En sucursal',
     locating: 'Ubicando',
     awayAtClockIn: 'Entrada a {{distance}}',
     locationNote: 'La ubicación solo se lee al marcar entrada o salida',
-    off_site: 'Fuera del sitio',
-    offSiteBy: 'Fuera del sitio · {{distance}}',
+    off_site: 'Fuera de sucursal',
+    offSiteBy: 'Fuera de sucursal · {{distance}}',
     no_location: 'Sin ubicación',
     forgotten_clock_out: 'Olvidó marcar salida',
     clock_skew: 'Hora del teléfono incorrecta',
     over_16_hours: 'Más de 16 h',
     approved: 'Aprobado',
-    locationTitle: 'Confirma que estás en el sitio',
+    locationTitle: 'Confirma que estás en la sucursal',
     locationMessage:
       'Tu entrada ya está marcada. Tu ubicación solo se lee al marcar entrada o salida, nunca mientras trabajas. Sin ella, tu gerente revisa el registro.',
     allowLocation: 'Permitir ubicación',
@@ -112,7 +111,6 @@ export const timeClockStrings = defineStrings(
     totalWorked: 'Total trabajado',
     breakLength: '{{duration}} de descanso',
     now: 'ahora',
-    noHours: 'No hay horas esta semana',
   },
 );
 

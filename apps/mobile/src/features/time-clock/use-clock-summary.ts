@@ -7,8 +7,8 @@ import {
   MINUTES_PER_HOUR,
   type Shift,
 } from '@car-wash/domain';
-import { useFormat, useStrings } from '../../i18n';
-import { formatScheduledHours, joinCaption } from '../schedule/schedule-format';
+import { joinCaption, useFormat, useStrings } from '../../i18n';
+import { formatScheduledHours } from '../schedule/schedule-format';
 import { shiftStrings } from '../schedule/shifts/strings';
 import { useCurrentSite, useSiteName } from '../session';
 import { timeClockStrings } from './strings';

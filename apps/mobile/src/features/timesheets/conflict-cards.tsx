@@ -78,14 +78,15 @@ interface ConflictCardProps {
   timesheet: MemberTimesheet;
   /** Opens the entry form with the punches: for the entry `entryId`, or for a new entry. */
   onOpenForm: (entryId?: string) => void;
-  onDismiss: () => void;
+  /** Runs when the manager chooses an action, before its first request. */
+  onResolve: () => void;
 }
 
 export function ConflictCard({
   group,
   timesheet: { member, entries },
   onOpenForm,
-  onDismiss,
+  onResolve,
 }: ConflictCardProps): ReactElement {
   const t = useStrings(timesheetStrings);
   const isOnline = useIsOnline();
@@ -95,12 +96,18 @@ export function ConflictCard({
   const relatedEntry = entries.find((entry) => isEntryOfPunchGroup(entry, group));
 
   async function mergeIntoEntry({ id, version, status }: TimesheetEntry): Promise<void> {
+    onResolve();
     if (status === 'approved') await writeOnline(reopenTimeEntryEndpoint, { entryId: id, version }, TIMESHEET_QUERIES);
     onOpenForm(id);
   }
 
+  function addEntry(): void {
+    onResolve();
+    onOpenForm();
+  }
+
   async function dismissPunches(note: string): Promise<void> {
-    onDismiss();
+    onResolve();
     const conflictIds = group.punches.map(({ id }) => id);
     await writeOnline(dismissPunchConflictsEndpoint, { memberId: member.id, conflictIds, note }, TIMESHEET_QUERIES);
     showSuccess(t('punchesDismissed'));
@@ -140,7 +147,7 @@ export function ConflictCard({
             variant={relatedEntry ? 'neutral' : 'secondary'}
             label={t('addPunches')}
             isDisabled={!isOnline}
-            onPress={() => onOpenForm()}
+            onPress={addEntry}
           />
         </HStack>
       </VStack>

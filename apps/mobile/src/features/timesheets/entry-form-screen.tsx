@@ -24,6 +24,7 @@ import {
   QueryContent,
   Screen,
   SelectField,
+  useCurrentScreenCheck,
   useFeedback,
   useZodForm,
 } from '../../ui';
@@ -83,6 +84,7 @@ function EntryForm(props: EntryFormProps): ReactElement {
   const { system, systemClock } = useDevice();
   const { writeOnline } = useRuntime();
   const { showSuccess } = useFeedback();
+  const isCurrentScreen = useCurrentScreenCheck();
   const [entryId] = useState(() => entry?.id ?? system.generateUuid());
   const originalValues = punchGroup ? mergePunchGroup(punchGroup, entry) : entry;
   const form = useZodForm(
@@ -97,6 +99,7 @@ function EntryForm(props: EntryFormProps): ReactElement {
     else await writeOnline(createTimeEntryEndpoint, { ...input, memberId: member.id }, TIMESHEET_QUERIES);
     showSuccess(t('entrySaved'));
 
+    if (!isCurrentScreen()) return;
     if (isInPayPeriod(period, values.clockIn)) return goBack();
     const params = { memberId: member.id, date: format.getDate(values.clockIn) };
     router.dismissTo({ pathname: '/timesheets/[memberId]', params });

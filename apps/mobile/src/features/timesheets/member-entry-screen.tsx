@@ -12,7 +12,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useIsOnline } from '../../device/context';
 import { commonStrings, useFormat, useStrings } from '../../i18n';
-import { Button, goBack, HStack, QueryContent, Screen, Skeleton, useFeedback } from '../../ui';
+import { Button, HStack, QueryContent, Screen, Skeleton, useCloseScreen, useFeedback } from '../../ui';
 import { RoleGuard, useRuntime } from '../session';
 import { OfflineReviewNotice } from './bulk-approval-button';
 import { EntryDetails } from './entry-details';
@@ -27,12 +27,12 @@ function EntryButtons({ entry, onEdit }: { entry: TimesheetEntry; onEdit: () => 
   const isOnline = useIsOnline();
   const { writeOnline } = useRuntime();
   const { showSuccess } = useFeedback();
+  const closeScreen = useCloseScreen();
   const entryVersion = { entryId: entry.id, version: entry.version };
 
   async function approveEntry(): Promise<void> {
     await writeOnline(approveTimeEntryEndpoint, entryVersion, TIMESHEET_QUERIES);
-    showSuccess(t('approvedEntries', { count: 1 }));
-    goBack();
+    closeScreen(t('approvedEntries', { count: 1 }));
   }
 
   async function reopenEntry(): Promise<void> {

@@ -35,8 +35,12 @@ function MemberTimesheetContent(): ReactElement {
   }
 
   function openForm(target: { entryId?: string; conflictEntryId?: string } = {}): void {
-    pinPeriod();
     router.push({ pathname: '/timesheets/[memberId]/edit', params: { ...periodParams, ...target } });
+  }
+
+  function addEntry(): void {
+    pinPeriod();
+    openForm();
   }
 
   function renderConflicts(loadedTimesheet: MemberTimesheet): ReactNode {
@@ -47,13 +51,12 @@ function MemberTimesheetContent(): ReactElement {
         group={group}
         timesheet={loadedTimesheet}
         onOpenForm={(entryId) => openForm({ entryId, conflictEntryId: group.firstPunch.entryId })}
-        onDismiss={pinPeriod}
+        onResolve={pinPeriod}
       />
     ));
   }
 
-  const addAction =
-    isReviewer && timesheet ? { label: t('addEntry'), icon: Plus, onPress: () => openForm() } : undefined;
+  const addAction = isReviewer && timesheet ? { label: t('addEntry'), icon: Plus, onPress: addEntry } : undefined;
   const approvableEntries =
     timesheet?.entries.filter((entry) =>
       isBulkApprovable(entry, { conflicts: timesheet.conflicts, now, timezone: timesheet.period.timezone }),

@@ -1,10 +1,18 @@
 import { timesheetNoteSchema } from '@car-wash/domain';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { useStrings } from '../../i18n';
-import { FormField, Sheet, SubmitButton, Text, TextField, useZodForm, type BoundField } from '../../ui';
+import { getFirstName, useStrings } from '../../i18n';
+import {
+  FormField,
+  Sheet,
+  SubmitButton,
+  Text,
+  TextField,
+  useConfirmedClose,
+  useZodForm,
+  type BoundField,
+} from '../../ui';
 import { timesheetStrings } from './strings';
-import { getFirstName } from './timesheet';
 
 const noteFormSchema = z.object({ note: timesheetNoteSchema });
 
@@ -27,6 +35,7 @@ interface NoteSheetProps {
 /** Confirms an action that removes hours, and asks for its required note. */
 export function NoteSheet({ title, message, memberName, onSubmit, onClose }: NoteSheetProps): ReactElement {
   const form = useZodForm(noteFormSchema, { note: '' });
+  const closeSheet = useConfirmedClose(form, onClose);
 
   async function submitNote({ note }: { note: string }): Promise<void> {
     await onSubmit(note);
@@ -36,7 +45,7 @@ export function NoteSheet({ title, message, memberName, onSubmit, onClose }: Not
   return (
     <Sheet
       title={title}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={<SubmitButton form={form} submitLabel={title} onSubmit={submitNote} />}
     >
       <Text color="textMuted">{message}</Text>

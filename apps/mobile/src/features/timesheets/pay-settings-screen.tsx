@@ -22,13 +22,12 @@ import {
   Field,
   FormField,
   FormScreen,
-  goBack,
   Notice,
   QueryContent,
   RowGroup,
   Screen,
   TextField,
-  useFeedback,
+  useCloseScreen,
   useZodForm,
 } from '../../ui';
 import { RoleGuard, useEndpointQuery, useMembership, useRuntime } from '../session';
@@ -46,7 +45,7 @@ function PaySettingsForm({ settings }: { settings: EndpointResponse<typeof getPa
   const tCommon = useStrings(commonStrings);
   const format = useFormat();
   const { writeOnline } = useRuntime();
-  const { showSuccess } = useFeedback();
+  const closeScreen = useCloseScreen();
   const { payPeriodStartDay } = useMembership().workspace;
   const today = format.getToday();
   const getTwoWeekPeriod = (payPeriodFirstDate: string): { startDate: string; endDate: string } =>
@@ -64,8 +63,7 @@ function PaySettingsForm({ settings }: { settings: EndpointResponse<typeof getPa
 
   async function saveSettings(values: PaySettings): Promise<void> {
     await writeOnline(updatePaySettingsEndpoint, values, [getPaySettingsEndpoint, ...TIMESHEET_QUERIES]);
-    showSuccess(t('settingsSaved'));
-    goBack();
+    closeScreen(t('settingsSaved'));
   }
 
   return (

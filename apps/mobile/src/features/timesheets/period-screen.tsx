@@ -7,12 +7,12 @@ import {
 } from '@car-wash/domain';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { Avatar, EmptyState, Pill, QueryList, Row, Screen, Skeleton, Text } from '../../ui';
-import { RoleGuard, sessionStrings, SwitchSiteSheet, useCurrentSite, useEndpointQuery } from '../session';
+import { RoleGuard, useCurrentSite, useEndpointQuery } from '../session';
+import { useSiteSwitcher } from '../session/use-site-switcher';
 import { timeClockStrings } from '../time-clock/strings';
 import { BulkApprovalButton } from './bulk-approval-button';
 import { FlagPill } from './entry-pills';
@@ -77,10 +77,9 @@ function TeamPayCard({ period, timesheets }: { period: PayPeriod; timesheets: Ti
 function PeriodContent(): ReactElement {
   const t = useStrings(timesheetStrings);
   const tPayroll = useStrings(payrollStrings);
-  const tSession = useStrings(sessionStrings);
-  const { site, activeSites } = useCurrentSite();
+  const { site } = useCurrentSite();
   const [date, setDate] = useState(useFormat().getToday);
-  const [isSwitchingSite, setIsSwitchingSite] = useState(false);
+  const siteSwitcher = useSiteSwitcher();
   const query = useEndpointQuery(listTimesheetsEndpoint, { siteId: site.id, date });
   const approvableEntries = query.data?.timesheets.flatMap((summary) => summary.approvableEntries) ?? [];
 
@@ -90,11 +89,7 @@ function PeriodContent(): ReactElement {
       title={t('title')}
       subtitle={site.name}
       actions={[
-        activeSites.length > 1 && {
-          label: tSession('switchSite'),
-          icon: MapPin,
-          onPress: () => setIsSwitchingSite(true),
-        },
+        siteSwitcher.action,
         {
           label: tPayroll('exportTitle'),
           icon: Share,
@@ -112,7 +107,7 @@ function PeriodContent(): ReactElement {
         skeleton={<Skeleton hasSummary />}
         empty={<EmptyState icon={CalendarClock} title={t('noHours')} />}
       />
-      {isSwitchingSite && <SwitchSiteSheet onClose={() => setIsSwitchingSite(false)} />}
+      {siteSwitcher.sheet}
     </Screen>
   );
 }

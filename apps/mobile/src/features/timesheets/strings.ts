@@ -127,7 +127,7 @@ export const timesheetStrings = defineStrings(
     breakTimes: 'Descanso {{times}}',
     paid: 'Pagado',
     unpaid: 'Sin pago',
-    distanceFromSite: 'A {{distance}} del sitio',
+    distanceFromSite: 'A {{distance}} de la sucursal',
     approve: 'Aprobar',
     reviewNeedsConnection: 'Para revisar horas necesitas conexión.',
     punchesApplied: 'Este horario incluye los registros sin contar. Al guardar se resuelve el conflicto.',

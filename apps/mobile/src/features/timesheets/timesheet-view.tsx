@@ -14,7 +14,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useFormat, useStrings } from '../../i18n';
+import { getFirstName, useFormat, useStrings } from '../../i18n';
 import { EmptyState, Pill, Row, RowGroup, SendingPill, Text, useNow, type Action } from '../../ui';
 import { timeClockStrings } from '../time-clock/strings';
 import { DismissedPunchesCard } from './conflict-cards';
@@ -22,7 +22,7 @@ import { FlagPill, StatusPill } from './entry-pills';
 import { DailyHoursChart, OvertimePill, PayCard } from './pay-card';
 import { PeriodTimezone } from './pay-period';
 import { timesheetStrings } from './strings';
-import { getFirstName, type Timesheet } from './timesheet';
+import { type Timesheet } from './timesheet';
 import { useFormatTimeSpan } from './use-format-time-span';
 
 interface EntryRowProps {

@@ -29,7 +29,3 @@ export const TIMESHEET_QUERIES = [
 export function formatMilliseconds(milliseconds: number): string {
   return formatDuration(milliseconds / MILLISECONDS_PER_MINUTE);
 }
-
-export function getFirstName(name: string): string {
-  return name.split(' ')[0] ?? name;
-}

@@ -22,7 +22,7 @@ export const approvalStrings = defineStrings(
     all: 'Ver {{count}}',
     swaps: 'Cambios y turnos libres',
     timeOff: 'Días libres',
-    timesheets: 'Horas trabajadas',
+    timesheets: 'Hojas de horas',
     timesheetCount_one: '{{count}} persona por revisar',
     timesheetCount_other: '{{count}} personas por revisar',
     entryCount_one: '{{count}} registro por aprobar',

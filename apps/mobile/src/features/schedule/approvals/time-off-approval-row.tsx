@@ -1,9 +1,8 @@
 import type { TimeOffDetail } from '@car-wash/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
+import { getFirstName, joinCaption, useFormat, useStrings } from '../../../i18n';
 import { Avatar, Pill, Row } from '../../../ui';
-import { getFirstName, joinCaption } from '../schedule-format';
 import { timeOffStrings } from '../time-off/strings';
 import { useIsNarrowScreen } from '../use-is-narrow-screen';
 
@@ -17,7 +16,7 @@ export function TimeOffApprovalRow({ request }: { request: TimeOffDetail }): Rea
   return (
     <Row
       leading={<Avatar member={request.member} />}
-      title={joinCaption(t(request.type), getFirstName(request.member))}
+      title={joinCaption(t(request.type), getFirstName(request.member.name))}
       caption={format.formatDateRange(request)}
       trailing={isNarrow ? undefined : overlapPill}
       onPress={() => router.push(`/time-off/${request.id}`)}

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useStrings } from '../../../i18n';
+import { getFirstName, useStrings } from '../../../i18n';
 import { Avatar, Pill, RowGroup, Section, SPACING, Text, VStack } from '../../../ui';
-import { getFirstName } from '../schedule-format';
 import { attendanceStrings } from './strings';
 import { ATTENDANCE_TONES, useSiteAttendance } from './use-attendance';
 
@@ -30,7 +29,7 @@ export function AttendanceSection(): ReactNode {
             <VStack key={member.id} accessible gap="xs" align="center" style={styles.member}>
               <Avatar member={member} size={AVATAR_SIZE} />
               <Text variant="label" numberOfLines={1}>
-                {getFirstName(member)}
+                {getFirstName(member.name)}
               </Text>
               <Pill tone={ATTENDANCE_TONES[status]} label={t(status)} />
             </VStack>

@@ -16,10 +16,10 @@ export const attendanceStrings = defineStrings(
     empty: 'Nobody is on the clock or due in',
   },
   {
-    title: 'En el sitio ahora',
+    title: 'En la sucursal ahora',
     presentCount: '{{presentCount}} de {{dueCount}}',
     clocked_in: 'Aquí',
-    on_break: 'Pausa',
+    on_break: 'Descanso',
     late: 'Tarde',
     expected: 'Pronto',
     clocked_in_since: 'Entrada: {{time}}',

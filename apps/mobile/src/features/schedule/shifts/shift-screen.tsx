@@ -12,7 +12,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
+import { joinCaption, useFormat, useStrings } from '../../../i18n';
 import {
   Avatar,
   Card,
@@ -30,7 +30,7 @@ import {
 } from '../../../ui';
 import { useIsManager, useMembership, useSiteName } from '../../session';
 import { DecisionButtons, type Decision } from '../decision-buttons';
-import { formatScheduledHours, joinCaption } from '../schedule-format';
+import { formatScheduledHours } from '../schedule-format';
 import { scheduleStrings } from '../strings';
 import { swapStrings } from '../swaps/strings';
 import { SwapSummaryRow } from '../swaps/swap-row';

@@ -12,7 +12,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDevice } from '../../../device/context';
-import { useFormat, useStrings } from '../../../i18n';
+import { joinCaption, useFormat, useStrings } from '../../../i18n';
 import {
   Avatar,
   ChoiceRow,
@@ -20,19 +20,18 @@ import {
   Field,
   FormField,
   FormScreen,
-  goBack,
   Notice,
   QueryContent,
   RowGroup,
   Screen,
   SelectField,
-  useFeedback,
+  useCloseScreen,
   useNow,
   useZodForm,
   type BoundField,
 } from '../../../ui';
 import { useEndpointQuery, useMembership, useRoleName, useRuntime, useSiteMembers, useSiteName } from '../../session';
-import { formatShiftDay, joinCaption } from '../schedule-format';
+import { formatShiftDay } from '../schedule-format';
 import { SCHEDULE_QUERIES } from '../schedule-queries';
 import { useShift } from '../shifts/use-shift';
 import { swapStrings } from './strings';
@@ -86,7 +85,7 @@ function SwapForm({ shifts, firstShift }: { shifts: Shift[]; firstShift: Shift }
   const format = useFormat();
   const getSiteName = useSiteName();
   const { writeOnline } = useRuntime();
-  const { showSuccess } = useFeedback();
+  const closeScreen = useCloseScreen();
   const [swapRequestId] = useState(useDevice().system.generateUuid);
   const form = useZodForm(formSchema, { shiftId: firstShift.id, recipientId: null });
   const shiftId = useWatch({ control: form.control, name: 'shiftId' });
@@ -110,8 +109,7 @@ function SwapForm({ shifts, firstShift }: { shifts: Shift[]; firstShift: Shift }
       submitLabel={t('send')}
       onSubmit={async (values) => {
         await writeOnline(requestSwapEndpoint, { ...values, swapRequestId }, SCHEDULE_QUERIES);
-        showSuccess(t('sent'));
-        goBack();
+        closeScreen(t('sent'));
       }}
     >
       <SelectField label={t('shift')} options={shiftOptions} value={shiftId} onChange={selectShift} />

@@ -1,11 +1,11 @@
 import { getSwapStatus, type ShiftWarning, type SwapRequest, type SwapStatus } from '@car-wash/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
+import { getFirstName, useFormat, useStrings } from '../../../i18n';
 import { Avatar, Pill, Row, type RowProps, type Tone } from '../../../ui';
 import { useMembership, useSiteName } from '../../session';
 import { DecisionRow } from '../decision-row';
-import { formatShiftDay, getFirstName } from '../schedule-format';
+import { formatShiftDay } from '../schedule-format';
 import { scheduleStrings } from '../strings';
 import { swapStrings } from './strings';
 import { useSwapDecisions } from './use-swap-decisions';
@@ -32,8 +32,8 @@ function useSwapRowContent({ request, now }: SwapRowProps): Pick<RowProps, 'titl
   const { offerer, recipient } = request;
   const requester = offerer ?? recipient;
   const names = {
-    offerer: offerer ? getFirstName(offerer) : '',
-    recipient: recipient ? getFirstName(recipient) : t('anyoneInTitle'),
+    offerer: offerer ? getFirstName(offerer.name) : '',
+    recipient: recipient ? getFirstName(recipient.name) : t('anyoneInTitle'),
   };
 
   function getTitle(): string {
@@ -53,7 +53,7 @@ function useSwapRowContent({ request, now }: SwapRowProps): Pick<RowProps, 'titl
 function SwapStatusPill({ request, now }: SwapRowProps): ReactElement {
   const t = useStrings(swapStrings);
   const status = getSwapStatus(request, now);
-  const name = request.recipient ? getFirstName(request.recipient) : '';
+  const name = request.recipient ? getFirstName(request.recipient.name) : '';
   const isOfferedToAnyone = status === 'pending_peer' && !request.recipient;
   return <Pill tone={STATUS_TONES[status]} label={isOfferedToAnyone ? t('waitingForAnyone') : t(status, { name })} />;
 }

@@ -15,21 +15,20 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDevice } from '../../../device/context';
-import { useStrings } from '../../../i18n';
+import { joinCaption, useStrings } from '../../../i18n';
 import {
   DateField,
   ErrorState,
   FormField,
   FormScreen,
-  goBack,
   Notice,
   QueryContent,
   Screen,
+  useCloseScreen,
   useFeedback,
   useZodForm,
 } from '../../../ui';
 import { RoleGuard, useCurrentSite, useEndpointQuery, useRuntime, useSiteName } from '../../session';
-import { joinCaption } from '../schedule-format';
 import { SCHEDULE_QUERIES } from '../schedule-queries';
 import { scheduleStrings } from '../strings';
 import { useRouteDate, useWorkweek } from '../week-navigator';
@@ -60,7 +59,8 @@ function ShiftForm({ savedShift, ...props }: ShiftEditorProps & { savedShift: Sh
   const getSiteName = useSiteName();
   const { system } = useDevice();
   const { writeOnline } = useRuntime();
-  const { confirm, showSuccess } = useFeedback();
+  const { confirm } = useFeedback();
+  const closeScreen = useCloseScreen();
   const { schedule, target } = props;
   const { siteId } = target;
   const isPublished = savedShift?.isPublished === true;
@@ -77,8 +77,7 @@ function ShiftForm({ savedShift, ...props }: ShiftEditorProps & { savedShift: Sh
   async function saveShift(fields: ShiftFields): Promise<void> {
     if (savedShift) await writeOnline(updateShiftEndpoint, { ...fields, shiftId }, SCHEDULE_QUERIES);
     else await writeOnline(createShiftEndpoint, { ...fields, shiftId, siteId }, SCHEDULE_QUERIES);
-    showSuccess(t(isPublished ? 'shiftSaved' : 'draftSaved'));
-    goBack();
+    closeScreen(t(isPublished ? 'shiftSaved' : 'draftSaved'));
   }
 
   async function removeShift(): Promise<void> {
@@ -94,9 +93,8 @@ function ShiftForm({ savedShift, ...props }: ShiftEditorProps & { savedShift: Sh
     )
       return;
     await writeOnline(deleteShiftEndpoint, { shiftId }, SCHEDULE_QUERIES);
-    showSuccess(t('shiftRemoved'));
     isSafeToLeaveRef.current = true;
-    goBack();
+    closeScreen(t('shiftRemoved'));
   }
 
   return (

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useFormat, useStrings } from '../../../i18n';
+import { joinCaption, useFormat, useStrings } from '../../../i18n';
 import {
   Avatar,
   createThemedStyles,
@@ -18,7 +18,7 @@ import {
   useRefreshControl,
   VStack,
 } from '../../../ui';
-import { formatScheduledHours, joinCaption } from '../schedule-format';
+import { formatScheduledHours } from '../schedule-format';
 import { scheduleStrings } from '../strings';
 import { GRID_FONT_SCALE, GridCellView } from './grid-cell';
 import type { GridRow } from './grid-rows';

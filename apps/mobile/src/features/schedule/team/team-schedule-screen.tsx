@@ -1,18 +1,11 @@
 import { getTeamScheduleEndpoint, listDates } from '@car-wash/domain';
 import Copy from 'lucide-react-native/icons/copy';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useStrings } from '../../../i18n';
 import { Notice, QueryContent, RefreshErrorNotice, Screen, ScrollContent, Skeleton } from '../../../ui';
-import {
-  RoleGuard,
-  sessionStrings,
-  SwitchSiteSheet,
-  useCurrentSite,
-  useEndpointQuery,
-  useMembership,
-} from '../../session';
+import { RoleGuard, useCurrentSite, useEndpointQuery, useMembership } from '../../session';
+import { useSiteSwitcher } from '../../session/use-site-switcher';
 import { DecisionButtons, type Decision } from '../decision-buttons';
 import { scheduleStrings } from '../strings';
 import { useRouteDate, useWorkweek, WeekNavigator } from '../week-navigator';
@@ -25,10 +18,9 @@ import { useWeekActions } from './use-week-actions';
 function TeamSchedule(): ReactElement {
   const t = useStrings(teamScheduleStrings);
   const tSchedule = useStrings(scheduleStrings);
-  const tSession = useStrings(sessionStrings);
   const { payPeriodStartDay } = useMembership().workspace;
-  const { site, activeSites } = useCurrentSite();
-  const [isSwitchingSite, setIsSwitchingSite] = useState(false);
+  const { site } = useCurrentSite();
+  const siteSwitcher = useSiteSwitcher();
   const date = useRouteDate();
   const week = useWorkweek(date);
   const { startDate, endDate } = week;
@@ -57,14 +49,7 @@ function TeamSchedule(): ReactElement {
       isScrollable={false}
       title={tSchedule('teamSchedule')}
       subtitle={site.name}
-      actions={[
-        activeSites.length > 1 && {
-          label: tSession('switchSite'),
-          icon: MapPin,
-          onPress: () => setIsSwitchingSite(true),
-        },
-        { label: t('copyWeek'), icon: Copy, onPress: copyPreviousWeek },
-      ]}
+      actions={[siteSwitcher.action, { label: t('copyWeek'), icon: Copy, onPress: copyPreviousWeek }]}
       toolbar={
         <>
           <WeekNavigator week={week} shifts={schedule?.shifts} />
@@ -90,7 +75,7 @@ function TeamSchedule(): ReactElement {
           </QueryContent>
         </ScrollContent>
       )}
-      {isSwitchingSite && <SwitchSiteSheet onClose={() => setIsSwitchingSite(false)} />}
+      {siteSwitcher.sheet}
     </Screen>
   );
 }

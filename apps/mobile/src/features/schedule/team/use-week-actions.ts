@@ -1,10 +1,9 @@
 import { copyPreviousWeekEndpoint, publishShiftsEndpoint, type DateRange } from '@car-wash/domain';
 import Copy from 'lucide-react-native/icons/copy';
 import Send from 'lucide-react-native/icons/send';
-import { useFormat, useStrings } from '../../../i18n';
+import { joinCaption, useFormat, useStrings } from '../../../i18n';
 import { useFeedback } from '../../../ui';
 import { useRuntime } from '../../session';
-import { joinCaption } from '../schedule-format';
 import { SCHEDULE_QUERIES } from '../schedule-queries';
 import type { GridShift } from './grid-rows';
 import { teamScheduleStrings } from './strings';

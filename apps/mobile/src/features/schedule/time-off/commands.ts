@@ -6,9 +6,9 @@ import {
   withdrawTimeOffEndpoint,
   type TimeOffRequest,
 } from '@car-wash/domain';
+import { joinCaption } from '../../../i18n';
 import { defineOutboxCommand } from '../../../sync/command';
 import { prependItem, updateItem } from '../../../sync/list-updates';
-import { joinCaption } from '../schedule-format';
 import { timeOffStrings } from './strings';
 
 /** One partition, because a new request can depend on the withdrawal of an overlapping one. */

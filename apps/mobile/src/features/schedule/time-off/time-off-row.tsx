@@ -1,9 +1,8 @@
 import { getDaysBetween, type TimeOffRequest } from '@car-wash/domain';
 import type { ReactElement } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
+import { joinCaption, useFormat, useStrings } from '../../../i18n';
 import { Pill, Row, SendingPill, type PressHandler } from '../../../ui';
 import { useCommands } from '../../session';
-import { joinCaption } from '../schedule-format';
 import { requestTimeOffCommand, withdrawTimeOffCommand } from './commands';
 import { timeOffStrings } from './strings';
 import { TIME_OFF_ICONS, TIME_OFF_TONES } from './time-off-appearance';

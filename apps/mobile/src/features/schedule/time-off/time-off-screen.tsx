@@ -11,7 +11,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
-import { useFormat, useStrings } from '../../../i18n';
+import { joinCaption, useFormat, useStrings } from '../../../i18n';
 import {
   Avatar,
   Button,
@@ -29,7 +29,6 @@ import {
 } from '../../../ui';
 import { useEndpointQuery, useIsManager, useMembership, useRuntime, useSiteName } from '../../session';
 import { DecisionButtons } from '../decision-buttons';
-import { joinCaption } from '../schedule-format';
 import { scheduleStrings } from '../strings';
 import { openShiftEditor } from '../team/open-shift-editor';
 import { withdrawTimeOffCommand } from './commands';
@@ -134,7 +133,7 @@ export function TimeOffScreen(): ReactElement {
   const { member } = useMembership();
   const options = { isEnabled: !useIsTimeOffSending(timeOffId), fallbackData: useListedTimeOff(timeOffId) };
   const query = useEndpointQuery(getTimeOffEndpoint, { timeOffId }, options);
-  const decisions = useTimeOffDecisions(query.data, goBack);
+  const decisions = useTimeOffDecisions(query.data);
   const isOwn = query.data?.member.id === member.id;
   const canWithdraw = isOwn && query.data?.status === 'pending';
 

@@ -6,7 +6,7 @@ import {
   type TimeOffDetail,
 } from '@car-wash/domain';
 import { useStrings } from '../../../i18n';
-import { useFeedback } from '../../../ui';
+import { useCloseScreen, useFeedback } from '../../../ui';
 import { useMembership, useRuntime } from '../../session';
 import type { Decision } from '../decision-buttons';
 import { SCHEDULE_QUERIES } from '../schedule-queries';
@@ -19,13 +19,14 @@ const DECISION_ENDPOINTS = {
   revoke: revokeTimeOffEndpoint,
 };
 
-/** Returns a manager's buttons for a request. `onDecided` runs after a decision is stored. */
-export function useTimeOffDecisions(request: TimeOffDetail | undefined, onDecided: () => void): Decision[] {
+/** Returns a manager's buttons for a request. A stored decision closes the screen. */
+export function useTimeOffDecisions(request: TimeOffDetail | undefined): Decision[] {
   const t = useStrings(timeOffStrings);
   const tSchedule = useStrings(scheduleStrings);
   const { member } = useMembership();
   const { writeOnline } = useRuntime();
-  const { confirm, showSuccess } = useFeedback();
+  const { confirm } = useFeedback();
+  const closeScreen = useCloseScreen();
   if (!request || !canApproveFor(member, request.member.id)) return [];
 
   const createDecision = (action: keyof typeof DECISION_ENDPOINTS, label: string): Decision => ({
@@ -43,8 +44,7 @@ export function useTimeOffDecisions(request: TimeOffDetail | undefined, onDecide
         }));
       if (!isConfirmed) return;
       await writeOnline(DECISION_ENDPOINTS[action], { timeOffId: request.id }, SCHEDULE_QUERIES);
-      showSuccess(t(`${action}Done`));
-      onDecided();
+      closeScreen(t(`${action}Done`));
     },
   });
 
