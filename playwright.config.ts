@@ -28,5 +28,6 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots', fullyParallel: true },
+    { name: 'timing', testDir: 'e2e/timing', timeout: 300_000 },
   ],
 });

@@ -9,6 +9,7 @@ import { handleError, handleUnknownRoute } from './http/error-handler';
 import { registerHealthRoute } from './http/health';
 import { registerEndpoint } from './http/register-endpoint';
 import { startSupervisedWorker, type SupervisedWorker } from './jobs/recovery';
+import { RequestLogController } from './logger';
 import { createEventBus } from './realtime/event-bus';
 
 const MAX_BODY_BYTES = 1024 * 1024;
@@ -29,6 +30,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   };
   const app = fastify({
     loggerInstance: dependencies.logger as FastifyBaseLogger,
+    logController: new RequestLogController(),
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: dependencies.config.trustedProxies,
     frameworkErrors: handleError,

@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 import { pino, type DestinationStream, type Logger } from 'pino';
 
 // A query string can hold a media signature or a search term, so only the path is logged.
@@ -13,4 +13,19 @@ function serializeError(error: Error & { code?: string }): object {
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {
   return pino({ level, serializers: { req: serializeRequest, err: serializeError } }, destination);
+}
+
+/** Logs one line per request, at its end, where Fastify logs two. */
+export class RequestLogController extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(error: Error | null | undefined, request: FastifyRequest, reply: FastifyReply): void {
+    const fields = {
+      req: request,
+      statusCode: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+      err: error ?? undefined,
+    };
+    request.log[error ? 'error' : 'info'](fields, 'Request completed');
+  }
 }

@@ -10,6 +10,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { createWorkspaceFixture, deactivateTestMember, TEST_PASSWORD } from '../../../server/test/support/factories';
 import { startSuiteServer, TEST_NOW } from '../../../server/test/support/suite-server';
 import { clockInCommand, clockOutCommand, startBreakCommand } from '../../src/features/time-clock/commands';
+import { MAX_CACHED_QUERY_COUNT } from '../../src/sync/cache-persistence';
 import { classifyError } from '../../src/sync/classify-error';
 import { createSyncPhone, waitUntil } from '../support/sync-harness';
 import { getSignedIn } from '../support/test-device';
@@ -137,6 +138,16 @@ describe('cache', () => {
     phone.launch();
 
     expect(getCached(getTimeClockEndpoint)).toEqual({ entries: [], conflicts: [] });
+  });
+
+  test('the persisted cache keeps at most MAX_CACHED_QUERY_COUNT queries', () => {
+    const { queryClient } = phone.getRuntime().cache;
+
+    for (let index = 0; index < 3 * MAX_CACHED_QUERY_COUNT; index++)
+      queryClient.setQueryData(['getTask', { index }], {});
+
+    const cacheKeys = phone.device.keyValueStore.getAllKeys().filter((key) => key.startsWith('cache:'));
+    expect(cacheKeys.length).toBeLessThanOrEqual(MAX_CACHED_QUERY_COUNT);
   });
 
   test('losing a site drops the cached queries', async () => {

@@ -12,10 +12,9 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, TIMESTAMPTZ, INT8 } = pg.types.builtins;
-  const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ);
   const typeParsers = new pg.TypeOverrides();
   typeParsers.setTypeParser(DATE, (text) => text);
-  typeParsers.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  typeParsers.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
   typeParsers.setTypeParser(INT8, Number);
   return typeParsers;
 }

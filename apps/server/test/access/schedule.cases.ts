@@ -72,7 +72,7 @@ async function createApprovals(fixture) {
 async function createAttendance(fixture) {
   await fixture.coworker.call(clockInEndpoint, { entryId: randomUUID(), siteId: fixture.site.id, location: null });
   await createPublishedShift(fixture, { date: '2026-07-14' });
-  return {};
+  return { siteId: fixture.site.id };
 }
 
 const buildAvailabilityInput = () => ({ windows: [{ weekday: 1, startTime: '07:00', endTime: '15:00' }] });
@@ -118,5 +118,5 @@ export const accessCases = [
   defineAccessCase(setAvailabilityEndpoint, 'caller', arrangeAs('staff', buildAvailabilityInput)),
 
   defineAccessCase(listApprovalsEndpoint, 'caller', arrangeAs('manager', createApprovals)),
-  defineAccessCase(listAttendanceEndpoint, 'caller', arrangeAs('manager', createAttendance)),
+  defineAccessCase(listAttendanceEndpoint, 'site', arrangeAs('manager', createAttendance)),
 ];

@@ -40,9 +40,9 @@ async function runJobAt(...times) {
 }
 
 describe('attendance', () => {
-  async function listAttendanceAt(time, caller = manager) {
+  async function listAttendanceAt(time, site = fixture.site) {
     server.clock.setNow(getShiftDayInstant(time));
-    return (await caller.call(listAttendanceEndpoint, {})).attendance;
+    return (await fixture.owner.call(listAttendanceEndpoint, { siteId: site.id })).attendance;
   }
 
   test('expects a member whose shift has started', async () => {
@@ -84,7 +84,7 @@ describe('attendance', () => {
   test('omits other sites', async () => {
     await punchAt('07:00', clockInEndpoint);
 
-    expect(await listAttendanceAt('07:20', fixture.otherSiteManager)).toEqual([]);
+    expect(await listAttendanceAt('07:20', fixture.otherSite)).toEqual([]);
   });
 });
 

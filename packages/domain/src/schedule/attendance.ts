@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineQuery } from '../api';
-import { emptyInputSchema, idSchema, instantSchema } from '../input';
+import { idSchema, instantSchema } from '../input';
 import { getMinutesBetween } from '../time';
 import { memberSummarySchema } from '../workspace';
 
@@ -8,7 +8,6 @@ export const LATE_GRACE_MINUTES = 5;
 
 const attendanceSchema = z.object({
   member: memberSummarySchema,
-  siteId: idSchema,
   state: z.enum(['clocked_in', 'on_break', 'expected']),
   /** The clock-in, the start of the break, or the start of the shift, depending on `state`. */
   since: instantSchema,
@@ -17,11 +16,11 @@ export type Attendance = z.infer<typeof attendanceSchema>;
 
 export const listAttendanceEndpoint = defineQuery({
   name: 'listAttendance',
-  summary: 'Lists who is clocked in at the caller’s sites, and who has a current or imminent shift with no clock-in.',
-  path: '/v1/attendance',
+  summary: 'Lists who is clocked in at a site, and who has a current or imminent shift with no clock-in.',
+  path: '/v1/sites/:siteId/attendance',
   access: 'manager',
   isHomeSection: true,
-  input: emptyInputSchema,
+  input: z.object({ siteId: idSchema }),
   response: z.object({ attendance: z.array(attendanceSchema) }),
 });
 

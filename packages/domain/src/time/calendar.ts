@@ -1,4 +1,5 @@
 import { dayjs } from './dayjs';
+import { getEpochMilliseconds, getWallClock } from './timezone';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 export const DAYS_PER_WEEK = 7;
@@ -24,17 +25,17 @@ export function isValidTimezone(timezone: string): boolean {
 }
 
 export function getLocalDate(instant: string, timezone: string): string {
-  return dayjs(instant).tz(timezone).format(DATE_FORMAT);
+  return getWallClock(instant, timezone).format(DATE_FORMAT);
 }
 
 /** Returns the wall-clock time as `HH:mm`. */
 export function getLocalTime(instant: string, timezone: string): string {
-  return dayjs(instant).tz(timezone).format('HH:mm');
+  return getWallClock(instant, timezone).format('HH:mm');
 }
 
 /** A repeated wall-clock time resolves to its first occurrence; a skipped one moves forward. */
 export function convertLocalTimeToInstant(date: string, time: string, timezone: string): string {
-  return dayjs.tz(`${date} ${time}`, timezone).toISOString();
+  return new Date(getEpochMilliseconds(`${date} ${time}`, timezone)).toISOString();
 }
 
 export function addDays(date: string, dayCount: number): string {

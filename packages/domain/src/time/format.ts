@@ -1,6 +1,7 @@
 import type { DateRange } from './calendar';
 import { dayjs } from './dayjs';
 import { MINUTES_PER_HOUR } from './instant';
+import { getWallClock } from './timezone';
 
 type FormatLanguage = 'en' | 'es';
 
@@ -48,13 +49,13 @@ export function formatLocalTime(time: string): string {
 }
 
 export function formatTime(instant: string, timezone: string): string {
-  return dayjs(instant).tz(timezone).format('h:mm A');
+  return getWallClock(instant, timezone).format('h:mm A');
 }
 
 /** Formats a range as `7:00 AM – 3:00 PM`, or `11:00 – 11:30 AM` within one half of a day. */
 export function formatTimeRange(startInstant: string, endInstant: string, timezone: string): string {
-  const start = dayjs(startInstant).tz(timezone);
-  const end = dayjs(endInstant).tz(timezone);
+  const start = getWallClock(startInstant, timezone);
+  const end = getWallClock(endInstant, timezone);
   const isSameHalfDay = start.format('YYYYMMDDA') === end.format('YYYYMMDDA');
   return `${start.format(isSameHalfDay ? 'h:mm' : 'h:mm A')} – ${end.format('h:mm A')}`;
 }

@@ -8,6 +8,7 @@ import {
   formatStopwatch,
   formatTimeRange,
   getInstantRange,
+  getLocalTime,
   getMinutesBetween,
   getWeekday,
   getWorkweek,
@@ -24,6 +25,14 @@ test.each([
   ['a skipped time, moved forward', '2026-03-08', '02:30', '2026-03-08T08:30:00.000Z'],
 ])('convertLocalTimeToInstant converts %s', (_name, date, time, expectedInstant) => {
   expect(convertLocalTimeToInstant(date, time, CHICAGO)).toBe(expectedInstant);
+});
+
+test.each([
+  ['2026-11-01T06:59:59.999Z', CHICAGO, '01:59'],
+  ['2026-11-01T07:00:00.000Z', CHICAGO, '01:00'],
+  ['2026-11-01T07:00:00.000Z', 'Asia/Kathmandu', '12:45'],
+])('getLocalTime(%s, %s) is %s', (instant, timezone, expectedTime) => {
+  expect(getLocalTime(instant, timezone)).toBe(expectedTime);
 });
 
 test('getWorkweek uses the local date of the instant', () => {

@@ -2,6 +2,7 @@ import { addMinutes, findOpenBreak, getLocalDate, type Attendance, type Break } 
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { RequestContext } from '../../context';
 import type { DB } from '../../database/generated';
+import { assertSiteAccess } from '../workspace/access';
 import { createMemberSummary } from '../workspace/members';
 import { IS_STAFFED_SHIFT, matchShiftsOverlapping } from './shift-queries';
 
@@ -31,30 +32,29 @@ export function matchAwaitedShifts({ now, workspace }: RequestContext): RawBuild
       where member_id = shifts.member_id and status = 'approved' and end_date >= ${today} and start_date <= ${today}))`;
 }
 
-async function listClockedInMembers(context: RequestContext): Promise<Attendance[]> {
+async function listClockedInMembers(context: RequestContext, siteId: string): Promise<Attendance[]> {
   const rows = await selectOpenEntries(context)
-    .select(['members.id', 'name', 'photoKey', 'siteId', 'clockIn', 'clockOut', sql<Break[]>`breaks`.as('breaks')])
+    .select(['members.id', 'name', 'photoKey', 'clockIn', 'clockOut', sql<Break[]>`breaks`.as('breaks')])
+    .where('siteId', '=', siteId)
     .orderBy('clockIn')
     .execute();
   return rows.map((row) => {
     const openBreak = findOpenBreak(row);
     return {
       member: createMemberSummary(context, row),
-      siteId: row.siteId,
       state: openBreak ? 'on_break' : 'clocked_in',
       since: openBreak?.start ?? row.clockIn,
     };
   });
 }
 
-async function listExpectedMembers(context: RequestContext): Promise<Attendance[]> {
-  const { now, workspace } = context;
+async function listExpectedMembers(context: RequestContext, siteId: string): Promise<Attendance[]> {
+  const { now } = context;
   const rows = await context.database
     .selectFrom('shifts')
     .innerJoin('members', 'members.id', 'shifts.memberId')
-    .select(['members.id', 'name', 'photoKey', 'siteId', 'startsAt'])
-    .where('shifts.workspaceId', '=', workspace.id)
-    .where('siteId', '=', sql<string>`any(${context.member.siteIds})`)
+    .select(['members.id', 'name', 'photoKey', 'startsAt'])
+    .where('siteId', '=', siteId)
     .where('isPublished', '=', true)
     .where(matchShiftsOverlapping({ start: now, end: addMinutes(now, LOOKAHEAD_MINUTES) }))
     .where(matchAwaitedShifts(context))
@@ -65,12 +65,12 @@ async function listExpectedMembers(context: RequestContext): Promise<Attendance[
     .filter((row, index) => rows.findIndex(({ id }) => id === row.id) === index)
     .map((row) => ({
       member: createMemberSummary(context, row),
-      siteId: row.siteId,
       state: 'expected',
       since: row.startsAt,
     }));
 }
 
-export async function listAttendance(context: RequestContext): Promise<Attendance[]> {
-  return (await Promise.all([listClockedInMembers(context), listExpectedMembers(context)])).flat();
+export async function listAttendance(context: RequestContext, siteId: string): Promise<Attendance[]> {
+  assertSiteAccess(context, siteId);
+  return (await Promise.all([listClockedInMembers(context, siteId), listExpectedMembers(context, siteId)])).flat();
 }

@@ -100,7 +100,9 @@ const managerHomeRoutes = [
     ]);
     return { swapRequests, timeOffRequests };
   }),
-  createRoute(listAttendanceEndpoint, async (context) => ({ attendance: await listAttendance(context) })),
+  createRoute(listAttendanceEndpoint, async (context, { siteId }) => ({
+    attendance: await listAttendance(context, siteId),
+  })),
 ];
 
 export const scheduleFeature: ServerFeature = {

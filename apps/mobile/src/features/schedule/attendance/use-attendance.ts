@@ -17,12 +17,11 @@ export function useSiteAttendance(): QueryState<SiteAttendance[]> {
   const now = useNow();
   const isManager = useIsManager();
   const { site } = useCurrentSite();
-  const query = useEndpointQuery(listAttendanceEndpoint, {}, { isEnabled: isManager });
+  const query = useEndpointQuery(listAttendanceEndpoint, { siteId: site.id }, { isEnabled: isManager });
   if (!isManager || !query.data) return { ...query, data: undefined };
 
   const statuses = Object.keys(ATTENDANCE_TONES);
   const data = query.data.attendance
-    .filter(({ siteId }) => siteId === site.id)
     .map((attendance) => ({ ...attendance, id: attendance.member.id, status: getAttendanceStatus(attendance, now) }))
     .sort((first, second) => statuses.indexOf(first.status) - statuses.indexOf(second.status));
   return { ...query, data };
