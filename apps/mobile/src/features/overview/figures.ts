@@ -43,6 +43,17 @@ export function useSiteFigures(site: SiteOverview): Record<OverviewFigureName, F
     return { value: String(openCount), detail: t(openCount > 0 ? 'open' : 'noneOpen') };
   }
 
+  function describeAttendance(): Pick<Figure, 'value' | 'detail' | 'fraction'> {
+    const { clockedInCount, scheduledCount } = attendance;
+    // "5 of 4" and "0 of 0" would read as errors.
+    const isFraction = scheduledCount > 0 && clockedInCount <= scheduledCount;
+    return {
+      value: isFraction ? formatFraction(clockedInCount, scheduledCount) : String(clockedInCount),
+      detail: t('scheduled', { count: scheduledCount }),
+      fraction: clockedInCount / Math.max(scheduledCount, 1),
+    };
+  }
+
   function describeChecklists(): Pick<Figure, 'value' | 'detail' | 'fraction'> {
     const { runCount, submittedCount } = checklists;
     if (runCount === 0) return { value: NO_VALUE, detail: t('noneToday'), fraction: 0 };
@@ -56,13 +67,7 @@ export function useSiteFigures(site: SiteOverview): Record<OverviewFigureName, F
   return {
     attendance: {
       icon: Users,
-      // "5 of 4" would read as an error.
-      value:
-        attendance.clockedInCount > attendance.scheduledCount
-          ? String(attendance.clockedInCount)
-          : formatFraction(attendance.clockedInCount, attendance.scheduledCount),
-      detail: t('scheduled', { count: attendance.scheduledCount }),
-      fraction: attendance.clockedInCount / Math.max(attendance.scheduledCount, 1),
+      ...describeAttendance(),
       href: '/attendance',
       needsSiteSelection: true,
     },

@@ -34,7 +34,7 @@ export const overviewStrings = defineStrings(
     noneOpen: 'None open',
     thisWeek: 'This week',
     noneYet: 'None yet',
-    noneAssigned: 'None assigned',
+    noneAssigned: 'Unassigned',
     lateMembers: '{{count}} late',
     urgentWorkOrders_one: '{{count}} urgent',
     urgentWorkOrders_other: '{{count}} urgent',

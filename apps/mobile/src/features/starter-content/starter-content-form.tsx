@@ -99,7 +99,6 @@ export function StarterContentForm(props: StarterContentFormProps): ReactElement
         onChange={setBusinessType}
       />
       <ChoiceField label={t('language')} choices={LANGUAGE_CHOICES} value={language} onChange={setLanguage} />
-      <Notice tone="primary" icon={Info} message={t('editableNote')} />
       <QueryContent query={query}>
         {({ items }) =>
           categories.map((sectionCategory) => (
@@ -113,6 +112,7 @@ export function StarterContentForm(props: StarterContentFormProps): ReactElement
           ))
         }
       </QueryContent>
+      {!isLoading && <Notice tone="primary" icon={Info} message={t('editableNote')} />}
     </Screen>
   );
 }

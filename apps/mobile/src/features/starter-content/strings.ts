@@ -4,7 +4,7 @@ export const starterStrings = defineStrings(
   'starter-content',
   {
     title: 'Starter content',
-    stepDetail: 'Ready-made checklists, courses and more',
+    stepDetail: 'Ready-made checklists and more, yours to edit',
     offer: 'Use starter content',
     businessType: 'Kind of business',
     express_tunnel: 'Express tunnel',
@@ -31,7 +31,7 @@ export const starterStrings = defineStrings(
   },
   {
     title: 'Contenido inicial',
-    stepDetail: 'Listas, cursos y más, listos para usar',
+    stepDetail: 'Listas, cursos y más, que puedes editar',
     offer: 'Usar contenido inicial',
     businessType: 'Tipo de negocio',
     express_tunnel: 'Túnel exprés',
