@@ -32,11 +32,14 @@ export function countScheduledMembers(
   context: RequestContext,
 ): Promise<Omit<FigureRow<'attendance'>, 'clockedInCount'>[]> {
   const { now } = context;
-  const isLate = sql`starts_at < ${addMinutes(now, -LATE_GRACE_MINUTES)} and ${matchAwaitedShifts(context)}`;
+  const clockedInMemberIds = sql`(
+    select member_id from time_entries where status = 'open' and workspace_id = ${context.workspace.id})`;
+  // The hashed `not in` is redundant, but it spares most shifts the index lookup of `matchAwaitedShifts`.
+  const isLate = sql`starts_at < ${addMinutes(now, -LATE_GRACE_MINUTES)}
+    and member_id not in ${clockedInMemberIds} and ${matchAwaitedShifts(context)}`;
   return context.database
     .selectFrom('shifts')
     .select(['siteId', ROW_COUNT.as('scheduledCount'), countRowsWhere(isLate).as('lateCount')])
-    .where('workspaceId', '=', context.workspace.id)
     .where(matchCallerSiteId(context))
     .where('isPublished', '=', true)
     .where(matchShiftsOverlapping({ start: now, end: now }))
