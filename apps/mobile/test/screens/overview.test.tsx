@@ -1,5 +1,6 @@
 import { getOverviewEndpoint } from '@car-wash/domain';
 import { screen } from '@testing-library/react-native';
+import { createTestAsset, createTestPmPlan, startTestPmPlan } from '../../../server/test/equipment/equipment-factories';
 import { createTestIncident } from '../../../server/test/incidents/incident-factories';
 import { backend, changeDeviceSettings, launchAppAs, press, server, waitUntilCached } from '../support/app';
 
@@ -36,6 +37,17 @@ test.each([
 
   expect(await screen.findByRole('heading', { name: screenTitle })).toBeOnTheScreen();
   expect(screen.getByText('Oak Street')).toBeOnTheScreen();
+});
+
+test('an overdue work order is marked in the list behind its figure', async () => {
+  const { manager, technician, site } = fixture;
+  const assetId = await createTestAsset(manager, site);
+  await startTestPmPlan(technician, await createTestPmPlan(manager, assetId, { nextDue: '2020-01-01' }));
+  await launchAppAs(manager, '/overview');
+
+  await press(/^Riverside, Work orders,.*1 overdue$/);
+
+  expect(await screen.findByText('Overdue')).toBeOnTheScreen();
 });
 
 test('staff have no overview on Home', async () => {

@@ -4,6 +4,7 @@ import {
   getManagedCourseEndpoint,
   listLessonMediaKeys,
   listManagedCoursesEndpoint,
+  listSiteTrainingEndpoint,
   MAX_PUBLISHED_COURSE_COUNT,
   type CourseContent,
   type CourseStatus,
@@ -69,7 +70,11 @@ async function prepareStatusChange(
   const isPublished = status === 'published';
   if (isPublished) await assertPublishable(context, course.id, course);
 
-  publishInvalidation(context, { minimumRole: 'manager' }, [listManagedCoursesEndpoint, getManagedCourseEndpoint]);
+  publishInvalidation(context, { minimumRole: 'manager' }, [
+    listManagedCoursesEndpoint,
+    getManagedCourseEndpoint,
+    listSiteTrainingEndpoint,
+  ]);
   if (isPublished || previous?.status === 'published') publishInvalidation(context, {}, LEARNER_QUERIES);
 
   const firstPublishedAt = previous?.firstPublishedAt ?? (isPublished ? context.now : null);

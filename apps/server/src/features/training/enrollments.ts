@@ -3,6 +3,7 @@ import {
   listAssignedCoursesEndpoint,
   listCourseLearnersEndpoint,
   listCoursesEndpoint,
+  listSiteTrainingEndpoint,
   type Enrollment,
 } from '@car-wash/domain';
 import type { RequestContext } from '../../context';
@@ -27,6 +28,7 @@ export function publishEnrollmentChange(context: RequestContext, memberIds: stri
   publishInvalidation(context, { minimumRole: 'manager', siteIds: context.member.siteIds }, [
     getManagedCourseEndpoint,
     listCourseLearnersEndpoint,
+    listSiteTrainingEndpoint,
   ]);
 }
 

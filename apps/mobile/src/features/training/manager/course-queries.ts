@@ -4,6 +4,7 @@ import {
   listCourseLearnersEndpoint,
   listCoursesEndpoint,
   listManagedCoursesEndpoint,
+  listSiteTrainingEndpoint,
   type EndpointResponse,
 } from '@car-wash/domain';
 import { useLocalSearchParams } from 'expo-router';
@@ -18,6 +19,7 @@ export const COURSE_QUERIES = [
   listCourseLearnersEndpoint,
   listCoursesEndpoint,
   listAssignedCoursesEndpoint,
+  listSiteTrainingEndpoint,
 ];
 
 /** Returns the query of the route's `courseId`. */
