@@ -84,7 +84,7 @@ const SIDE_OUTLINES = {
   },
   mirror: {
     material: 'panel',
-    path: 'M120,80 L133,80 L138,106 Q139,114 134,114 Q123,111 120,80 Z',
+    path: 'M119,80 L134,80 L141,97 Q143,104 136,104 Q121,101 119,80 Z',
     xRange: [108, 164],
     offsetRange: [78, 128],
   },
