@@ -57,6 +57,17 @@ defineScreenshots('timesheets', [
     act: (phone) => phone.press('Void entry'),
   },
   {
+    name: 'entry-void-discard',
+    route: ENTRY_ROUTE,
+    url: createEntryUrl('luis', -1),
+    member: 'dana',
+    async act(phone) {
+      await phone.press('Void entry');
+      await phone.fillField('Reason', 'Day off');
+      await phone.press('Close');
+    },
+  },
+  {
     name: 'form',
     route: FORM_ROUTE,
     url: createEntryUrl('luis', -1),

@@ -83,7 +83,7 @@ export const timeClockStrings = defineStrings(
     noPunchesDetail: 'Marca tu entrada al empezar.',
     onSite: 'En sucursal',
     locating: 'Ubicando',
-    awayAtClockIn: 'Entrada a {{distance}}',
+    awayAtClockIn: 'A {{distance}} al entrar',
     locationNote: 'La ubicación solo se lee al marcar entrada o salida',
     off_site: 'Fuera de sucursal',
     offSiteBy: 'Fuera de sucursal · {{distance}}',
