@@ -9,6 +9,7 @@ export default defineConfig({
     ],
     // Differs from every workspace timezone in the tests, so that a use of the process timezone fails.
     env: { TZ: 'Asia/Tokyo' },
+    maxWorkers: '100%',
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

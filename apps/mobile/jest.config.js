@@ -31,5 +31,6 @@ function createProject(platform) {
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
   testTimeout: 90_000,
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '2GB',
 };

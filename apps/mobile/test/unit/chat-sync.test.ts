@@ -11,9 +11,6 @@ import { applyCommands } from '../../src/sync/command';
 import { createSessionManager } from '../../src/sync/session-manager';
 import { createTestDevice, getSignedIn } from '../support/test-device';
 
-// The fake device's views import React Native, which Node cannot load.
-vi.mock('react-native', () => ({}));
-
 const WAIT_OPTIONS = { timeout: 10_000 };
 const FEATURES = [{ commands: [sendMessageCommand, markChannelReadCommand], handleFrame: handleChatFrame }];
 

@@ -8,9 +8,6 @@ import { startSuiteServer } from '../../../server/test/support/suite-server';
 import { createSessionManager } from '../../src/sync/session-manager';
 import { createTestDevice, getSignedIn } from '../support/test-device';
 
-// The fake device's views import React Native, which Node cannot load.
-vi.mock('react-native', () => ({}));
-
 const WAIT_OPTIONS = { timeout: 10_000 };
 
 const server = await startSuiteServer();

@@ -4,9 +4,6 @@ import { createBackoff } from '../../src/sync/backoff';
 import { createSocket, PING_INTERVAL_MS, POLL_INTERVAL_MS, RESPONSE_TIMEOUT_MS } from '../../src/sync/socket';
 import { createTestDevice } from '../support/test-device';
 
-// The fake device's views import React Native, which Node cannot load.
-vi.mock('react-native', () => ({}));
-
 const FIRST_RETRY_DELAY_MS = 1000;
 
 let webSockets, device, abortController, onPoll, onUnauthorized, receivedFrames;
