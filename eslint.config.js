@@ -38,7 +38,11 @@ export default defineConfig([
       'import/no-named-as-default-member': 'off',
       'import/order': [
         'error',
-        { alphabetize: { order: 'asc' }, groups: ['builtin', 'external', 'parent', ['sibling', 'index']] },
+        {
+          alphabetize: { order: 'asc' },
+          pathGroups: [{ pattern: '@car-wash/*', group: 'external' }],
+          groups: ['builtin', 'external', 'parent', ['sibling', 'index']],
+        },
       ],
     },
   },

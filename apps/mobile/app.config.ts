@@ -33,9 +33,9 @@ const BLOCKED_ANDROID_PERMISSIONS = [
 ];
 
 function getApiUrl(): URL {
-  const { API_URL: apiUrl, APP_VARIANT: variant } = process.env;
+  const apiUrl = process.env.API_URL;
   if (!apiUrl) throw new Error('API_URL is not set. It is the origin of the server, such as https://staff.example.com');
-  if (variant !== 'development' && !apiUrl.startsWith('https://')) {
+  if (process.env.APP_VARIANT !== 'development' && !apiUrl.startsWith('https://')) {
     throw new Error(`API_URL=${apiUrl} must use https unless APP_VARIANT=development`);
   }
   return new URL(apiUrl);

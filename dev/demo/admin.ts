@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { createTestMember } from '../../apps/server/test/support/factories';
-import type { DemoContext } from './demo-context';
-import { getDemoEmail, type DemoSiteKey } from './demo-team';
 import {
   deactivateMemberEndpoint,
   inviteMemberEndpoint,
@@ -9,6 +6,9 @@ import {
   updateMemberEndpoint,
   type Language,
 } from '@car-wash/domain';
+import { createTestMember } from '../../apps/server/test/support/factories';
+import type { DemoContext } from './demo-context';
+import { getDemoEmail, type DemoSiteKey } from './demo-team';
 
 interface DemoInvite {
   personKey: string;

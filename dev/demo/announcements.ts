@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { DemoContext } from './demo-context';
-import type { DemoPersonKey, DemoSiteKey } from './demo-team';
 import {
   acknowledgeAnnouncementEndpoint,
   addMinutes,
@@ -9,6 +7,8 @@ import {
   setAnnouncementArchivedEndpoint,
   type AnnouncementRole,
 } from '@car-wash/domain';
+import type { DemoContext } from './demo-context';
+import type { DemoPersonKey, DemoSiteKey } from './demo-team';
 
 interface DemoAnnouncement {
   authorKey: DemoPersonKey;

@@ -1,9 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { getSiteChannel, openTestDirectChannel, sendTestMessage } from '../../apps/server/test/support/chat';
-import { createUploadedPhoto } from '../../apps/server/test/support/photos';
-import type { DemoContext } from './demo-context';
-import type { DemoPersonKey } from './demo-team';
-import { DETAILED_CAR_SVG, LEAKING_FITTING_SVG, WRAP_BRUSH_SVG } from './illustrations/chat';
 import {
   addMinutes,
   markChannelReadEndpoint,
@@ -11,6 +6,11 @@ import {
   reportMessageEndpoint,
   setChannelMutedEndpoint,
 } from '@car-wash/domain';
+import { getSiteChannel, openTestDirectChannel, sendTestMessage } from '../../apps/server/test/support/chat';
+import { createUploadedPhoto } from '../../apps/server/test/support/photos';
+import type { DemoContext } from './demo-context';
+import type { DemoPersonKey } from './demo-team';
+import { DETAILED_CAR_SVG, LEAKING_FITTING_SVG, WRAP_BRUSH_SVG } from './illustrations/chat';
 
 type DemoMessage = [minutesAgo: number, author: DemoPersonKey, text: string, photoSvgs?: string[]];
 

@@ -1,9 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { advanceChecklistRunsJob } from '../../apps/server/src/features/checklists/jobs';
-import { createUploadedPhoto } from '../../apps/server/test/support/photos';
-import type { DemoContext } from './demo-context';
-import type { DemoPersonKey, DemoSiteKey } from './demo-team';
-import { CHEMICAL_DRUMS_SVG, TEST_WASH_SVG } from './illustrations/floor-work';
 import {
   addMinutes,
   createChecklistTemplateEndpoint,
@@ -13,6 +8,11 @@ import {
   type ChecklistItem,
   type ChecklistKind,
 } from '@car-wash/domain';
+import { advanceChecklistRunsJob } from '../../apps/server/src/features/checklists/jobs';
+import { createUploadedPhoto } from '../../apps/server/test/support/photos';
+import type { DemoContext } from './demo-context';
+import type { DemoPersonKey, DemoSiteKey } from './demo-team';
+import { CHEMICAL_DRUMS_SVG, TEST_WASH_SVG } from './illustrations/floor-work';
 
 interface DemoItem extends ChecklistItem {
   getReading?: (dayOffset: number) => number;

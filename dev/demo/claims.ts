@@ -1,8 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { createUploadedPhoto } from '../../apps/server/test/support/photos';
-import type { DemoContext } from './demo-context';
-import type { DemoPersonKey, DemoSiteKey } from './demo-team';
-import { drawDamagedCar, type DemoDamage } from './illustrations/claims';
 import {
   addMinutes,
   decideClaimEndpoint,
@@ -12,6 +8,10 @@ import {
   type ClaimDecision,
   type ClaimSubmission,
 } from '@car-wash/domain';
+import { createUploadedPhoto } from '../../apps/server/test/support/photos';
+import type { DemoContext } from './demo-context';
+import type { DemoPersonKey, DemoSiteKey } from './demo-team';
+import { drawDamagedCar, type DemoDamage } from './illustrations/claims';
 
 interface DemoClaim {
   reporterKey: DemoPersonKey;

@@ -1,3 +1,4 @@
+import { addDays, convertLocalTimeToInstant, getLocalDate, type Workspace } from '@car-wash/domain';
 import {
   createTestMember,
   createTestSite,
@@ -17,7 +18,6 @@ import {
   type DemoPersonKey,
   type DemoSiteKey,
 } from './demo-team';
-import { addDays, convertLocalTimeToInstant, getLocalDate, type Workspace } from '@car-wash/domain';
 
 /** Demo data goes through the API: set `server.clock` to the time of the event, then call as the member. */
 export interface DemoContext {

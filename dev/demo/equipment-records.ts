@@ -1,6 +1,6 @@
+import type { WorkOrderPriority, WorkOrderStatus } from '@car-wash/domain';
 import type { DemoPersonKey, DemoSiteKey } from './demo-team';
 import type { EquipmentIllustration } from './illustrations/equipment';
-import type { WorkOrderPriority, WorkOrderStatus } from '@car-wash/domain';
 
 export type DemoAsset = [
   siteKey: DemoSiteKey,

@@ -1,4 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import {
+  addMinutes,
+  addWorkOrderCommentEndpoint,
+  assignWorkOrderEndpoint,
+  changeWorkOrderStatusEndpoint,
+  createAssetEndpoint,
+  createPmPlanEndpoint,
+  createWorkOrderEndpoint,
+  MINUTES_PER_HOUR,
+  type MediaEntity,
+} from '@car-wash/domain';
 import { createDuePmWorkOrdersJob } from '../../apps/server/src/features/equipment/jobs';
 import type { TestMember } from '../../apps/server/test/support/factories';
 import { createUploadedPhoto } from '../../apps/server/test/support/photos';
@@ -12,17 +23,6 @@ import {
   type DemoWorkOrder,
 } from './equipment-records';
 import { EQUIPMENT_ILLUSTRATIONS, type EquipmentIllustration } from './illustrations/equipment';
-import {
-  addMinutes,
-  addWorkOrderCommentEndpoint,
-  assignWorkOrderEndpoint,
-  changeWorkOrderStatusEndpoint,
-  createAssetEndpoint,
-  createPmPlanEndpoint,
-  createWorkOrderEndpoint,
-  MINUTES_PER_HOUR,
-  type MediaEntity,
-} from '@car-wash/domain';
 
 const STEP_INTERVAL_MINUTES = 23;
 

@@ -1,8 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { createUploadedPhoto } from '../../apps/server/test/support/photos';
-import type { DemoContext } from './demo-context';
-import type { DemoPersonKey } from './demo-team';
-import { BENT_GATE_SVG, WET_FLOOR_SVG } from './illustrations/incidents';
 import {
   addMinutes,
   reportIncidentEndpoint,
@@ -10,6 +6,10 @@ import {
   type IncidentStatusChange,
   type IncidentType,
 } from '@car-wash/domain';
+import { createUploadedPhoto } from '../../apps/server/test/support/photos';
+import type { DemoContext } from './demo-context';
+import type { DemoPersonKey } from './demo-team';
+import { BENT_GATE_SVG, WET_FLOOR_SVG } from './illustrations/incidents';
 
 interface DemoIncident {
   reporterKey: DemoPersonKey;

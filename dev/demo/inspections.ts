@@ -1,8 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { createUploadedPhoto } from '../../apps/server/test/support/photos';
-import type { DemoContext } from './demo-context';
-import type { DemoPersonKey, DemoSiteKey } from './demo-team';
-import { BLOCKED_EYEWASH_SVG } from './illustrations/floor-work';
 import {
   completeInspectionEndpoint,
   createInspectionTaskEndpoint,
@@ -12,6 +8,10 @@ import {
   type InspectionOutcome,
   type InspectionTemplate,
 } from '@car-wash/domain';
+import { createUploadedPhoto } from '../../apps/server/test/support/photos';
+import type { DemoContext } from './demo-context';
+import type { DemoPersonKey, DemoSiteKey } from './demo-team';
+import { BLOCKED_EYEWASH_SVG } from './illustrations/floor-work';
 
 interface DemoInspection {
   template: InspectionTemplate;

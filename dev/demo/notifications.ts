@@ -1,5 +1,5 @@
-import type { DemoContext } from './demo-context';
 import { markAllNotificationsReadEndpoint } from '@car-wash/domain';
+import type { DemoContext } from './demo-context';
 
 /** The other features create the notifications. Each member last cleared their list yesterday at noon. */
 export async function seedNotifications(demo: DemoContext): Promise<void> {

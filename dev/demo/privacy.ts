@@ -1,12 +1,12 @@
-import { createTestMember } from '../../apps/server/test/support/factories';
-import type { DemoContext } from './demo-context';
-import { getDemoEmail } from './demo-team';
 import {
   completeDeletionRequestEndpoint,
   deactivateMemberEndpoint,
   listDeletionRequestsEndpoint,
   requestDeletionEndpoint,
 } from '@car-wash/domain';
+import { createTestMember } from '../../apps/server/test/support/factories';
+import type { DemoContext } from './demo-context';
+import { getDemoEmail } from './demo-team';
 
 /** Adds a member who requested deletion on their last day of work. */
 async function seedRequest(demo: DemoContext, personKey: string, name: string, dayOffset: number): Promise<void> {

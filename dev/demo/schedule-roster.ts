@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { DemoContext } from './demo-context';
-import { DEMO_ROSTER, isWorkingDay, type RosterLine } from './demo-roster';
-import type { DemoPersonKey, DemoSiteKey } from './demo-team';
 import {
   copyPreviousWeekEndpoint,
   createShiftEndpoint,
@@ -10,6 +7,9 @@ import {
   getWorkweekOfDate,
   publishShiftsEndpoint,
 } from '@car-wash/domain';
+import type { DemoContext } from './demo-context';
+import { DEMO_ROSTER, isWorkingDay, type RosterLine } from './demo-roster';
+import type { DemoPersonKey, DemoSiteKey } from './demo-team';
 
 const SITE_MANAGER_KEYS = { riverside: 'dana', oakStreet: 'marcus' } as const;
 const SITE_KEYS: DemoSiteKey[] = ['riverside', 'oakStreet'];

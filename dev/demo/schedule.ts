@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { DemoContext } from './demo-context';
-import type { DemoPersonKey } from './demo-team';
-import { createDemoShift, publishDemoWeek, seedRosterShifts } from './schedule-roster';
 import {
   acceptSwapEndpoint,
   approveSwapEndpoint,
@@ -19,6 +16,9 @@ import {
   setAvailabilityEndpoint,
   type TimeOffType,
 } from '@car-wash/domain';
+import type { DemoContext } from './demo-context';
+import type { DemoPersonKey } from './demo-team';
+import { createDemoShift, publishDemoWeek, seedRosterShifts } from './schedule-roster';
 
 async function offerShift(
   demo: DemoContext,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { cancelTaskEndpoint, completeTaskEndpoint, createTaskEndpoint } from '@car-wash/domain';
 import { createUploadedPhoto } from '../../apps/server/test/support/photos';
 import type { DemoContext } from './demo-context';
 import type { DemoPersonKey, DemoSiteKey } from './demo-team';
 import { CHEMICAL_DRUMS_SVG, TOWEL_CART_SVG } from './illustrations/floor-work';
-import { cancelTaskEndpoint, completeTaskEndpoint, createTaskEndpoint } from '@car-wash/domain';
 
 interface DemoTask {
   title: string;

@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { offsetLocation } from '../../apps/server/test/support/factories';
-import type { DemoContext } from './demo-context';
-import { DEMO_ROSTER, isWorkingDay, type RosterLine } from './demo-roster';
 import {
   addMinutes,
   clockInEndpoint,
@@ -10,6 +7,9 @@ import {
   startBreakEndpoint,
   type Coordinates,
 } from '@car-wash/domain';
+import { offsetLocation } from '../../apps/server/test/support/factories';
+import type { DemoContext } from './demo-context';
+import { DEMO_ROSTER, isWorkingDay, type RosterLine } from './demo-roster';
 
 const HISTORY_DAY_COUNT = 13;
 

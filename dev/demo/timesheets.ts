@@ -1,7 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { DemoContext } from './demo-context';
-import { DEMO_ROSTER, type RosterLine } from './demo-roster';
-import type { DemoPersonKey } from './demo-team';
 import {
   addMinutes,
   approveTimeEntriesEndpoint,
@@ -13,6 +10,9 @@ import {
   type MemberTimesheet,
   type TimesheetEntry,
 } from '@car-wash/domain';
+import type { DemoContext } from './demo-context';
+import { DEMO_ROSTER, type RosterLine } from './demo-roster';
+import type { DemoPersonKey } from './demo-team';
 
 /** Entries up to this many days ago are approved. */
 const LAST_APPROVED_DAY_OFFSET = -4;

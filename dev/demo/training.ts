@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import {
+  assignCourseEndpoint,
+  recordLessonProgressEndpoint,
+  submitQuizEndpoint,
+  type AuthoredLesson,
+} from '@car-wash/domain';
 import { createTestCourse, type CourseInput } from '../../apps/server/test/support/courses';
 import { createUploadedPhoto } from '../../apps/server/test/support/photos';
 import { createUploadedVideo } from '../../apps/server/test/support/uploads';
@@ -14,12 +20,6 @@ import {
   type DemoCourse,
   type DemoLesson,
 } from './training-courses';
-import {
-  assignCourseEndpoint,
-  recordLessonProgressEndpoint,
-  submitQuizEndpoint,
-  type AuthoredLesson,
-} from '@car-wash/domain';
 
 async function createLesson(demo: DemoContext, { svg, videoFileName, ...text }: DemoLesson): Promise<AuthoredLesson> {
   const { olivia } = demo.members;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { getMembershipEndpoint, listManagedMembersEndpoint } from '@car-wash/domain';
 import { createWorkspaceFixture, listNotifications } from '../../apps/server/test/support/factories';
 import { expect, test } from '../support/flow-test';
-import { getMembershipEndpoint, listManagedMembersEndpoint } from '@car-wash/domain';
 
 const createEmail = () => `${randomUUID().slice(0, 8)}@example.com`;
 

@@ -1,6 +1,6 @@
+import { SOCKET_PATH } from '@car-wash/domain';
 import { getSiteChannel, sendNumberedMessages } from '../../apps/server/test/support/chat';
 import { expect, test } from '../support/flow-test';
-import { SOCKET_PATH } from '@car-wash/domain';
 
 const POLL_INTERVAL_MS = 30_000;
 

@@ -1,3 +1,4 @@
+import { getChecklistRunEndpoint, getLocalDate, getSiteChecklistsEndpoint } from '@car-wash/domain';
 import {
   buildChecklistItem,
   createTestChecklist,
@@ -6,7 +7,6 @@ import {
   TICK_ITEM,
 } from '../../apps/server/test/checklists/checklist-factories';
 import { expect, test } from '../support/flow-test';
-import { getChecklistRunEndpoint, getLocalDate, getSiteChecklistsEndpoint } from '@car-wash/domain';
 
 test('two members who share a run, one of them offline, lose no answer', async ({ server, fixture, openPhone }) => {
   const gateItem = buildChecklistItem({ label: 'Unlock the gates' });

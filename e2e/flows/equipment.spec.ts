@@ -1,6 +1,6 @@
+import { getSiteEquipmentEndpoint } from '@car-wash/domain';
 import { createTestAsset } from '../../apps/server/test/equipment/equipment-factories';
 import { expect, test } from '../support/flow-test';
-import { getSiteEquipmentEndpoint } from '@car-wash/domain';
 
 test('a washer’s offline report reaches the technician, who closes it', async ({ fixture, openPhone }) => {
   await createTestAsset(fixture.manager, fixture.site, { name: 'Conveyor' });

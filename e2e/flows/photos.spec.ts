@@ -1,5 +1,5 @@
-import { expect, test } from '../support/flow-test';
 import { listIncidentsEndpoint } from '@car-wash/domain';
+import { expect, test } from '../support/flow-test';
 
 test('a photo taken offline reaches the manager after a restart and a reconnect', async ({ fixture, openPhone }) => {
   const washer = await openPhone(fixture.staff, '/incidents/new', { isOnline: false });

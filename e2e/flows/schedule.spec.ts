@@ -1,7 +1,7 @@
+import { getTeamScheduleEndpoint } from '@car-wash/domain';
 import { createDraftShift, createTimeOffRequest } from '../../apps/server/test/schedule/schedule-factories';
 import { createTestMember } from '../../apps/server/test/support/factories';
 import { expect, test } from '../support/flow-test';
-import { getTeamScheduleEndpoint } from '@car-wash/domain';
 
 const MONDAY = '2099-07-06';
 

@@ -1,6 +1,6 @@
+import { getSiteChecklistsEndpoint } from '@car-wash/domain';
 import { createTestMember, createTestSite, createTestWorkspace } from '../../apps/server/test/support/factories';
 import { expect, test } from '../support/flow-test';
-import { getSiteChecklistsEndpoint } from '@car-wash/domain';
 
 const READINGS = { 'Air pressure': '105', 'Spot-free rinse TDS': '4', 'Softened water hardness': '0' };
 

@@ -1,7 +1,7 @@
+import { listManagedMembersEndpoint } from '@car-wash/domain';
 import { inviteTestMember } from '../../apps/server/test/admin/support';
 import { createTestMember, createTestSite, createTestWorkspace } from '../../apps/server/test/support/factories';
 import { defineScreenshots } from '../support/screenshot-test';
-import { listManagedMembersEndpoint } from '@car-wash/domain';
 
 /** Creates a workspace as it is when its owner has accepted the invite. */
 async function createNewOwner({ server }) {

@@ -1,6 +1,6 @@
+import { MAX_MESSAGE_LENGTH, setChannelBlockedEndpoint } from '@car-wash/domain';
 import { getSiteChannel, openTestDirectChannel, sendTestMessage } from '../../apps/server/test/support/chat';
 import { defineScreenshots } from '../support/screenshot-test';
-import { MAX_MESSAGE_LENGTH, setChannelBlockedEndpoint } from '@car-wash/domain';
 
 const LONG_PRESS_MS = 700;
 

@@ -1,6 +1,6 @@
+import { getSiteChecklistsEndpoint } from '@car-wash/domain';
 import { createWorkspaceFixture } from '../../apps/server/test/support/factories';
 import { defineScreenshots } from '../support/screenshot-test';
-import { getSiteChecklistsEndpoint } from '@car-wash/domain';
 
 const RUN_ROUTE = '/checklists/runs/[templateId]/[date]';
 const TEMPLATE_ROUTE = '/checklists/templates/[templateId]';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { eraseClaimCustomerEndpoint, listClaimsEndpoint } from '@car-wash/domain';
 import { createTestClaim, decideTestClaim } from '../../apps/server/test/claims/claim-factories';
 import { createTestMember } from '../../apps/server/test/support/factories';
 import { defineScreenshots } from '../support/screenshot-test';
-import { eraseClaimCustomerEndpoint, listClaimsEndpoint } from '@car-wash/domain';
 
 const NEW_CLAIM = { route: '/claims/new', member: 'ana' };
 const CLAIM = { route: '/claims/[claimId]', member: 'dana' };

@@ -1,5 +1,5 @@
-import { defineScreenshots } from '../support/screenshot-test';
 import { listIncidentsEndpoint } from '@car-wash/domain';
+import { defineScreenshots } from '../support/screenshot-test';
 
 const NEW_INCIDENT = { route: '/incidents/new', member: 'ana' };
 const INCIDENT = { route: '/incidents/[incidentId]', member: 'dana' };

@@ -1,6 +1,6 @@
+import { getSiteInspectionsEndpoint, listInspectionsEndpoint } from '@car-wash/domain';
 import { createWorkspaceFixture } from '../../apps/server/test/support/factories';
 import { defineScreenshots } from '../support/screenshot-test';
-import { getSiteInspectionsEndpoint, listInspectionsEndpoint } from '@car-wash/domain';
 
 const INSPECTION_ROUTE = '/inspections/[inspectionId]';
 

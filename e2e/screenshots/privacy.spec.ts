@@ -1,6 +1,6 @@
+import { listDeletionRequestsEndpoint, requestDeletionEndpoint } from '@car-wash/domain';
 import { createWorkspaceFixture } from '../../apps/server/test/support/factories';
 import { defineScreenshots } from '../support/screenshot-test';
-import { listDeletionRequestsEndpoint, requestDeletionEndpoint } from '@car-wash/domain';
 
 const PRIVACY = { route: '/privacy', member: 'ana' };
 const DELETE_DATA = { route: '/privacy/delete', member: 'ana' };

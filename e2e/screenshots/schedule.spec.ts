@@ -1,6 +1,6 @@
+import { getOwnScheduleEndpoint, listApprovalsEndpoint, listOwnTimeOffEndpoint } from '@car-wash/domain';
 import { createTestMember, createTestSite, createTestWorkspace } from '../../apps/server/test/support/factories';
 import { defineScreenshots } from '../support/screenshot-test';
-import { getOwnScheduleEndpoint, listApprovalsEndpoint, listOwnTimeOffEndpoint } from '@car-wash/domain';
 
 const createNewMember = ({ server, workspace, sites }) =>
   createTestMember(server, workspace.id, { name: 'Noor Haddad', sites: [sites.oakStreet] });

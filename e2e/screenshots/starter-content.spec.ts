@@ -1,6 +1,6 @@
+import { addStarterItemsEndpoint } from '@car-wash/domain';
 import { createTestMember, createTestSite, createTestWorkspace } from '../../apps/server/test/support/factories';
 import { defineScreenshots } from '../support/screenshot-test';
-import { addStarterItemsEndpoint } from '@car-wash/domain';
 
 async function createNewOwner({ server }) {
   const workspace = await createTestWorkspace(server, { name: 'Suds & Shine' });

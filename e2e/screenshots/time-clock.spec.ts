@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { clockInEndpoint, clockOutEndpoint } from '@car-wash/domain';
 import { createTestMember } from '../../apps/server/test/support/factories';
 import { defineScreenshots } from '../support/screenshot-test';
-import { clockInEndpoint, clockOutEndpoint } from '@car-wash/domain';
 
 const createNewMember = ({ server, workspace, sites }) =>
   createTestMember(server, workspace.id, { name: 'Noor Haddad', sites: [sites.riverside] });

@@ -1,5 +1,5 @@
-import { defineScreenshots } from '../support/screenshot-test';
 import { getMemberTimesheetEndpoint } from '@car-wash/domain';
+import { defineScreenshots } from '../support/screenshot-test';
 
 const MEMBER_ROUTE = '/timesheets/[memberId]';
 const ENTRY_ROUTE = '/timesheets/[memberId]/entries/[entryId]';

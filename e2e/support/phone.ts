@@ -1,5 +1,5 @@
-import { expect, type Browser, type Locator, type Page } from '@playwright/test';
 import { getMembershipEndpoint } from '@car-wash/domain';
+import { expect, type Browser, type Locator, type Page } from '@playwright/test';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 

@@ -44,5 +44,10 @@ export async function hasDatabase(client: pg.Client, databaseName: string): Prom
 }
 
 export async function dropDatabase(client: pg.Client, databaseName: string): Promise<void> {
-  await client.query(`drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`);
+  // `with (force)` fails for a role that is not a superuser while autovacuum is connected.
+  await client.query(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [databaseName],
+  );
+  await client.query(`drop database if exists ${pg.escapeIdentifier(databaseName)}`);
 }

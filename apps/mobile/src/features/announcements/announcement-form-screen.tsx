@@ -16,16 +16,16 @@ import { commonStrings, useStrings } from '../../i18n';
 import {
   FormField,
   FormScreen,
-  goBack,
   MultipleChoiceField,
+  QueryGate,
   RowGroup,
   SwitchRow,
   TextField,
+  useCloseScreen,
   useFeedback,
   useZodForm,
   type ZodForm,
 } from '../../ui';
-import { QueryGate } from '../../ui/query-gate';
 import { RoleGuard, useCurrentSite, useDraftForm, useRuntime } from '../session';
 import { AudienceCount, AudienceSitesField } from './audience-fields';
 import { announcementStrings } from './strings';
@@ -119,14 +119,13 @@ function EditAnnouncementForm({ announcement }: { announcement: Announcement }):
   const t = useStrings(announcementStrings);
   const tCommon = useStrings(commonStrings);
   const { writeOnline } = useRuntime();
-  const { showSuccess } = useFeedback();
+  const closeScreen = useCloseScreen();
   const { id, title, body, siteIds, roles, isPinned } = announcement;
   const form = useZodForm(announcementFieldsSchema, { title, body, siteIds, roles, isPinned });
 
   async function saveAnnouncement(fields: AnnouncementFields): Promise<void> {
     await writeOnline(updateAnnouncementEndpoint, { announcementId: id, ...fields }, ANNOUNCEMENT_QUERIES);
-    showSuccess(tCommon('saved'));
-    goBack();
+    closeScreen(tCommon('saved'));
   }
 
   return (

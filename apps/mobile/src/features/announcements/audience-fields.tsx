@@ -2,8 +2,7 @@ import { countAnnouncementAudienceEndpoint, type AnnouncementFields } from '@car
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { Notice, type BoundField } from '../../ui';
-import { MultipleSelectField } from '../../ui/multiple-select-field';
+import { MultipleSelectField, Notice, type BoundField } from '../../ui';
 import { useCurrentSite, useEndpointQuery, useSiteName } from '../session';
 import { announcementStrings } from './strings';
 

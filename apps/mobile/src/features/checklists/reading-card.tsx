@@ -8,8 +8,7 @@ import {
 } from '@car-wash/domain';
 import type { ReactElement } from 'react';
 import { useFormat, useLocale, useStrings } from '../../i18n';
-import { Card, HStack, Pill, Text, VStack } from '../../ui';
-import { LineChart } from '../../ui/line-chart';
+import { Card, HStack, LineChart, Pill, Text, VStack } from '../../ui';
 import { checklistStrings } from './strings';
 import { useRangeFormatter } from './use-checklists';
 

@@ -7,8 +7,10 @@ import {
   Button,
   Field,
   HStack,
+  moveItem,
   Notice,
   QueryContent,
+  ReorderButtons,
   Row,
   RowGroup,
   Screen,
@@ -20,7 +22,6 @@ import {
   type QueryState,
   type ZodForm,
 } from '../../ui';
-import { moveItem, ReorderButtons } from '../../ui/reorder-buttons';
 import { checklistStrings } from './strings';
 
 // The parts that the checklist and the inspection template editors share.

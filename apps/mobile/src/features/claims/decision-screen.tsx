@@ -11,7 +11,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLocale, useStrings } from '../../i18n';
-import { ChoiceField, FormField, FormScreen, goBack, TextField, useFeedback, useZodForm } from '../../ui';
+import { ChoiceField, FormField, FormScreen, TextField, useCloseScreen, useZodForm } from '../../ui';
 import { RoleGuard, useRuntime } from '../session';
 import { VehicleCard } from './claim-details';
 import { CLAIM_QUERIES } from './commands';
@@ -26,7 +26,7 @@ function DecisionForm(): ReactElement {
   const t = useStrings(claimStrings);
   const { language } = useLocale();
   const { writeOnline } = useRuntime();
-  const { showSuccess } = useFeedback();
+  const closeScreen = useCloseScreen();
   const { claimId, status } = useLocalSearchParams<{ claimId: string; status?: string }>();
   const claim = useClaim(claimId).data;
   const form = useZodForm(decisionFormSchema, {
@@ -39,8 +39,7 @@ function DecisionForm(): ReactElement {
 
   async function decideClaim(decision: Omit<ClaimDecision, 'claimId'>): Promise<void> {
     await writeOnline(decideClaimEndpoint, { ...decision, claimId }, CLAIM_QUERIES);
-    showSuccess(t(isAccepted ? 'claimAccepted' : 'claimRejected'));
-    goBack();
+    closeScreen(t(isAccepted ? 'claimAccepted' : 'claimRejected'));
   }
 
   return (

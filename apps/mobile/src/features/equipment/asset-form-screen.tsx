@@ -19,13 +19,15 @@ import {
   FormScreen,
   goBack,
   HStack,
+  QueryGate,
   TextField,
+  useCloseScreen,
+  useCurrentScreenCheck,
   useFeedback,
   useZodForm,
   VStack,
   type BoundField,
 } from '../../ui';
-import { QueryGate } from '../../ui/query-gate';
 import { PhotoField } from '../photos';
 import { RoleGuard, useCurrentSite, useRuntime, useSiteName } from '../session';
 import { equipmentStrings } from './strings';
@@ -52,14 +54,14 @@ function ArchiveButton({ asset: { id, isArchived } }: { asset: Asset }): ReactEl
   const t = useStrings(equipmentStrings);
   const tCommon = useStrings(commonStrings);
   const { writeOnline } = useRuntime();
-  const { confirm, showSuccess } = useFeedback();
+  const { confirm } = useFeedback();
+  const closeScreen = useCloseScreen();
 
   async function toggleArchived(): Promise<void> {
     const confirmation = { title: t('archiveTitle'), message: t('archiveMessage'), confirmLabel: t('archive') };
     if (!isArchived && !(await confirm({ ...confirmation, icon: Archive, isDestructive: true }))) return;
     await writeOnline(setAssetArchivedEndpoint, { assetId: id, isArchived: !isArchived }, EQUIPMENT_QUERIES);
-    showSuccess(tCommon('saved'));
-    goBack();
+    closeScreen(tCommon('saved'));
   }
 
   return (
@@ -79,6 +81,7 @@ function AssetForm({ siteId, asset }: { siteId: string; asset?: Asset }): ReactE
   const getSiteName = useSiteName();
   const { writeOnline, uploads } = useRuntime();
   const { showSuccess } = useFeedback();
+  const isCurrentScreen = useCurrentScreenCheck();
   const [newAssetId] = useState(useDevice().system.generateUuid);
   const { name = '', type = '', serial = '', photo = null } = asset ?? {};
   const form = useZodForm(assetFieldsSchema, { name, type, serial, photoKey: photo?.key ?? null });
@@ -87,7 +90,7 @@ function AssetForm({ siteId, asset }: { siteId: string; asset?: Asset }): ReactE
     if (fields.photoKey !== null && fields.photoKey !== photo?.key) await uploads.waitForUploads([fields.photoKey]);
     if (asset) {
       await writeOnline(updateAssetEndpoint, { assetId: asset.id, ...fields }, EQUIPMENT_QUERIES);
-      goBack();
+      if (isCurrentScreen()) goBack();
     } else {
       await writeOnline(createAssetEndpoint, { assetId: newAssetId, siteId, ...fields }, EQUIPMENT_QUERIES);
       router.replace(`/equipment/${newAssetId}`);

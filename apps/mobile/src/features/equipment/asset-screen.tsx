@@ -12,6 +12,7 @@ import {
   Card,
   HStack,
   Notice,
+  QueryGate,
   RefreshErrorNotice,
   Row,
   RowGroup,
@@ -22,7 +23,6 @@ import {
   VStack,
   type QueryState,
 } from '../../ui';
-import { QueryGate } from '../../ui/query-gate';
 import { PhotoGallery } from '../photos';
 import { useIsManager, useSiteName } from '../session';
 import { AssetPicture, PrintLabelsButton } from './asset-parts';

@@ -1,8 +1,7 @@
 import { workOrderFieldsSchema, type WorkOrder, type WorkOrderFields } from '@car-wash/domain';
 import type { ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../i18n';
-import { FormScreen, goBack, useZodForm } from '../../ui';
-import { QueryGate } from '../../ui/query-gate';
+import { FormScreen, goBack, QueryGate, useZodForm } from '../../ui';
 import { useWorkOrder } from './use-equipment';
 import { useWorkOrderActions } from './use-work-order-actions';
 import { WorkOrderFormFields } from './work-order-fields';

@@ -11,9 +11,18 @@ import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useStrings } from '../../i18n';
-import { Field, FormField, FormScreen, Notice, RowGroup, Screen, SelectField, useFeedback } from '../../ui';
-import { QueryGate } from '../../ui/query-gate';
-import { useBackOverride } from '../../ui/use-back-override';
+import {
+  Field,
+  FormField,
+  FormScreen,
+  Notice,
+  QueryGate,
+  RowGroup,
+  Screen,
+  SelectField,
+  useBackOverride,
+  useFeedback,
+} from '../../ui';
 import { PhotoField } from '../photos';
 import { useCurrentSite, useDraftForm, useRuntime } from '../session';
 import { AssetPicture, NoAssetsState } from './asset-parts';

@@ -13,8 +13,17 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDevice } from '../../device/context';
 import { commonStrings, useFormat, useStrings } from '../../i18n';
-import { DateField, FormField, FormScreen, goBack, SPACING, Text, TextField, useFeedback, useZodForm } from '../../ui';
-import { QueryGate } from '../../ui/query-gate';
+import {
+  DateField,
+  FormField,
+  FormScreen,
+  QueryGate,
+  SPACING,
+  Text,
+  TextField,
+  useCloseScreen,
+  useZodForm,
+} from '../../ui';
 import { MemberField, RoleGuard, useRuntime, useSiteMembers } from '../session';
 import { equipmentStrings } from './strings';
 import { EQUIPMENT_QUERIES, useAssetDetail, type AssetDetail } from './use-equipment';
@@ -31,7 +40,7 @@ function PmPlanForm({ asset, plan }: { asset: Asset; plan?: PmPlan }): ReactElem
   const tCommon = useStrings(commonStrings);
   const format = useFormat();
   const { writeOnline } = useRuntime();
-  const { showSuccess } = useFeedback();
+  const closeScreen = useCloseScreen();
   const members = useSiteMembers(asset.siteId).filter(canWorkOnEquipment);
   const [newPlanId] = useState(useDevice().system.generateUuid);
   const form = useZodForm(formSchema, {
@@ -46,8 +55,7 @@ function PmPlanForm({ asset, plan }: { asset: Asset; plan?: PmPlan }): ReactElem
     if (plan) await writeOnline(updatePmPlanEndpoint, { pmPlanId: plan.id, ...fields }, EQUIPMENT_QUERIES);
     else
       await writeOnline(createPmPlanEndpoint, { pmPlanId: newPlanId, assetId: asset.id, ...fields }, EQUIPMENT_QUERIES);
-    showSuccess(tCommon('saved'));
-    goBack();
+    closeScreen(tCommon('saved'));
   }
 
   return (

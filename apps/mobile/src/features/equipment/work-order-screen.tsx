@@ -14,6 +14,7 @@ import {
   Card,
   HStack,
   Notice,
+  QueryGate,
   RefreshErrorNotice,
   Row,
   RowGroup,
@@ -24,7 +25,6 @@ import {
   type Action,
   type QueryState,
 } from '../../ui';
-import { QueryGate } from '../../ui/query-gate';
 import { PhotoGallery } from '../photos';
 import { useMembership, useRuntime, useSiteName } from '../session';
 import { AssigneeRow } from './assignee-row';

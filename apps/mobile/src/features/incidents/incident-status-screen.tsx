@@ -7,7 +7,7 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../i18n';
-import { ChoiceField, FormField, FormScreen, goBack, TextField, useFeedback, useZodForm } from '../../ui';
+import { ChoiceField, FormField, FormScreen, TextField, useCloseScreen, useZodForm } from '../../ui';
 import { RoleGuard, useRuntime } from '../session';
 import { IncidentCard } from './incident-summary';
 import { incidentStrings } from './strings';
@@ -19,7 +19,7 @@ function IncidentStatusForm(): ReactElement {
   const t = useStrings(incidentStrings);
   const tCommon = useStrings(commonStrings);
   const { writeOnline } = useRuntime();
-  const { showSuccess } = useFeedback();
+  const closeScreen = useCloseScreen();
   const { incidentId, status } = useLocalSearchParams<{ incidentId: string; status?: string }>();
   const incident = useIncident(incidentId).data;
   const form = useZodForm(statusFormSchema, { status: status === 'closed' ? 'closed' : 'reviewed', note: '' });
@@ -29,8 +29,7 @@ function IncidentStatusForm(): ReactElement {
       getIncidentEndpoint,
       listIncidentsEndpoint,
     ]);
-    showSuccess(t('updated'));
-    goBack();
+    closeScreen(t('updated'));
   }
 
   return (

@@ -7,6 +7,7 @@ import {
   Card,
   EmptyState,
   HStack,
+  LineChart,
   Pill,
   QueryList,
   Row,
@@ -17,7 +18,6 @@ import {
   VStack,
   type Action,
 } from '../../ui';
-import { LineChart } from '../../ui/line-chart';
 import { useCurrentSite, useEndpointQuery } from '../session';
 import { getScoreTone } from './outcomes';
 import { inspectionStrings } from './strings';

@@ -2,7 +2,7 @@ import { ApiError, changePasswordEndpoint, MIN_PASSWORD_LENGTH, type EndpointInp
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
 import { useStrings } from '../../i18n';
-import { FormField, FormScreen, goBack, Introduction, PasswordField, useFeedback, useZodForm } from '../../ui';
+import { FormField, FormScreen, Introduction, PasswordField, useCloseScreen, useZodForm } from '../../ui';
 import { authStrings } from '../auth/strings';
 import { useRuntime } from '../session';
 import { profileStrings } from './strings';
@@ -11,7 +11,7 @@ export function ChangePasswordScreen(): ReactElement {
   const t = useStrings(profileStrings);
   const tAuth = useStrings(authStrings);
   const { api } = useRuntime();
-  const { showSuccess } = useFeedback();
+  const closeScreen = useCloseScreen();
   const form = useZodForm(changePasswordEndpoint.input, { currentPassword: '', newPassword: '' });
 
   async function changePassword(input: EndpointInput<typeof changePasswordEndpoint>): Promise<void> {
@@ -21,8 +21,7 @@ export function ChangePasswordScreen(): ReactElement {
       const fields = { currentPassword: status };
       throw new ApiError(400, { code: status, message: 'currentPassword is incorrect', fields });
     }
-    showSuccess(t('passwordChanged'));
-    goBack();
+    closeScreen(t('passwordChanged'));
   }
 
   return (

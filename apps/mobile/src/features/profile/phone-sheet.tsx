@@ -2,7 +2,7 @@ import { phoneSchema } from '@car-wash/domain';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { commonStrings, useStrings } from '../../i18n';
-import { FormField, Sheet, SubmitButton, TextField, useFeedback, useZodForm } from '../../ui';
+import { FormField, Sheet, SubmitButton, TextField, useConfirmedClose, useFeedback, useZodForm } from '../../ui';
 import { useMembership, useRuntime } from '../session';
 import { updateProfileCommand } from './commands';
 import { profileStrings } from './strings';
@@ -15,6 +15,7 @@ export function PhoneSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { outbox } = useRuntime();
   const { showSuccess } = useFeedback();
   const form = useZodForm(phoneFormSchema, { phone: useMembership().member.phone });
+  const closeSheet = useConfirmedClose(form, onClose);
 
   function savePhone(changes: { phone: string }): void {
     outbox.enqueue(updateProfileCommand, changes);
@@ -25,7 +26,7 @@ export function PhoneSheet({ onClose }: { onClose: () => void }): ReactElement {
   return (
     <Sheet
       title={t('phone')}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={<SubmitButton form={form} submitLabel={tCommon('save')} onSubmit={savePhone} />}
     >
       <FormField form={form} name="phone">

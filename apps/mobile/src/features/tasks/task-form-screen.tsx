@@ -22,6 +22,7 @@ import {
   FormScreen,
   goBack,
   HStack,
+  QueryGate,
   RowGroup,
   SwitchRow,
   TextField,
@@ -30,7 +31,6 @@ import {
   useZodForm,
   VStack,
 } from '../../ui';
-import { QueryGate } from '../../ui/query-gate';
 import {
   MemberField,
   RoleGuard,

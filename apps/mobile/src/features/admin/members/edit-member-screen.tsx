@@ -2,8 +2,7 @@ import { updateMemberEndpoint, type ManagedMember, type ParsedEndpointInput } fr
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../../i18n';
-import { FormScreen, useZodForm } from '../../../ui';
-import { QueryGate } from '../../../ui/query-gate';
+import { FormScreen, QueryGate, useZodForm } from '../../../ui';
 import { useRuntime } from '../../session';
 import { restrictToOwners } from '../restrict-to-owners';
 import { useSavedExit } from '../use-saved-exit';

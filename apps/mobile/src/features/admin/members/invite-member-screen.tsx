@@ -3,7 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
 import { useDevice } from '../../../device/context';
 import { useLocale, useStrings } from '../../../i18n';
-import { ChoiceField, EmailField, FormField, FormScreen, goBack, useFeedback, useZodForm } from '../../../ui';
+import { ChoiceField, EmailField, FormField, FormScreen, useCloseScreen, useZodForm } from '../../../ui';
 import { LANGUAGE_CHOICES, profileStrings } from '../../profile/strings';
 import { useCurrentSite, useRuntime } from '../../session';
 import { restrictToOwners } from '../restrict-to-owners';
@@ -18,7 +18,7 @@ function InviteForm(): ReactElement {
   const tProfile = useStrings(profileStrings);
   const { system } = useDevice();
   const { writeOnline } = useRuntime();
-  const { showSuccess } = useFeedback();
+  const closeScreen = useCloseScreen();
   const [memberId] = useState(() => system.generateUuid());
   const form = useZodForm<MemberValues, InviteInput>(inviteMemberEndpoint.input, {
     memberId,
@@ -34,8 +34,7 @@ function InviteForm(): ReactElement {
 
   async function sendInvite(input: InviteInput): Promise<void> {
     await writeOnline(inviteMemberEndpoint, input, MEMBER_QUERIES);
-    showSuccess(t('inviteSent', { email: input.email }));
-    goBack();
+    closeScreen(t('inviteSent', { email: input.email }));
   }
 
   return (

@@ -13,7 +13,7 @@ import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement, ReactNode } from 'react';
 import { useStrings } from '../../../i18n';
-import { Button, goBack, useFeedback } from '../../../ui';
+import { Button, useCloseScreen, useFeedback } from '../../../ui';
 import { useRuntime } from '../../session';
 import { memberStrings } from './strings';
 import { MEMBER_QUERIES } from './use-member-queries';
@@ -26,6 +26,7 @@ function InviteButtons({ member: { id: memberId, name, email } }: MemberActionPr
   const t = useStrings(memberStrings);
   const { writeOnline } = useRuntime();
   const { confirm, showSuccess } = useFeedback();
+  const closeScreen = useCloseScreen();
 
   async function resendInvite(): Promise<void> {
     await writeOnline(resendInviteEndpoint, { memberId }, MEMBER_QUERIES);
@@ -36,8 +37,7 @@ function InviteButtons({ member: { id: memberId, name, email } }: MemberActionPr
     const question = { title: t('revokeTitle', { name }), message: t('revokeMessage'), confirmLabel: t('revoke') };
     if (!(await confirm({ ...question, cancelLabel: t('keepInvite'), icon: MailX, isDestructive: true }))) return;
     await writeOnline(revokeInviteEndpoint, { memberId }, [listManagedMembersEndpoint, listManagedSitesEndpoint]);
-    showSuccess(t('revoked'));
-    goBack();
+    closeScreen(t('revoked'));
   }
 
   return (

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useStrings } from '../../../i18n';
-import { MultipleChoiceField, type BoundField } from '../../../ui';
-import { MultipleSelectField } from '../../../ui/multiple-select-field';
+import { MultipleChoiceField, MultipleSelectField, type BoundField } from '../../../ui';
 import { useMembership } from '../../session';
 import { adminStrings } from '../strings';
 import { memberStrings } from './strings';

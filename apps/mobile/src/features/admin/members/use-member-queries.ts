@@ -10,7 +10,7 @@ import {
   type Page,
 } from '@car-wash/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useDebouncedText } from '../../../ui/use-debounced-text';
+import { useDebouncedText } from '../../../ui';
 import { useEndpointQuery, type EndpointQuery } from '../../session';
 
 /** The queries to refetch after a write to a member. */

@@ -4,7 +4,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../../i18n';
-import { ErrorState, goBack, Notice, Row, RowGroup, Screen, useFeedback } from '../../../ui';
+import { ErrorState, Notice, Row, RowGroup, Screen, useCloseScreen, useFeedback } from '../../../ui';
 import { useMembership, useRuntime } from '../../session';
 import { restrictToOwners } from '../restrict-to-owners';
 import { useSavedExit } from '../use-saved-exit';
@@ -14,12 +14,12 @@ import { siteStrings } from './strings';
 function ArchiveRow({ site: { id: siteId, name, isArchived } }: { site: Site }): ReactElement {
   const t = useStrings(siteStrings);
   const { writeOnline } = useRuntime();
-  const { confirm, showSuccess } = useFeedback();
+  const { confirm } = useFeedback();
+  const closeScreen = useCloseScreen();
 
   async function setArchived(willBeArchived: boolean): Promise<void> {
     await writeOnline(setSiteArchivedEndpoint, { siteId, isArchived: willBeArchived }, SITE_QUERIES);
-    showSuccess(t(willBeArchived ? 'siteArchived' : 'siteRestored'));
-    goBack();
+    closeScreen(t(willBeArchived ? 'siteArchived' : 'siteRestored'));
   }
 
   async function archiveSite(): Promise<void> {

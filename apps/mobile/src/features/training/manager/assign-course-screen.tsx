@@ -9,14 +9,13 @@ import {
   DateField,
   FormField,
   FormScreen,
-  goBack,
   MultipleChoiceField,
+  MultipleSelectField,
   Notice,
   TextButton,
-  useFeedback,
+  useCloseScreen,
   useZodForm,
 } from '../../../ui';
-import { MultipleSelectField } from '../../../ui/multiple-select-field';
 import { useCurrentSite, useMemberOptions, useRuntime, useSiteMembers } from '../../session';
 import { COURSE_QUERIES } from './course-queries';
 import { RouteManagedCourse } from './route-managed-course';
@@ -41,7 +40,7 @@ function AssignmentForm({ course }: { course: ManagedCourse }): ReactElement {
   const tCommon = useStrings(commonStrings);
   const format = useFormat();
   const { writeOnline } = useRuntime();
-  const { showSuccess } = useFeedback();
+  const closeScreen = useCloseScreen();
   const { site, activeSites } = useCurrentSite();
   const memberOptions = useMemberOptions(useSiteMembers(site.id));
   const form = useZodForm(assignmentFormSchema, {
@@ -60,8 +59,7 @@ function AssignmentForm({ course }: { course: ManagedCourse }): ReactElement {
 
   async function assignCourse(input: z.output<typeof assignmentFormSchema>): Promise<void> {
     await writeOnline(assignCourseEndpoint, input, COURSE_QUERIES);
-    showSuccess(t('courseAssigned'));
-    goBack();
+    closeScreen(t('courseAssigned'));
   }
 
   return (

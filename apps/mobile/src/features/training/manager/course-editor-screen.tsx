@@ -17,6 +17,7 @@ import {
   SPACING,
   Text,
   TextField,
+  useCurrentScreenCheck,
   useDiscardConfirmation,
   useFeedback,
 } from '../../../ui';
@@ -116,6 +117,7 @@ function CourseEditor({ course }: { course?: ManagedCourse }): ReactElement {
   const tTraining = useStrings(trainingStrings);
   const { system } = useDevice();
   const { showSuccess } = useFeedback();
+  const isCurrentScreen = useCurrentScreenCheck();
   const saveCourse = useSaveCourse();
   const [newCourseId] = useState(() => system.generateUuid());
   const defaultValues = course ? createCourseValues(course) : createBlankCourseValues(newCourseId);
@@ -135,6 +137,7 @@ function CourseEditor({ course }: { course?: ManagedCourse }): ReactElement {
     await form.submit(async (values) => {
       await saveCourse(values);
       showSuccess(status === 'published' && !isPublished ? t('coursePublished') : tCommon('saved'));
+      if (!isCurrentScreen()) return;
       if (course) goBack();
       else router.replace(`/courses/${values.courseId}`);
     });

@@ -6,6 +6,7 @@ import { commonStrings, useStrings } from '../../../i18n';
 import {
   HStack,
   Icon,
+  ReorderButtons,
   Row,
   RowGroup,
   SPACING,
@@ -15,7 +16,6 @@ import {
   VStack,
   type IconComponent,
 } from '../../../ui';
-import { ReorderButtons } from '../../../ui/reorder-buttons';
 import { courseManagerStrings } from './strings';
 
 /** Which one of the editor's lessons and questions is expanded. */

@@ -20,6 +20,7 @@ import {
   Field,
   FieldError,
   IconButton,
+  moveItem,
   Section,
   SIZE,
   SPACING,
@@ -30,7 +31,6 @@ import {
   VStack,
   type BoundField,
 } from '../../../ui';
-import { moveItem } from '../../../ui/reorder-buttons';
 import { trainingStrings } from '../strings';
 import { useItemErrors, type CourseForm, type ItemErrors } from './course-form';
 import { EditorCard, type Expansion } from './editor-card';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { QueryGate } from '../../../ui/query-gate';
+import { QueryGate } from '../../../ui';
 import { RoleGuard } from '../../session';
 import { useManagedCourse, type ManagedCourseResponse } from './course-queries';
 
