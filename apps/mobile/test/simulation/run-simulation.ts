@@ -2,7 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { expect, vi } from 'vitest';
 import { PHONE_FAULTS, REQUEST_FAULTS, sendRequest, startKillableServer } from './faults';
 import { createRandom } from './random';
-import { createTeam, enqueueNextWrite, ensureSignedIn, listStoredCommands } from './team';
+import { createTeam, enqueueNextWrite, ensureSignedIn, listPendingCommands } from './team';
 
 const REQUEST_FAULT_PROBABILITY = 0.2;
 const COMMANDS_PER_PHONE_FAULT = 12;
@@ -12,7 +12,7 @@ const STEP_INTERVAL_MS = 5;
 const BACKPRESSURE_INTERVAL_MS = 100;
 /** These follow the last reconnect, so the other phones learn of them only through the socket. */
 const FAULT_FREE_COMMAND_COUNT = 40;
-const DRAIN_OPTIONS = { timeout: 120_000, interval: 100 };
+const DRAIN_OPTIONS = { timeout: 120_000, interval: 500 };
 
 export const FAULT_NAMES = [...Object.keys(REQUEST_FAULTS), ...Object.keys(PHONE_FAULTS), 'serverKill'];
 
@@ -24,7 +24,6 @@ export async function runSimulation(server, { seed, commandCount }) {
   const actors = await createTeam(server, killableServer.url, workloadRandom);
   const faultCounts = Object.fromEntries(FAULT_NAMES.map((name) => [name, 0]));
   let hasRequestFaults = true;
-  const countPendingCommands = () => actors.flatMap(listStoredCommands).filter(({ failure }) => !failure).length;
 
   function interceptRequest(url, _sendRequest, init) {
     if (!hasRequestFaults || !faultRandom.getBoolean(REQUEST_FAULT_PROBABILITY)) return sendRequest(url, init);
@@ -43,6 +42,8 @@ export async function runSimulation(server, { seed, commandCount }) {
 
   async function reconnectPhone(actor) {
     actor.phone.setOnline(false);
+    // The socket must start its backoff first, as on a phone, or the reconnect cannot end it.
+    await delay(STEP_INTERVAL_MS);
     actor.phone.setOnline(true);
     await ensureSignedIn(server, actor);
   }
@@ -55,16 +56,18 @@ export async function runSimulation(server, { seed, commandCount }) {
   }
 
   async function waitForBacklog() {
-    while (countPendingCommands() > MAX_PENDING_COMMAND_COUNT) {
+    while (actors.flatMap(listPendingCommands).length > MAX_PENDING_COMMAND_COUNT) {
       await delay(BACKPRESSURE_INTERVAL_MS);
       await reconnectPhone(faultRandom.pickItem(actors));
     }
   }
 
-  function waitUntilDrained() {
+  /** Calls `resumeActor` for each phone that still has pending commands, until none has. */
+  function waitUntilDrained(resumeActor) {
     return vi.waitFor(async () => {
-      for (const actor of actors) await ensureSignedIn(server, actor);
-      expect(countPendingCommands(), 'pending commands').toBe(0);
+      const busyActors = actors.filter((actor) => listPendingCommands(actor).length > 0);
+      for (const actor of busyActors) await resumeActor(actor);
+      expect(busyActors.flatMap(listPendingCommands)).toEqual([]);
     }, DRAIN_OPTIONS);
   }
 
@@ -88,8 +91,10 @@ export async function runSimulation(server, { seed, commandCount }) {
   await killableServer.waitUntilHealthy();
   hasRequestFaults = false;
   for (const actor of actors) await reconnectPhone(actor);
-  await waitUntilDrained();
+  // A reconnect ends the backoff, which has grown to as much as a minute.
+  await waitUntilDrained(reconnectPhone);
+  for (const actor of actors) await ensureSignedIn(server, actor);
   for (let index = 0; index < FAULT_FREE_COMMAND_COUNT; index++) await enqueueWrite();
-  await waitUntilDrained();
+  await waitUntilDrained((actor) => ensureSignedIn(server, actor));
   return { actors, faultCounts };
 }

@@ -77,9 +77,10 @@ export async function enqueueNextWrite(actor) {
 }
 
 /** Reads the stored outbox, which also exists while the member is signed out. */
-export function listStoredCommands({ phone: { device } }) {
+export function listPendingCommands({ phone: { device } }) {
   return device.keyValueStore
     .getAllKeys()
     .filter((key) => key.startsWith('outbox:'))
-    .map((key) => JSON.parse(device.keyValueStore.getString(key)));
+    .map((key) => JSON.parse(device.keyValueStore.getString(key)))
+    .filter((command) => !command.failure);
 }
