@@ -100,9 +100,36 @@ async function captureScreen({ browser, previewUrl, demo }, outputPrefix, shot) 
   await page.context().close();
 }
 
+const STANDARD_VARIANTS = {
+  spanish: { language: 'es' },
+  loading: { state: 'loading' },
+  error: { state: 'error' },
+  offline: { state: 'offline' },
+};
+
+/** Returns the standard variants of each route's first plain shot that `shots` does not already have. */
+function listMissingVariants(shots) {
+  const plainShots = shots.filter(({ member, act, state, language }) => member && !act && !state && !language);
+  const baseShots = plainShots.filter((shot) => shot === plainShots.find(({ route }) => route === shot.route));
+  const hasVariant = (route, { state, language }) =>
+    shots.some((shot) => shot.route === route && (state ? shot.state === state : shot.language === language));
+
+  return baseShots.flatMap(({ height, ...shot }) =>
+    Object.entries(STANDARD_VARIANTS)
+      .filter(([, variant]) => !hasVariant(shot.route, variant))
+      .map(([variantName, variant]) => ({
+        ...shot,
+        ...variant,
+        name: `${shot.name}.${variantName}`,
+        hasDark: variantName === 'offline',
+      })),
+  );
+}
+
 /**
  * Declares the screenshots of a feature, as `screenshots/<featureName>/<name>.png`. Each also checks for horizontal
- * overflow, console errors and serious accessibility problems. A shot has:
+ * overflow, console errors and serious accessibility problems. A route's Spanish, loading, error and offline shots
+ * are added where they are missing. A shot has:
  * - `name`, and `route`: the route's pattern, such as `/tasks/[taskId]`.
  * - `member`: a demo person's key, or `(demo) => member`. Omit it for a signed-out phone.
  * - `url`: a string or `(demo, member) => string`, when it differs from `route`.
@@ -111,7 +138,7 @@ async function captureScreen({ browser, previewUrl, demo }, outputPrefix, shot) 
  * - `language: 'es'` also uses a 320 pt screen. `hasDark` adds the dark theme. `height` shows a long screen whole.
  */
 export function defineScreenshots(featureName, shots) {
-  for (const shot of shots) {
+  for (const shot of [...shots, ...listMissingVariants(shots)]) {
     test(
       `${featureName}/${shot.name}`,
       { annotation: { type: 'route', description: shot.route } },

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BubbleIllustration } from './bubbles';
 import { Button, type Action } from './button';
 import type { IconComponent } from './icon';
@@ -30,12 +30,17 @@ export function EmptyState({ icon, tone, title, message, action, children }: Emp
           </Text>
         ) : null}
       </VStack>
-      {action && <Button {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} />
+        </View>
+      )}
       {children}
     </VStack>
   );
 }
 
 const styles = StyleSheet.create({
+  action: { minWidth: 150 },
   container: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xxxl },
 });
