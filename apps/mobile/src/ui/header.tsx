@@ -71,7 +71,7 @@ export function TabHeader({ title, actions }: HeaderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  stackHeader: { minHeight: 56, paddingHorizontal: SPACING.xs },
+  stackHeader: { minHeight: 56, padding: SPACING.xs },
   stackTitle: { fontSize: 17 },
   tabHeader: { minHeight: 56, paddingLeft: SIZE.screenPadding + 2, paddingRight: SPACING.xs },
   titles: { flex: 1 },

@@ -39,6 +39,18 @@ test('a refused permission gives an entry labelled No location', async () => {
   expect(await screen.findByText('No location')).toBeOnTheScreen();
 });
 
+test('Home reports no total when the hours have never loaded', async () => {
+  await launchAppAs(staff, '/', { isOnline: false });
+
+  expect(await screen.findByText('Hours not loaded yet')).toBeOnTheScreen();
+});
+
+test('the timesheet shows the error, not zero hours, when it has never loaded', async () => {
+  await launchAppAs(staff, '/time-clock/timesheet', { isOnline: false });
+
+  expect(await screen.findByText('This didn’t load')).toBeOnTheScreen();
+});
+
 test('a double tap does not clock out again', async () => {
   const device = await launchAppAs(staff);
 

@@ -1,4 +1,3 @@
-import { formatDuration } from '@car-wash/domain';
 import { router } from 'expo-router';
 import List from 'lucide-react-native/icons/list';
 import type { ReactElement } from 'react';
@@ -12,14 +11,15 @@ import { ConflictList, PunchList } from './punch-list';
 import { ClockInLocation, CurrentSiteRow } from './site-status';
 import { timeClockStrings } from './strings';
 import { usePunchActions } from './use-punch-actions';
-import { useTimeClock } from './use-time-clock';
+import { useTimeClock, useWeekTotalText } from './use-time-clock';
 
 export function TimeClockScreen(): ReactElement {
   const t = useStrings(timeClockStrings);
   const tCommon = useStrings(commonStrings);
   const format = useFormat();
   const timeClock = useTimeClock();
-  const { query, openEntry, todayEntries, weekMinutes } = timeClock;
+  const { query, openEntry, todayEntries } = timeClock;
+  const weekTotalText = useWeekTotalText(timeClock);
   const forgottenEntry = useForgottenEntry(timeClock);
   const { clockAction, breakAction } = usePunchActions(timeClock, useCurrentSite().site.id);
   const isSending = useIsSending(TIME_CLOCK_PARTITION_KEY);
@@ -54,10 +54,7 @@ export function TimeClockScreen(): ReactElement {
             <ClockDial timeClock={timeClock} />
             {openEntry ? <ClockInLocation entry={openEntry} /> : <CurrentSiteRow />}
             <ConflictList conflicts={conflicts} />
-            <Section
-              title={tCommon('today')}
-              action={{ label: t('thisWeek', { duration: formatDuration(weekMinutes) }), onPress: openTimesheet }}
-            >
+            <Section title={tCommon('today')} action={{ label: weekTotalText, onPress: openTimesheet }}>
               <PunchList entries={todayEntries} />
             </Section>
           </>

@@ -12,7 +12,7 @@ import { formatScheduledHours } from '../schedule/schedule-format';
 import { shiftStrings } from '../schedule/shifts/strings';
 import { useCurrentSite, useSiteName } from '../session';
 import { timeClockStrings } from './strings';
-import type { TimeClock } from './use-time-clock';
+import { useWeekTotalText, type TimeClock } from './use-time-clock';
 
 interface ClockSummary {
   status: string;
@@ -23,11 +23,9 @@ interface ClockSummary {
 }
 
 /** Returns the text of the Home clock card. `shift` comes from `useClockShift`. */
-export function useClockSummary(
-  { now, openEntry, openBreak, todayEntries, weekMinutes }: TimeClock,
-  shift: Shift | undefined,
-  isForgotten: boolean,
-): ClockSummary {
+export function useClockSummary(timeClock: TimeClock, shift: Shift | undefined, isForgotten: boolean): ClockSummary {
+  const { now, openEntry, openBreak, todayEntries } = timeClock;
+  const weekTotalText = useWeekTotalText(timeClock);
   const t = useStrings(timeClockStrings);
   const tShifts = useStrings(shiftStrings);
   const format = useFormat();
@@ -59,9 +57,7 @@ export function useClockSummary(
       status: t(hasWorkedToday ? 'workedToday' : 'offTheClock'),
       headline: hasWorkedToday ? formatDuration(getTotalWorkedMinutes(todayEntries, now)) : t('ready'),
       isRunning: false,
-      caption: shift
-        ? tShifts('nextShiftAt', { time: format.formatDayAndTime(shift.start) })
-        : t('thisWeek', { duration: formatDuration(weekMinutes) }),
+      caption: shift ? tShifts('nextShiftAt', { time: format.formatDayAndTime(shift.start) }) : weekTotalText,
     };
   }
   if (isForgotten) {

@@ -1,6 +1,7 @@
 import {
   findOpenBreak,
   findOpenEntry,
+  formatDuration,
   getInstantRange,
   getLocalDate,
   getTimeClockEndpoint,
@@ -11,8 +12,10 @@ import {
   type TimeEntry,
   type TimeRecords,
 } from '@car-wash/domain';
+import { useStrings } from '../../i18n';
 import { useNow } from '../../ui';
 import { useEndpointQuery, useMembership, type EndpointQuery } from '../session';
+import { timeClockStrings } from './strings';
 
 const NO_RECORDS: TimeRecords = { entries: [], conflicts: [] };
 
@@ -23,7 +26,8 @@ export interface TimeClock {
   openBreak: Break | undefined;
   /** The entries that started today, and the open one. */
   todayEntries: TimeEntry[];
-  weekMinutes: number;
+  /** Null when the records have never loaded, so that no screen reports zero hours. */
+  weekMinutes: number | null;
 }
 
 export function filterEntriesByClockIn(entries: TimeEntry[], dates: DateRange, timezone: string): TimeEntry[] {
@@ -32,10 +36,11 @@ export function filterEntriesByClockIn(entries: TimeEntry[], dates: DateRange, t
 }
 
 /** Returns the member's recent records with pending punches applied. */
-export function useTimeRecords(): EndpointQuery<TimeRecords> {
-  const { error } = useEndpointQuery(getTimeClockEndpoint, {});
+export function useTimeRecords(): EndpointQuery<TimeRecords> & { hasLoaded: boolean } {
+  const { data, error } = useEndpointQuery(getTimeClockEndpoint, {});
   // A member can punch even when the first load failed.
-  return useEndpointQuery(getTimeClockEndpoint, {}, { fallbackData: error ? NO_RECORDS : undefined });
+  const query = useEndpointQuery(getTimeClockEndpoint, {}, { fallbackData: error ? NO_RECORDS : undefined });
+  return { ...query, hasLoaded: data !== undefined };
 }
 
 export function useTimeClock(refreshIntervalMs?: number): TimeClock {
@@ -46,6 +51,7 @@ export function useTimeClock(refreshIntervalMs?: number): TimeClock {
   const openEntry = findOpenEntry(entries);
   const today = getLocalDate(now, timezone);
   const startedToday = filterEntriesByClockIn(entries, { startDate: today, endDate: today }, timezone);
+  const weekEntries = filterEntriesByClockIn(entries, getWorkweek(now, timezone, payPeriodStartDay), timezone);
 
   return {
     query,
@@ -53,9 +59,11 @@ export function useTimeClock(refreshIntervalMs?: number): TimeClock {
     openEntry,
     openBreak: openEntry && findOpenBreak(openEntry),
     todayEntries: entries.filter((entry) => entry === openEntry || startedToday.includes(entry)),
-    weekMinutes: getTotalWorkedMinutes(
-      filterEntriesByClockIn(entries, getWorkweek(now, timezone, payPeriodStartDay), timezone),
-      now,
-    ),
+    weekMinutes: query.hasLoaded ? getTotalWorkedMinutes(weekEntries, now) : null,
   };
+}
+
+export function useWeekTotalText({ weekMinutes }: TimeClock): string {
+  const t = useStrings(timeClockStrings);
+  return weekMinutes === null ? t('hoursNotLoaded') : t('thisWeek', { duration: formatDuration(weekMinutes) });
 }

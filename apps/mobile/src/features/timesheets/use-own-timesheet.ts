@@ -48,9 +48,10 @@ export function useOwnTimesheet(date: string | undefined): OwnTimesheetQuery {
   const datedQuery = useEndpointQuery(getOwnTimesheetEndpoint, { date: selectedDate }, { isEnabled: !isLatest });
   const query = isLatest ? latestQuery : datedQuery;
 
-  const records = useTimeRecords().data;
+  const { data: records, hasLoaded } = useTimeRecords();
+  const hasKnownRecords = records !== undefined && (hasLoaded || records.entries.length > 0);
   const fallback =
-    !query.data && records && (query.error || !isOnline)
+    !query.data && hasKnownRecords && (query.error || !isOnline)
       ? createProvisionalTimesheet(workspace, today, records)
       : undefined;
   const isProvisional = fallback !== undefined && fallback.period.startDate <= selectedDate;

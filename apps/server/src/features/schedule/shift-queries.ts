@@ -62,10 +62,7 @@ export const IS_STAFFED_SHIFT = sql<SqlBool>`(
 
 /** Selects the shifts at the caller's sites. Staff get no drafts. */
 export function selectVisibleShifts(context: RequestContext): SelectQueryBuilder<DB, 'shifts', Shift> {
-  // The sites imply the workspace, whose condition leads the planner to scan the shifts of every site.
-  const query = selectShifts(context)
-    .clearWhere()
-    .where('shifts.siteId', '=', sql<string>`any(${context.member.siteIds})`);
+  const query = selectShifts(context).where('shifts.siteId', '=', sql<string>`any(${context.member.siteIds})`);
   return hasMinimumRole(context.member, 'manager') ? query : query.where('isPublished', '=', true);
 }
 
