@@ -136,11 +136,7 @@ export async function createWorkspaceFixture(
   server: LocalServer,
   values: Partial<Workspace> = {},
 ): Promise<WorkspaceFixture> {
-  return populateWorkspaceFixture(server, await createTestWorkspace(server, values));
-}
-
-/** Adds two sites and a member of each kind to `workspace`. */
-export async function populateWorkspaceFixture(server: LocalServer, workspace: Workspace): Promise<WorkspaceFixture> {
+  const workspace = await createTestWorkspace(server, values);
   const site = await createTestSite(server, workspace.id, { name: 'Riverside' });
   const otherSite = await createTestSite(server, workspace.id, { name: 'Oak Street', lat: 30.3072, lng: -97.756 });
   const addMember = (options: MemberOptions): Promise<TestMember> => createTestMember(server, workspace.id, options);
