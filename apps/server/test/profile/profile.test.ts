@@ -1,4 +1,5 @@
 import {
+  addMinutes,
   changePasswordEndpoint,
   getMembershipEndpoint,
   listSiteMembersEndpoint,
@@ -33,6 +34,33 @@ describe('updateProfile', () => {
     await staff.call(updateProfileEndpoint, { language: 'es' });
 
     expect(await getOwnMember(staff)).toMatchObject({ phone: '+1 (512) 555-0100', language: 'es' });
+  });
+
+  test('ignores a phone number that was edited before the stored one', async () => {
+    const occurredAt = addMinutes(server.clock.getNow(), -30);
+    await staff.call(updateProfileEndpoint, { phone: '555-0102' });
+
+    await staff.call(updateProfileEndpoint, { phone: '555-0101' }, { occurredAt });
+
+    expect((await getOwnMember(staff)).phone).toBe('555-0102');
+  });
+
+  test('applies an older edit of another field', async () => {
+    const occurredAt = addMinutes(server.clock.getNow(), -30);
+    await staff.call(updateProfileEndpoint, { phone: '555-0102' });
+
+    await staff.call(updateProfileEndpoint, { language: 'es' }, { occurredAt });
+
+    expect((await getOwnMember(staff)).language).toBe('es');
+  });
+
+  test('ignores a photo removal that was made before the stored photo', async () => {
+    const occurredAt = addMinutes(server.clock.getNow(), -30);
+    const key = await setNewPhoto();
+
+    await staff.call(updateProfileEndpoint, { photoKey: null }, { occurredAt });
+
+    expect((await getOwnMember(staff)).photo).toMatchObject({ key });
   });
 
   test('refuses a phone number without a digit', async () => {

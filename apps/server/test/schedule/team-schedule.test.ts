@@ -1,4 +1,5 @@
 import {
+  addMinutes,
   approveTimeOffEndpoint,
   copyPreviousWeekEndpoint,
   getAvailabilityEndpoint,
@@ -86,6 +87,24 @@ describe('availability', () => {
 
   test('is replaced by the next write', async () => {
     await staff.call(setAvailabilityEndpoint, { windows: [{ weekday: 2, startTime: '00:00', endTime: '00:00' }] });
+    await staff.call(setAvailabilityEndpoint, { windows });
+
+    expect(await staff.call(getAvailabilityEndpoint, {})).toEqual({ windows });
+  });
+
+  test('is kept when an older offline edit arrives', async () => {
+    const occurredAt = addMinutes(server.clock.getNow(), -30);
+    await staff.call(setAvailabilityEndpoint, { windows });
+
+    await staff.call(setAvailabilityEndpoint, { windows: [] }, { occurredAt });
+
+    expect(await staff.call(getAvailabilityEndpoint, {})).toEqual({ windows });
+  });
+
+  test('is replaced after an edit from a phone whose clock is ahead', async () => {
+    const deviceTime = addMinutes(server.clock.getNow(), 600);
+    await staff.call(setAvailabilityEndpoint, { windows: [] }, { occurredAt: deviceTime, deviceTime });
+
     await staff.call(setAvailabilityEndpoint, { windows });
 
     expect(await staff.call(getAvailabilityEndpoint, {})).toEqual({ windows });

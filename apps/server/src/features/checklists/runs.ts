@@ -12,7 +12,7 @@ import {
   type ChecklistRun,
   type ChecklistRunAddress,
 } from '@car-wash/domain';
-import { getSkewCorrectedActionTime } from '../../action-time';
+import { getActionTime, getSkewCorrectedActionTime } from '../../action-time';
 import type { RequestContext } from '../../context';
 import { encodeJson } from '../../database/json';
 import { ConflictError, NotFoundError } from '../../http/errors';
@@ -104,7 +104,7 @@ export async function saveChecklistAnswer(
 
 export async function submitChecklistRun(context: RequestContext, address: ChecklistRunAddress): Promise<void> {
   const storedRun = await lockRun(context, address);
-  const run = getUpdatedRun(applyChecklistSubmission(storedRun, context.member.name, context.occurredAt));
+  const run = getUpdatedRun(applyChecklistSubmission(storedRun, context.member.name, getActionTime(context)));
   if (run === storedRun) return;
 
   await context.database

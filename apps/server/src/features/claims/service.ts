@@ -11,13 +11,14 @@ import {
   type LocalizedText,
 } from '@car-wash/domain';
 import type { UpdateObject } from 'kysely';
+import { getActionTime } from '../../action-time';
 import type { RequestContext } from '../../context';
 import type { DB } from '../../database/generated';
 import { encodeJson } from '../../database/json';
 import { ConflictError } from '../../http/errors';
 import { attachMediaFiles } from '../../media/attachments';
 import { notifyMembers } from '../notifications/notify-members';
-import { appendTimelineEvent, assertNotAfterSubmission, createTimeline, publishReportChange } from '../reports/reports';
+import { appendTimelineEvent, createTimeline, getReportedTime, publishReportChange } from '../reports/reports';
 import { assertSiteAccess } from '../workspace/access';
 import { listSiteManagerIds } from '../workspace/members';
 import { getSite } from '../workspace/queries';
@@ -58,14 +59,14 @@ function notifyAboutClaim(
 export async function submitClaim(context: RequestContext, submission: ClaimSubmission): Promise<void> {
   const { claimId, photos, ...details } = submission;
   assertSiteAccess(context, details.siteId);
-  assertNotAfterSubmission(context, 'washedAt', details.washedAt);
+  const washedAt = details.washedAt && getReportedTime(context, 'washedAt', details.washedAt);
   await attachMediaFiles(
     context,
     photos.map((photo) => photo.key),
     claimId,
   );
 
-  const claim = { ...details, id: claimId, reporterId: context.member.id };
+  const claim = { ...details, washedAt, id: claimId, reporterId: context.member.id };
   await context.database
     .insertInto('claims')
     .values({
@@ -74,7 +75,7 @@ export async function submitClaim(context: RequestContext, submission: ClaimSubm
       photos: encodeJson(photos),
       searchText: buildSearchText(claim),
       timeline: createTimeline(context, 'submitted'),
-      createdAt: context.occurredAt,
+      createdAt: getActionTime(context),
       receivedAt: context.now,
     })
     .execute();

@@ -7,6 +7,7 @@ import {
   type IncidentStatusChange,
   type LocalizedText,
 } from '@car-wash/domain';
+import { getActionTime } from '../../action-time';
 import type { RequestContext } from '../../context';
 import { encodeJson } from '../../database/json';
 import { NotFoundError } from '../../http/errors';
@@ -14,8 +15,8 @@ import { attachMediaFiles } from '../../media/attachments';
 import { notifyMembers } from '../notifications/notify-members';
 import {
   appendTimelineEvent,
-  assertNotAfterSubmission,
   createTimeline,
+  getReportedTime,
   matchReadableReports,
   publishReportChange,
 } from '../reports/reports';
@@ -57,10 +58,10 @@ function notifyAboutIncident(
 export async function reportIncident(context: RequestContext, report: IncidentReport): Promise<void> {
   const { incidentId, ...details } = report;
   assertSiteAccess(context, report.siteId);
-  assertNotAfterSubmission(context, 'occurredAt', report.occurredAt);
+  const occurredAt = getReportedTime(context, 'occurredAt', report.occurredAt);
   await attachMediaFiles(context, report.photoKeys, incidentId);
 
-  const incident = { ...details, id: incidentId, reporterId: context.member.id };
+  const incident = { ...details, occurredAt, id: incidentId, reporterId: context.member.id };
   await context.database
     .insertInto('incidents')
     .values({
@@ -68,7 +69,7 @@ export async function reportIncident(context: RequestContext, report: IncidentRe
       workspaceId: context.workspace.id,
       people: encodeJson(await resolvePeople(context, report)),
       timeline: createTimeline(context, 'new'),
-      createdAt: context.occurredAt,
+      createdAt: getActionTime(context),
       receivedAt: context.now,
     })
     .execute();

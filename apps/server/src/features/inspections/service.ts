@@ -15,6 +15,7 @@ import {
   type saveInspectionResultEndpoint,
   type startInspectionEndpoint,
 } from '@car-wash/domain';
+import { getActionTime } from '../../action-time';
 import type { RequestContext } from '../../context';
 import { encodeJson } from '../../database/json';
 import { ConflictError, ForbiddenError } from '../../http/errors';
@@ -83,7 +84,7 @@ export async function startInspection(
       inspectorId,
       title,
       items: encodeJson(items),
-      startedAt: context.occurredAt,
+      startedAt: getActionTime(context),
     })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
@@ -129,7 +130,7 @@ export async function completeInspection(context: RequestContext, inspectionId: 
     throw new ConflictError('inspection_incomplete', `inspectionId=${inspectionId} has unmarkedCount=${unmarkedCount}`);
   }
 
-  const inspection = applyInspectionCompletion(storedInspection, context.occurredAt);
+  const inspection = applyInspectionCompletion(storedInspection, getActionTime(context));
   const { status, score, failCount, completedAt } = inspection;
   await context.database
     .updateTable('inspections')
@@ -167,7 +168,7 @@ export async function createInspectionTask(
     title: item.label,
     notes: note,
     assigneeId: context.member.id,
-    dueAt: getInspectionTaskDueAt(context.occurredAt, context.workspace.timezone),
+    dueAt: getInspectionTaskDueAt(getActionTime(context), context.workspace.timezone),
     requiresPhoto: false,
     sourceInspectionId: inspectionId,
     sourceItemId: itemId,

@@ -1,4 +1,5 @@
 import type { changePasswordEndpoint, EndpointResponse, ParsedEndpointInput, ProfileChanges } from '@car-wash/domain';
+import { getActionTime, isActionBefore } from '../../action-time';
 import type { RequestContext } from '../../context';
 import { attachMediaFiles, detachMediaFiles } from '../../media/attachments';
 import { discountAttempt, recordAttempt } from '../../security/attempt-limits';
@@ -6,15 +7,28 @@ import { hashPassword, verifyPassword } from '../../security/passwords';
 import { publishMemberChange } from '../admin/member-events';
 import { revokeUserSessions } from '../auth/sessions';
 
+const EDIT_TIME_COLUMNS = [
+  ['phone', 'phoneEditedAt'],
+  ['language', 'languageEditedAt'],
+  ['photoKey', 'photoEditedAt'],
+] as const;
+
+/** Ignores the change of a field whose stored value was edited later. */
 export async function updateProfile(context: RequestContext, changes: ProfileChanges): Promise<void> {
   const { database, member } = context;
   const current = await database
     .selectFrom('members')
-    .select(['phone', 'language', 'photoKey'])
+    .select(EDIT_TIME_COLUMNS.flat())
     .where('id', '=', member.id)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
-  const updated = { ...current, ...changes };
+
+  let updated = current;
+  for (const [field, editTimeColumn] of EDIT_TIME_COLUMNS) {
+    const editedAt = current[editTimeColumn];
+    if (changes[field] === undefined || (editedAt !== null && isActionBefore(context, editedAt))) continue;
+    updated = { ...updated, [field]: changes[field], [editTimeColumn]: getActionTime(context) };
+  }
 
   if (updated.photoKey !== current.photoKey) {
     if (updated.photoKey) await attachMediaFiles(context, [updated.photoKey], member.id);

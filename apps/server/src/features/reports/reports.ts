@@ -1,5 +1,6 @@
 import { hasMinimumRole, type Endpoint, type MemberSummary } from '@car-wash/domain';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { getActionTime } from '../../action-time';
 import type { RequestContext } from '../../context';
 import type { Json } from '../../database/generated';
 import { encodeJson } from '../../database/json';
@@ -57,7 +58,7 @@ export function selectTimeline<Kind>(): RawBuilder<StoredEvent<Kind>[]> {
 
 /** Returns the `timeline` of a new report, dated at the device time of its submission. */
 export function createTimeline(context: RequestContext, kind: string): RawBuilder<Json> {
-  return encodeJson([{ kind, memberId: context.member.id, occurredAt: context.occurredAt, note: '' }]);
+  return encodeJson([{ kind, memberId: context.member.id, occurredAt: getActionTime(context), note: '' }]);
 }
 
 export function appendTimelineEvent(context: RequestContext, kind: string, note = ''): RawBuilder<Json> {
@@ -77,12 +78,16 @@ export async function loadReportMembers<Kind>(
   });
 }
 
-/** Throws 400 when the input field `fieldName` is later than the device time of the submission. */
-export function assertNotAfterSubmission(context: RequestContext, fieldName: string, instant: string | null): void {
-  if (instant !== null && instant > context.occurredAt) {
+/**
+ * Returns the input field `fieldName`, clamped to the server time because the phone's clock can be ahead. Throws 400
+ * when it is later than the device time of the submission.
+ */
+export function getReportedTime(context: RequestContext, fieldName: string, instant: string): string {
+  if (instant > context.occurredAt) {
     const message = `${fieldName}=${instant} is after the submission at ${context.occurredAt}`;
     throw new InvalidInputError('invalid_input', message, { [fieldName]: 'time_in_future' });
   }
+  return instant < context.now ? instant : context.now;
 }
 
 export function publishReportChange(

@@ -7,6 +7,7 @@ import {
   type requestTimeOffEndpoint,
   type TimeOffStatus,
 } from '@car-wash/domain';
+import { getActionTime } from '../../action-time';
 import type { RequestContext } from '../../context';
 import { ConflictError, ForbiddenError } from '../../http/errors';
 import { publishInvalidation } from '../../realtime/publish';
@@ -64,7 +65,7 @@ export async function requestTimeOff(
       id: timeOffId,
       workspaceId: context.workspace.id,
       memberId,
-      occurredAt: context.occurredAt,
+      occurredAt: getActionTime(context),
       receivedAt: context.now,
     })
     .onConflict((conflict) => conflict.constraint('time_off_requests_no_overlap').doNothing())

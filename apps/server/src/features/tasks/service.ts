@@ -78,7 +78,12 @@ export async function createTask(context: RequestContext, task: NewTask): Promis
 
   const insertedRow = await context.database
     .insertInto('tasks')
-    .values({ ...task, workspaceId: context.workspace.id, creatorId: context.member.id, createdAt: context.occurredAt })
+    .values({
+      ...task,
+      workspaceId: context.workspace.id,
+      creatorId: context.member.id,
+      createdAt: getActionTime(context),
+    })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
