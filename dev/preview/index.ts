@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Root } from '../../apps/mobile/src/root';
 import { ControlPage } from './control-page';
+import { installFontScale } from './font-scale';
 import { applyPhoneStyles } from './phone-styles';
 import { createPreviewDevice } from './preview-device';
 
@@ -13,6 +14,7 @@ if (window.innerWidth > MAX_PHONE_WIDTH && window.parent === window) {
   registerRootComponent(ControlPage);
 } else {
   applyPhoneStyles();
+  installFontScale();
   const services = createPreviewDevice();
   registerRootComponent(() => createElement(Root, { services }));
 }

@@ -53,7 +53,7 @@ async function openPendingWrites(phone) {
   await phone.press('will send later');
 }
 
-const lockedPhone = { route: '/', member: 'ana', settings: { biometrics: 'fails' } };
+const lockedPhone = { route: '/', member: 'ana', settings: { biometrics: 'fails' }, hasVariants: false };
 
 defineScreenshots('auth', [
   { name: 'sign-in', route: '/sign-in', hasDark: true },

@@ -12,7 +12,13 @@ defineScreenshots('notifications', [
   { ...list, name: 'list-read-offline', state: 'offline', act: (phone) => phone.press('Mark all read') },
   { ...list, name: 'list-empty', member: createNewMember },
   { ...list, name: 'list-error', state: 'error' },
-  { name: 'permission-explanation', route: '/', member: 'ana', settings: { pushPermission: 'askable' } },
+  {
+    name: 'permission-explanation',
+    hasVariants: false,
+    route: '/',
+    member: 'ana',
+    settings: { pushPermission: 'askable' },
+  },
   { ...settings, name: 'settings', state: 'offline', act: (phone) => phone.press('Tasks', 'switch') },
   { ...settings, name: 'settings-blocked-spanish', language: 'es', settings: { pushPermission: 'blocked' } },
 ]);

@@ -1,6 +1,6 @@
 import { defineScreenshots } from '../support/screenshot-test';
 
-const incidentForm = { route: '/incidents/new', member: 'ana' };
+const incidentForm = { route: '/incidents/new', member: 'ana', hasVariants: false };
 
 async function takePhotos(phone, label = 'Take photo') {
   for (const position of [1, 2]) {

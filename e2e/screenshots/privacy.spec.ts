@@ -48,9 +48,10 @@ defineScreenshots('privacy', [
     language: 'es',
   },
   { name: 'request-completed', ...REQUEST, url: getRequestUrl('completed') },
-  { name: 'profile-row', route: '/profile', member: createRequestingOwner },
+  { name: 'profile-row', hasVariants: false, route: '/profile', member: createRequestingOwner },
   {
     name: 'deleted-member',
+    hasVariants: false,
     route: '/admin/members/[memberId]',
     member: 'olivia',
     async url(_demo, owner) {
@@ -58,10 +59,17 @@ defineScreenshots('privacy', [
       return `/admin/members/${items[0].member.id}`;
     },
   },
-  { name: 'web-page', route: '/delete-account', url: ({ server }) => `${server.url}/delete-account`, height: 1150 },
+  {
+    name: 'web-page',
+    route: '/delete-account',
+    hasVariants: false,
+    url: ({ server }) => `${server.url}/delete-account`,
+    height: 1150,
+  },
   {
     name: 'web-page-code',
     route: '/delete-account',
+    hasVariants: false,
     url: ({ server }) => `${server.url}/delete-account`,
     async act(phone) {
       await phone.fillField('The e-mail you use for work', 'tyler@example.com');

@@ -74,7 +74,7 @@ export class Phone {
 /** Creates a phone that has not loaded the app yet. A `member` is signed in, and unlocks by simulated biometrics. */
 export async function createPhone(
   browser: Browser,
-  { previewUrl, server, member, language, now, settings, contextOptions },
+  { previewUrl, server, member, language, now, settings, contextOptions, mapMembership = (membership) => membership },
 ) {
   const storage = {
     'preview.apiUrl': server.url,
@@ -82,7 +82,10 @@ export async function createPhone(
     'preview.now': now,
     'preview.pendingSession':
       member &&
-      JSON.stringify({ sessionToken: member.sessionToken, membership: await member.call(getMembershipEndpoint, {}) }),
+      JSON.stringify({
+        sessionToken: member.sessionToken,
+        membership: mapMembership(await member.call(getMembershipEndpoint, {})),
+      }),
   };
   const localStorage = Object.entries(storage).flatMap(([name, value]) => (value ? [{ name, value }] : []));
   const context = await browser.newContext({
