@@ -20,6 +20,10 @@ export interface FileService {
   uploadFile(upload: FileUpload): Promise<{ status: number; body: string }>;
   /** The file exists only once it is complete. */
   downloadFile(url: string, fileName: string): Promise<void>;
+  /** Deletes a photo or video from the camera or the picker. A missing file is not an error. */
+  deleteTemporaryFile(temporaryUri: string): void;
+  /** Deletes every such file, including those that a killed app left. */
+  deleteTemporaryFiles(): void;
   /** Deletes the photos that were cached for display, and the documents that were shared. */
   clearCache(): Promise<void>;
 }

@@ -8,11 +8,12 @@ import type { SessionRuntime } from './session-runtime';
  */
 export async function clearMemberContent(device: DeviceServices, runtime: SessionRuntime): Promise<void> {
   const { memberId, outbox, uploads } = runtime;
-  const deletePhotos = async (): Promise<void> => {
+  const deleteFiles = async (): Promise<void> => {
+    device.files.deleteTemporaryFiles();
     getDownloadedPhotos(device, memberId).deletePhotosExcept([]);
     uploads.deleteUploadedPhotos(outbox.store.getState().commands);
   };
-  await Promise.all([deletePhotos(), device.files.clearCache(), device.push.dismissAll()]).catch(
+  await Promise.all([deleteFiles(), device.files.clearCache(), device.push.dismissAll()]).catch(
     device.system.reportError,
   );
 }

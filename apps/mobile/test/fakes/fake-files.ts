@@ -24,7 +24,9 @@ export function createFakeFiles({ openStore, fetch }: FakeContext): FileService 
       const response = await fetch(url, { method: 'PUT', headers, body: decodeDataUri(fileUri), signal });
       return { status: response.status, body: await response.text() };
     },
-    // The fake displays and shares files without a cache.
+    // A temporary file is only its data URI, and the fake displays and shares files without a cache.
+    deleteTemporaryFile: () => {},
+    deleteTemporaryFiles: () => {},
     clearCache: async () => {},
     async downloadFile(url, fileName) {
       const response = await fetch(url);

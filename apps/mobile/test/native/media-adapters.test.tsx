@@ -84,6 +84,17 @@ describe('camera', () => {
     expect(File.existingUris.has(uri)).toBe(expectedExists);
   });
 
+  test('deletes an original that cannot be decoded', async () => {
+    const uri = 'file:///container-a/Caches/ImagePicker/original.jpg';
+    arrangeImage(800, 600).context.renderAsync = () => Promise.reject(new Error('Could not decode'));
+    File.existingUris.add(uri);
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue(createResult({ uri }));
+
+    await expect(cameraService.pickPhoto()).rejects.toThrow('Could not decode');
+
+    expect(File.existingUris.has(uri)).toBe(false);
+  });
+
   test('a refused permission that cannot be asked again is blocked', async () => {
     ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
 
@@ -146,6 +157,15 @@ describe('files', () => {
     await fileService.clearCache();
 
     expect(getSharedFileDirectory().exists).toBe(false);
+  });
+
+  test("deleteTemporaryFiles deletes only the picker's and the manipulator's directories", () => {
+    for (const name of ['ImagePicker', 'ImageManipulator', 'fonts'])
+      File.existingUris.add(`${Paths.cache.uri}/${name}`);
+
+    fileService.deleteTemporaryFiles();
+
+    expect([...File.existingUris]).toEqual([`${Paths.cache.uri}/fonts`]);
   });
 
   test('leaves no document after a failed download', async () => {

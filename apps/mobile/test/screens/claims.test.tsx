@@ -88,6 +88,17 @@ describe('filing', () => {
     expect(screen.getByLabelText('VIN')).toHaveDisplayValue(VIN);
   });
 
+  test('the photo of a VIN is deleted once it is read', async () => {
+    const device = await launchAppAs(staff, '/claims/new', { scannedText: VIN });
+    jest.spyOn(device.camera, 'takePhoto').mockResolvedValue('file:///vin.jpg');
+    const deleteTemporaryFile = jest.spyOn(device.files, 'deleteTemporaryFile');
+
+    await press('Read from photo');
+
+    await screen.findByText('Is this the VIN?');
+    expect(deleteTemporaryFile).toHaveBeenCalledWith('file:///vin.jpg');
+  });
+
   test('a failure of text recognition offers retry and typing', async () => {
     const device = await launchAppAs(staff, '/claims/new');
     jest.spyOn(device.scanner, 'recognizeText').mockRejectedValue(new Error('The module is not linked'));

@@ -68,3 +68,18 @@ test('a photo taken while the app was killed returns to its form', async () => {
   expect(screen.getByDisplayValue('Bent gate arm')).toBeOnTheScreen();
   expect(getDraftPhotoKeys(device)).toHaveLength(1);
 });
+
+test('a launch deletes the temporary files, after it has recovered the pending photo', async () => {
+  const device = await openForm();
+  const photoUri = await device.camera.takePhoto();
+  device.camera.takePhoto = () => new Promise(() => {});
+  device.camera.getPendingPhoto = async () => photoUri;
+  await press('Take photo');
+  const calls = [];
+  device.files.importFile = async () => calls.push('importFile');
+  device.files.deleteTemporaryFiles = () => calls.push('deleteTemporaryFiles');
+
+  await restartApp(device, '/');
+
+  await waitFor(() => expect(calls).toEqual(['importFile', 'deleteTemporaryFiles']));
+});

@@ -10,6 +10,7 @@ import {
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildLesson, buildQuestion, createTestCourse } from '../../../server/test/support/courses';
 import { getPhotoFileName } from '../../src/device/files';
+import sampleMedia from '../fakes/sample-media.json';
 import {
   backend,
   changeDeviceSettings,
@@ -104,6 +105,35 @@ describe('editor', () => {
 
     expect(await screen.findByText(/over the 500 MB limit/)).toBeOnTheScreen();
     expect(device.files.uploadFile).not.toHaveBeenCalled();
+  });
+
+  async function uploadVideo(device, uri) {
+    device.video.pickVideo = async () => ({ uri, mimeType: 'video/mp4' });
+    await press('Library');
+    await waitFor(() => expect(screen.getByTestId('video-player')).toHaveProp('url', uri));
+  }
+
+  test('a picked video is deleted from the phone when the editor closes', async () => {
+    const device = await launchAppAs(manager, '/courses/new');
+    const deleteTemporaryFile = jest.spyOn(device.files, 'deleteTemporaryFile');
+    await press('Add lesson: Video');
+    await uploadVideo(device, sampleMedia.videoUri);
+    expect(deleteTemporaryFile).not.toHaveBeenCalled();
+
+    screen.unmount();
+
+    expect(deleteTemporaryFile.mock.calls).toEqual([[sampleMedia.videoUri]]);
+  });
+
+  test('a picked video is deleted from the phone when another replaces it', async () => {
+    const device = await launchAppAs(manager, '/courses/new');
+    const deleteTemporaryFile = jest.spyOn(device.files, 'deleteTemporaryFile');
+    await press('Add lesson: Video');
+    await uploadVideo(device, sampleMedia.videoUri);
+
+    await uploadVideo(device, sampleMedia.videoUri.replace('video/mp4', 'video/quicktime'));
+
+    expect(deleteTemporaryFile.mock.calls).toEqual([[sampleMedia.videoUri]]);
   });
 
   test('an unsaved course survives a restart', async () => {

@@ -33,6 +33,14 @@ test('a sign-out clears the image cache', () => {
   expect(clearCache).toHaveBeenCalledOnce();
 });
 
+test('a sign-out deletes the temporary photos and videos', () => {
+  const deleteTemporaryFiles = vi.spyOn(device.files, 'deleteTemporaryFiles');
+
+  signOut();
+
+  expect(deleteTemporaryFiles).toHaveBeenCalledOnce();
+});
+
 test('a sign-out dismisses the delivered pushes', () => {
   signOut();
 

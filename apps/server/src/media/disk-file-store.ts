@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream, mkdirSync, type Stats } from 'node:fs';
-import { mkdir, readdir, rename, rm, stat, statfs } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, statfs } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { FileStore } from './file-store';
@@ -34,6 +34,22 @@ export function createDiskFileStore(rootDirectory: string): FileStore {
         await closed;
         await fileStore.deleteFile(key);
         throw error;
+      }
+    },
+    async editTemporaryFile(key, edit) {
+      const handle = await open(getPath(key), 'r+');
+      try {
+        await edit({
+          byteCount: (await handle.stat()).size,
+          async read(position, byteCount) {
+            const { buffer, bytesRead } = await handle.read(Buffer.alloc(byteCount), 0, byteCount, position);
+            return buffer.subarray(0, bytesRead);
+          },
+          write: async (position, bytes) => void (await handle.write(bytes, 0, bytes.length, position)),
+        });
+        await handle.sync();
+      } finally {
+        await handle.close();
       }
     },
     async moveFile(sourceKey, targetKey) {

@@ -27,11 +27,15 @@ export async function* limitUploadSize(key: string, chunks: AsyncIterable<Buffer
   }
 }
 
+export function createUnsupportedVideoError(message: string): ApiError {
+  return new ApiError(415, { code: 'unsupported_video', message });
+}
+
 export function assertVideoHeader(header: Buffer): void {
   const boxType = header.toString('latin1', 4, 8);
   const brand = header.toString('latin1', 8, VIDEO_HEADER_BYTE_COUNT);
   if (boxType !== FILE_TYPE_BOX || NON_VIDEO_BRANDS.includes(brand)) {
-    throw new ApiError(415, { code: 'unsupported_video', message: 'The body is not an MP4 or QuickTime video' });
+    throw createUnsupportedVideoError('The body is not an MP4 or QuickTime video');
   }
 }
 

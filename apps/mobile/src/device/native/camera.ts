@@ -1,8 +1,8 @@
 import { MAX_PHOTO_EDGE_PIXELS } from '@car-wash/domain';
-import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import type { CameraService } from '../camera';
+import { fileService } from './files';
 import { convertPermission } from './permission';
 
 const JPEG_QUALITY = 0.8;
@@ -24,19 +24,15 @@ async function encodeJpeg(uri: string): Promise<string> {
   return result.uri;
 }
 
-/** A file elsewhere belongs to the member's photo library. */
-function deleteCachedFile(uri: string): void {
-  const file = new File(uri);
-  if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
-}
-
 async function convertResult({ assets }: ImagePicker.ImagePickerResult): Promise<string | null> {
   const [asset] = assets ?? [];
   if (!asset) return null;
-  const jpegUri = await encodeJpeg(asset.uri);
-  // The picker's copy is several megabytes, and can hold a GPS position.
-  deleteCachedFile(asset.uri);
-  return jpegUri;
+  try {
+    return await encodeJpeg(asset.uri);
+  } finally {
+    // The picker's copy is several megabytes, and can hold a GPS position.
+    fileService.deleteTemporaryFile(asset.uri);
+  }
 }
 
 export const cameraService: CameraService = {

@@ -2,6 +2,13 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import type { FileService } from '../files';
 
+/** Where expo-image-picker and expo-image-manipulator write their output, in the cache directory. */
+const TEMPORARY_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
+
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
 function getDocument(fileName: string): File {
   return new File(Paths.document, fileName);
 }
@@ -18,9 +25,14 @@ export const fileService: FileService = {
   },
   getByteCount: (fileUri) => new File(fileUri).size,
   importFile: (temporaryUri, fileName) => new File(temporaryUri).move(getDocument(fileName)),
-  deleteFile(fileName) {
-    const file = getDocument(fileName);
-    if (file.exists) file.delete();
+  deleteFile: (fileName) => deleteIfExists(getDocument(fileName)),
+  deleteTemporaryFile(temporaryUri) {
+    const file = new File(temporaryUri);
+    // A file elsewhere belongs to the member's photo library.
+    if (file.uri.startsWith(Paths.cache.uri)) deleteIfExists(file);
+  },
+  deleteTemporaryFiles() {
+    for (const name of TEMPORARY_DIRECTORY_NAMES) deleteIfExists(new Directory(Paths.cache, name));
   },
   uploadFile: ({ fileUri, url, mimeType, signal, onProgress }) =>
     new File(fileUri).upload(url, {
@@ -36,7 +48,6 @@ export const fileService: FileService = {
   },
   async clearCache() {
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
-    const sharedFileDirectory = getSharedFileDirectory();
-    if (sharedFileDirectory.exists) sharedFileDirectory.delete();
+    deleteIfExists(getSharedFileDirectory());
   },
 };

@@ -20,7 +20,7 @@ export interface VinScan {
 }
 
 export function useVinScan(): VinScan {
-  const { camera, scanner, system } = useDevice();
+  const { camera, files, scanner, system } = useDevice();
   const requestCameraPermission = useCameraPermission();
   const [state, setState] = useState<VinScanState>({ status: 'idle' });
 
@@ -50,6 +50,7 @@ export function useVinScan(): VinScan {
       const imageUri = await camera.takePhoto();
       if (imageUri === null) return;
       const vin = await recognizeVin(imageUri);
+      files.deleteTemporaryFile(imageUri);
       setState(vin ? { status: 'found', vin, source: 'photo' } : { status: 'not_found' });
     },
   };

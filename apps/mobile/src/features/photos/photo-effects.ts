@@ -7,10 +7,10 @@ import { useRuntime } from '../session';
 import { OPEN_CAPTURE_DRAFT_KEY, type OpenCapture } from './open-capture';
 import { photoStrings } from './strings';
 
-/** At launch, returns to the field whose capture was interrupted, and deletes the photos that nothing needs. */
+/** At launch, returns to the field whose capture was interrupted, and deletes the files that nothing needs. */
 export function PhotoEffects(): null {
   const t = useStrings(photoStrings);
-  const { camera, system } = useDevice();
+  const { camera, files, system } = useDevice();
   const { drafts, outbox, uploads } = useRuntime();
   const { showSuccess } = useFeedback();
   const currentPathname = usePathname();
@@ -31,8 +31,8 @@ export function PhotoEffects(): null {
 
   useEffect(() => {
     uploads.deleteUnusedPhotos(outbox.store.getState().commands);
-    recoverCapture().catch(system.reportError);
-  }, [uploads, outbox, system]);
+    recoverCapture().then(files.deleteTemporaryFiles).catch(system.reportError);
+  }, [uploads, outbox, files, system]);
 
   return null;
 }

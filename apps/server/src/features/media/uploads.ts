@@ -13,6 +13,7 @@ import {
   limitUploadSize,
   VIDEO_HEADER_BYTE_COUNT,
 } from '../../media/upload-limits';
+import { eraseVideoMetadata } from '../../media/video-metadata';
 import { IS_ACTIVE_MEMBER } from '../workspace/members';
 
 interface NewMediaFile {
@@ -73,6 +74,7 @@ async function commitPhoto(context: OperationContext, file: NewMediaFile, tempor
 async function commitVideo(context: OperationContext, file: NewMediaFile, temporaryKey: string): Promise<void> {
   const { fileStore } = context.services;
   assertVideoHeader(await buffer(fileStore.readFile(temporaryKey, { start: 0, end: VIDEO_HEADER_BYTE_COUNT - 1 })));
+  await fileStore.editTemporaryFile(temporaryKey, eraseVideoMetadata);
   const byteCount = (await fileStore.getByteCount(temporaryKey)) ?? 0;
   await commitMediaFile(context, { ...file, byteCount }, () => fileStore.moveFile(temporaryKey, file.key));
 }

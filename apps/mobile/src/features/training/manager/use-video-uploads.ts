@@ -1,6 +1,7 @@
 import { ApiError, buildVideoKey, validateVideo } from '@car-wash/domain';
 import { useEffect, useState } from 'react';
 import { useDevice } from '../../../device/context';
+import type { FileService } from '../../../device/files';
 import type { VideoFile } from '../../../device/video';
 import { generateMediaId } from '../../../sync/uploads-transfer';
 import { useMembership, useRuntime } from '../../session';
@@ -10,6 +11,12 @@ export type VideoUpload =
   | { status: 'uploaded'; fileUri: string }
   | { status: 'failed'; errorCode: string; retry?: () => void };
 
+/** The temporary file of a lesson's video, which the editor uploads and previews. */
+interface PickedVideo {
+  fileUri: string;
+  controller: AbortController;
+}
+
 export interface VideoUploads {
   uploadsByLessonId: Record<string, VideoUpload | undefined>;
   isUploading: boolean;
@@ -18,23 +25,35 @@ export interface VideoUploads {
   cancelUpload(lessonId: string): void;
 }
 
+function discardVideo(files: FileService, { fileUri, controller }: PickedVideo): void {
+  controller.abort();
+  files.deleteTemporaryFile(fileUri);
+}
+
 /** Runs the editor's video uploads. They continue while their lesson is collapsed, and end with the editor. */
 export function useVideoUploads(onUploaded: (lessonId: string, mediaKey: string) => void): VideoUploads {
   const device = useDevice();
   const { uploads } = useRuntime();
   const { workspace } = useMembership();
   const [uploadsByLessonId, setUploadsByLessonId] = useState<VideoUploads['uploadsByLessonId']>({});
-  const [controllers] = useState(() => new Map<string, AbortController>());
-  useEffect(() => () => controllers.forEach((controller) => controller.abort()), [controllers]);
+  const [videosByLessonId] = useState(() => new Map<string, PickedVideo>());
+  const { files } = device;
+  useEffect(() => () => videosByLessonId.forEach((video) => discardVideo(files, video)), [videosByLessonId, files]);
 
   function setUpload(lessonId: string, upload: VideoUpload | undefined): void {
     setUploadsByLessonId((previousUploads) => ({ ...previousUploads, [lessonId]: upload }));
   }
 
-  async function runUpload(lessonId: string, key: string, fileUri: string): Promise<void> {
-    const controller = new AbortController();
-    const { signal } = controller;
-    controllers.set(lessonId, controller);
+  function cancelUpload(lessonId: string): void {
+    const video = videosByLessonId.get(lessonId);
+    if (video) discardVideo(files, video);
+    videosByLessonId.delete(lessonId);
+    setUpload(lessonId, undefined);
+  }
+
+  async function runUpload(lessonId: string, key: string, video: PickedVideo): Promise<void> {
+    const { fileUri } = video;
+    const { signal } = video.controller;
     const onProgress = (fraction: number): void => {
       if (!signal.aborted) setUpload(lessonId, { status: 'uploading', fraction });
     };
@@ -47,7 +66,7 @@ export function useVideoUploads(onUploaded: (lessonId: string, mediaKey: string)
     } catch (error) {
       if (signal.aborted) return;
       const errorCode = error instanceof ApiError ? error.code : 'unknown';
-      setUpload(lessonId, { status: 'failed', errorCode, retry: () => void runUpload(lessonId, key, fileUri) });
+      setUpload(lessonId, { status: 'failed', errorCode, retry: () => void runUpload(lessonId, key, video) });
     }
   }
 
@@ -55,13 +74,13 @@ export function useVideoUploads(onUploaded: (lessonId: string, mediaKey: string)
     uploadsByLessonId,
     isUploading: Object.values(uploadsByLessonId).some((upload) => upload?.status === 'uploading'),
     startUpload(lessonId, { uri, mimeType }) {
-      const validation = validateVideo({ mimeType, byteCount: device.files.getByteCount(uri) });
+      cancelUpload(lessonId);
+      const video = { fileUri: uri, controller: new AbortController() };
+      videosByLessonId.set(lessonId, video);
+      const validation = validateVideo({ mimeType, byteCount: files.getByteCount(uri) });
       if (validation.status !== 'valid') return setUpload(lessonId, { status: 'failed', errorCode: validation.status });
-      void runUpload(lessonId, buildVideoKey(workspace.id, generateMediaId(device), validation.extension), uri);
+      void runUpload(lessonId, buildVideoKey(workspace.id, generateMediaId(device), validation.extension), video);
     },
-    cancelUpload(lessonId) {
-      controllers.get(lessonId)?.abort();
-      setUpload(lessonId, undefined);
-    },
+    cancelUpload,
   };
 }
