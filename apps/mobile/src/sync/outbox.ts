@@ -98,7 +98,7 @@ export function createOutbox(options: OutboxOptions): Outbox {
   async function drainPartition(partitionKey: string): Promise<void> {
     if (activePartitionKeys.has(partitionKey)) return;
     activePartitionKeys.add(partitionKey);
-    let failureCount = 0;
+    const retryDelay = backoff.createDelay();
 
     while (!signal.aborted) {
       const command = getCommands().find((candidate) => candidate.partitionKey === partitionKey && !candidate.failure);
@@ -109,13 +109,13 @@ export function createOutbox(options: OutboxOptions): Outbox {
         const errorClass = classifyError(error);
         if (errorClass === 'unauthorized') break;
         if (errorClass === 'transient') {
-          await backoff.waitBeforeRetry(++failureCount);
+          await retryDelay.wait();
           continue;
         }
         const { code, fields } = error as ApiError;
         updateCommand(command.id, { failure: { code, fields } });
       }
-      failureCount = 0;
+      retryDelay.reset();
       options.onCommandSettled(command);
     }
     activePartitionKeys.delete(partitionKey);

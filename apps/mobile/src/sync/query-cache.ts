@@ -43,9 +43,20 @@ function appendPage(loadedPages: Page<unknown>, nextPage: Page<unknown>): Page<u
   return { ...loadedPages, items: [...loadedPages.items, ...nextPage.items], nextCursor: nextPage.nextCursor };
 }
 
+/** Replaces a cached response with a partial update of it, which leaves it as stale as it was. */
+export function setPartiallyUpdatedResponse(
+  queryClient: QueryClient,
+  queryKey: EndpointQueryKey,
+  response: unknown,
+): void {
+  const state = queryClient.getQueryState(queryKey);
+  queryClient.setQueryData(queryKey, response, { updatedAt: state?.dataUpdatedAt });
+  if (state?.isInvalidated) void queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
+}
+
 function createQueryClient(): QueryClient {
   return new QueryClient({
-    // Reconnecting and polling refetch, so a failed query does not retry on its own.
+    // `retryFailedQueries` replaces the library's retries.
     defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: STALE_TIME_MS, gcTime: Infinity } },
     queryCache: new TanstackQueryCache({
       onError(error, query) {
@@ -96,7 +107,8 @@ export function createQueryCache(api: ApiClient): QueryCache {
       if (!cursor) return;
       const nextPage = (await api.call(endpoint, { ...input, cursor })) as Page<unknown>;
       const loadedPages = getCachedPages(queryKey);
-      if (loadedPages?.nextCursor === cursor) queryClient.setQueryData(queryKey, appendPage(loadedPages, nextPage));
+      if (loadedPages?.nextCursor !== cursor) return;
+      setPartiallyUpdatedResponse(queryClient, queryKey, appendPage(loadedPages, nextPage));
     },
 
     async updateQueries(queryNames, update) {

@@ -23,6 +23,7 @@ import { trackMembership } from './membership-store';
 import { createOnlineWriter, type WriteOnline } from './online-writes';
 import { createOutbox, type Outbox } from './outbox';
 import { createQueryCache, type QueryCache } from './query-cache';
+import { retryFailedQueries } from './query-retry';
 import { createSocket, type Socket } from './socket';
 import { createUploads, type Uploads } from './uploads';
 
@@ -166,6 +167,7 @@ export function createSessionRuntime(options: SessionRuntimeOptions): SessionRun
     device.isOnline.subscribe(() => device.isOnline.getValue() && void synchronize()),
     device.appState.subscribe(() => device.appState.getValue() === 'active' && void synchronize()),
   ];
+  retryFailedQueries({ device, queryClient: cache.queryClient, backoff, signal });
   prefetchWorkingSet();
 
   return {

@@ -1,5 +1,5 @@
 import type { Endpoint, EndpointInput, EndpointResponse } from '@car-wash/domain';
-import type { QueryCache } from './query-cache';
+import { setPartiallyUpdatedResponse, type QueryCache } from './query-cache';
 
 /**
  * Applies an idempotent `update` to one cached response, and keeps its staleness. `update` returns undefined when the
@@ -16,13 +16,12 @@ export function patchCachedQuery<Definition extends Endpoint>(
 
   function applyUpdate(): void {
     if (query?.state.data === undefined) return;
-    const { data, dataUpdatedAt, isInvalidated, fetchStatus } = query.state;
+    const { data, fetchStatus } = query.state;
     const updatedResponse = update(data);
     if (updatedResponse === undefined) {
       if (fetchStatus === 'idle') void queryClient.invalidateQueries(filters);
     } else if (updatedResponse !== data) {
-      queryClient.setQueryData<unknown>(filters.queryKey, updatedResponse, { updatedAt: dataUpdatedAt });
-      if (isInvalidated) query.invalidate();
+      setPartiallyUpdatedResponse(queryClient, filters.queryKey, updatedResponse);
     }
   }
 

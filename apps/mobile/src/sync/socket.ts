@@ -35,9 +35,9 @@ interface SocketOptions {
 /** Keeps one authenticated WebSocket open while the app is online and in the foreground. */
 export function createSocket({ device, sessionToken, backoff, signal, ...handlers }: SocketOptions): Socket {
   const listeners = new Set<(frame: ServerFrame) => void>();
+  const retryDelay = backoff.createDelay();
   let readySocket: WebSocket | undefined;
   let pollTimer: ReturnType<typeof setInterval> | undefined;
-  let failureCount = 0;
 
   const canConnect = (): boolean =>
     !signal.aborted && device.isOnline.getValue() && device.appState.getValue() !== 'background';
@@ -88,7 +88,7 @@ export function createSocket({ device, sessionToken, backoff, signal, ...handler
       const frame = parseSocketFrame(serverFrameSchema, String(data));
       if (frame?.type === 'ready') {
         readySocket = webSocket;
-        failureCount = 0;
+        retryDelay.reset();
         stopPolling();
       }
       if (frame) listeners.forEach((listener) => listener(frame));
@@ -102,7 +102,7 @@ export function createSocket({ device, sessionToken, backoff, signal, ...handler
   async function maintainConnection(): Promise<void> {
     while (!signal.aborted) {
       if (canConnect()) await new Promise<void>(connect);
-      await backoff.waitBeforeRetry(++failureCount);
+      await retryDelay.wait();
     }
   }
 

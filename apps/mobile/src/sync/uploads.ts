@@ -134,14 +134,14 @@ export function createUploads({ device, api, backoff, drafts, memberId, signal }
   }
 
   async function uploadInBackground(key: string): Promise<void> {
-    let failureCount = 0;
+    const retryDelay = backoff.createDelay();
     while (!signal.aborted && isAwaitingUpload(getPhoto(key))) {
       try {
         await attemptUpload(key);
       } catch (error) {
         // The field shows a refusal from `attempts`, and the write that needs the photo receives it again.
         if (classifyError(error) !== 'transient') return;
-        await backoff.waitBeforeRetry(++failureCount);
+        await retryDelay.wait();
       }
     }
   }

@@ -4,7 +4,8 @@ import { listVisibleQueries } from './team';
 
 // Each invariant compares the journal of one actor with the database or with the phone.
 
-const CONVERGENCE_OPTIONS = { timeout: 20_000, interval: 250 };
+/** Covers a request timeout and the longest retry delay. */
+const CONVERGENCE_OPTIONS = { timeout: 75_000, interval: 250 };
 
 const listCommands = ({ journal }, ...names) => journal.filter(({ commandName }) => names.includes(commandName));
 const listAcceptedCommands = ({ journal }) => journal.filter((command) => !command.expectedFailureCode);

@@ -10,7 +10,7 @@ const COMMANDS_PER_SERVER_KILL = 2000;
 const MAX_PENDING_COMMAND_COUNT = 150;
 const STEP_INTERVAL_MS = 5;
 const BACKPRESSURE_INTERVAL_MS = 100;
-/** These follow the last reconnect, so the other phones learn of them only through the socket. */
+/** These follow the last fault, so a connected phone learns of them only through its socket. */
 const FAULT_FREE_COMMAND_COUNT = 40;
 const DRAIN_OPTIONS = { timeout: 120_000, interval: 500 };
 
@@ -40,10 +40,8 @@ export async function runSimulation(server, { seed, commandCount }) {
     await injectFault(faultRandom.pickItem(actors), server);
   }
 
-  async function reconnectPhone(actor) {
-    actor.phone.setOnline(false);
-    // The socket must start its backoff first, as on a phone, or the reconnect cannot end it.
-    await delay(STEP_INTERVAL_MS);
+  /** Ends a signal loss and an expired session. The phone recovers from every other fault by itself. */
+  async function resumePhone(actor) {
     actor.phone.setOnline(true);
     await ensureSignedIn(server, actor);
   }
@@ -58,15 +56,14 @@ export async function runSimulation(server, { seed, commandCount }) {
   async function waitForBacklog() {
     while (actors.flatMap(listPendingCommands).length > MAX_PENDING_COMMAND_COUNT) {
       await delay(BACKPRESSURE_INTERVAL_MS);
-      await reconnectPhone(faultRandom.pickItem(actors));
+      await resumePhone(faultRandom.pickItem(actors));
     }
   }
 
-  /** Calls `resumeActor` for each phone that still has pending commands, until none has. */
-  function waitUntilDrained(resumeActor) {
+  function waitUntilDrained() {
     return vi.waitFor(async () => {
       const busyActors = actors.filter((actor) => listPendingCommands(actor).length > 0);
-      for (const actor of busyActors) await resumeActor(actor);
+      for (const actor of busyActors) await resumePhone(actor);
       expect(busyActors.flatMap(listPendingCommands)).toEqual([]);
     }, DRAIN_OPTIONS);
   }
@@ -90,11 +87,10 @@ export async function runSimulation(server, { seed, commandCount }) {
 
   await killableServer.waitUntilHealthy();
   hasRequestFaults = false;
-  for (const actor of actors) await reconnectPhone(actor);
-  // A reconnect ends the backoff, which has grown to as much as a minute.
-  await waitUntilDrained(reconnectPhone);
-  for (const actor of actors) await ensureSignedIn(server, actor);
+  for (const actor of actors) await resumePhone(actor);
+  await waitUntilDrained();
+  for (const actor of actors) await resumePhone(actor);
   for (let index = 0; index < FAULT_FREE_COMMAND_COUNT; index++) await enqueueWrite();
-  await waitUntilDrained((actor) => ensureSignedIn(server, actor));
+  await waitUntilDrained();
   return { actors, faultCounts };
 }

@@ -1,12 +1,12 @@
 import { SOCKET_CLOSE_CODES } from '@car-wash/domain';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { createBackoff } from '../../src/sync/backoff';
 import { createSocket, PING_INTERVAL_MS, POLL_INTERVAL_MS, RESPONSE_TIMEOUT_MS } from '../../src/sync/socket';
 import { createTestDevice } from '../support/test-device';
 
 const FIRST_RETRY_DELAY_MS = 1000;
 
-let webSockets, device, abortController, onPoll, onUnauthorized, receivedFrames;
+let webSockets, device, abortController, backoff, onPoll, onUnauthorized, receivedFrames;
 
 function createFakeWebSocket(url) {
   const sentFrames = [];
@@ -24,7 +24,7 @@ beforeEach(() => {
   device = createTestDevice({ url: 'https://api.example.com' }, { createWebSocket: createFakeWebSocket });
   abortController = new AbortController();
   const { signal } = abortController;
-  const backoff = createBackoff(signal);
+  backoff = createBackoff(signal);
   const socket = createSocket({ device, sessionToken: 'token', backoff, signal, onPoll, onUnauthorized });
   socket.subscribe((frame) => receivedFrames.push(frame));
 });
@@ -54,6 +54,37 @@ test('reconnects after the server closes the socket', async () => {
   await vi.advanceTimersByTimeAsync(FIRST_RETRY_DELAY_MS);
 
   expect(webSockets).toHaveLength(2);
+});
+
+describe('after ten minutes without signal', () => {
+  /** The session runtime skips the delays when the signal returns. */
+  function setOnline(isOnline) {
+    device.settings.setState({ isOnline });
+    if (isOnline) backoff.skipDelays();
+  }
+
+  beforeEach(async () => {
+    setOnline(false);
+    await vi.advanceTimersByTimeAsync(10 * 60_000);
+    setOnline(true);
+    await vi.advanceTimersByTimeAsync(0);
+    webSockets.splice(0, webSockets.length - 1);
+  });
+
+  test('a failed first attempt is repeated after the first retry delay', async () => {
+    webSockets[0].onclose({ code: SOCKET_CLOSE_CODES.serverError });
+    await vi.advanceTimersByTimeAsync(FIRST_RETRY_DELAY_MS);
+
+    expect(webSockets).toHaveLength(2);
+  });
+
+  test('a signal that drops and returns before the delay has begun reconnects after the first retry delay', async () => {
+    setOnline(false);
+    setOnline(true);
+    await vi.advanceTimersByTimeAsync(FIRST_RETRY_DELAY_MS);
+
+    expect(webSockets).toHaveLength(2);
+  });
 });
 
 test('reconnects when a ping gets no response', async () => {
