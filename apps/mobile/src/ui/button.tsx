@@ -5,6 +5,7 @@ import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { RADIUS, SIZE, SPACING, useColors, type ColorName } from './theme';
 import { Touchable } from './touchable';
+import { useHasLargeText, useIsSmallScreen } from './use-screen-space';
 
 const VARIANT_COLORS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -27,7 +28,7 @@ export interface Action {
 interface ButtonProps extends Action {
   variant?: keyof typeof VARIANT_COLORS;
   size?: keyof typeof HEIGHTS;
-  /** Shares the width of an `HStack` with its siblings. */
+  /** Shares the width of an `HStack` with its siblings. With large text it takes a whole line of one that `wraps`. */
   fills?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
@@ -48,6 +49,8 @@ export function Button({
   const press = useAsyncPress(onPress);
   const isBusy = press.isBusy || props.isBusy === true;
   const { background, foreground } = VARIANT_COLORS[variant];
+  const hasLargeText = useHasLargeText();
+  const hasRoomForIcon = !useIsSmallScreen() || !fills;
   return (
     <Touchable
       aria-label={props.accessibilityLabel ?? label}
@@ -57,14 +60,14 @@ export function Button({
       style={[
         styles.button,
         { minHeight: HEIGHTS[size], backgroundColor: colors[background] },
-        fills && styles.filling,
+        fills && (hasLargeText ? styles.wholeLine : styles.filling),
         isDisabled && styles.disabled,
       ]}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon icon={icon} color={foreground} />
+        icon && hasRoomForIcon && <Icon icon={icon} color={foreground} />
       )}
       <Text variant={size === 'large' ? 'heading' : 'bodyStrong'} color={foreground} isCentered>
         {label}
@@ -135,7 +138,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },
-  filling: { flex: 1, paddingHorizontal: SPACING.sm },
+  filling: { flex: 1, paddingHorizontal: SPACING.xs },
+  wholeLine: { flexBasis: '100%', flexShrink: 1, paddingHorizontal: SPACING.sm },
   disabled: { opacity: 0.4 },
   textButton: {
     minHeight: SIZE.minTouchTarget,

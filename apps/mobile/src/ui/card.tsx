@@ -4,6 +4,7 @@ import { TextButton, type Action } from './button';
 import { HStack, VStack } from './layout';
 import { Text } from './text';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
+import { useHasLargeText } from './use-screen-space';
 
 interface CardProps {
   children: ReactNode;
@@ -52,7 +53,7 @@ export function RowGroupItem({
 export function SectionHeader({ title, action }: { title: string; action?: Action }): ReactElement {
   const styles = useStyles();
   return (
-    <HStack justify="space-between" style={styles.sectionHeader}>
+    <HStack wraps={useHasLargeText()} justify="space-between" style={styles.sectionHeader}>
       <Text variant="heading" role="heading">
         {title}
       </Text>

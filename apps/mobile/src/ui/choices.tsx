@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import { useDevice } from '../device/context';
 import { Field, type FieldProps } from './field';
 import { Icon, type IconComponent } from './icon';
@@ -8,6 +8,7 @@ import { HStack } from './layout';
 import { Text } from './text';
 import { createThemedStyles, RADIUS, SIZE, SPACING } from './theme';
 import { Touchable } from './touchable';
+import { useHasLargeText, useIsSmallScreen } from './use-screen-space';
 
 export interface Choice<Value> {
   value: Value;
@@ -21,31 +22,44 @@ interface SingleChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Switches between views of a screen. It scrolls sideways when its labels do not fit. */
+/** Returns a width that spreads the segments evenly where they need more than one line. */
+function getMinSegmentWidth(segmentCount: number, hasLargeText: boolean, isSmallScreen: boolean): DimensionValue {
+  if (hasLargeText && segmentCount > 3) return '49%';
+  return isSmallScreen && segmentCount > 4 ? '33%' : SIZE.minTouchTarget;
+}
+
+/** Switches between views of a screen. Labels that do not fit on one line continue on a second. */
 export function Segments<Value extends string>({ choices, value, onChange }: SingleChoiceProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const isSmallScreen = useIsSmallScreen();
+  const textVariant = isSmallScreen && choices.length > 2 ? 'label' : 'captionStrong';
+  const minWidth = getMinSegmentWidth(choices.length, hasLargeText, isSmallScreen);
   return (
     <View role="tablist" style={styles.segments}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.segmentsContent}>
-        {choices.map((choice) => {
-          const isSelected = choice.value === value;
-          return (
-            <Touchable
-              key={choice.value}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onChange(choice.value)}
-              style={styles.segment}
-            >
-              <View style={[styles.segmentLabel, isSelected && styles.selectedSegmentLabel]}>
-                <Text variant="captionStrong" color={isSelected ? 'text' : 'textMuted'} numberOfLines={1}>
-                  {choice.label}
-                </Text>
-              </View>
-            </Touchable>
-          );
-        })}
-      </ScrollView>
+      {choices.map((choice) => {
+        const isSelected = choice.value === value;
+        return (
+          <Touchable
+            key={choice.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(choice.value)}
+            style={[styles.segment, { minWidth }]}
+          >
+            <View style={[styles.segmentLabel, isSelected && styles.selectedSegmentLabel]}>
+              <Text
+                variant={textVariant}
+                color={isSelected ? 'text' : 'textMuted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.5}
+              >
+                {choice.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
@@ -143,14 +157,19 @@ export function MultipleChoiceField<Value extends string | number>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  segments: { borderRadius: RADIUS.control, backgroundColor: colors.surfaceMuted, overflow: 'hidden' },
-  segmentsContent: { flexGrow: 1, paddingHorizontal: 3 },
-  segment: { flexGrow: 1, minHeight: SIZE.minTouchTarget, paddingVertical: 3 },
+  segments: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: 3,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  segment: { flexGrow: 1, maxWidth: '100%', minHeight: SIZE.minTouchTarget, paddingVertical: 3 },
   segmentLabel: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.tile,
   },
   selectedSegmentLabel: { backgroundColor: colors.surface, boxShadow: `0 1px 3px -1px ${colors.scrim}` },
@@ -161,6 +180,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
     borderWidth: 1,
     borderColor: colors.border,

@@ -8,6 +8,7 @@ import { useScrollIntoView } from './scroll-content';
 import { Text } from './text';
 import { createThemedStyles, RADIUS, SIZE, SPACING } from './theme';
 import { Touchable } from './touchable';
+import { useHasLargeText } from './use-screen-space';
 
 export interface FocusHandle {
   focus(): void;
@@ -44,13 +45,14 @@ export function Field({
 }: FieldProps & { children: ReactNode }): ReactElement {
   const styles = useFieldStyles();
   const t = useStrings(commonStrings);
+  const hasLargeText = useHasLargeText();
   const viewRef = useRef<View>(null);
   const scrollIntoView = useScrollIntoView();
   useImperativeHandle(focusRef, () => ({ focus: () => scrollIntoView(viewRef.current) }), [scrollIntoView]);
 
   return (
     <View ref={viewRef} collapsable={false} style={styles.field}>
-      <HStack justify="space-between">
+      <HStack wraps={hasLargeText} justify="space-between">
         <Text variant="captionStrong">{label}</Text>
         {isOptional && (
           <Text variant="caption" color="textMuted">

@@ -46,3 +46,4 @@ export * from './use-debounced-text';
 export * from './use-is-mounted-ref';
 export * from './use-now';
 export * from './use-photo-source';
+export * from './use-screen-space';

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { SPACING } from './theme';
+import { useHasLargeText } from './use-screen-space';
 
 interface LayoutProps extends ViewProps {
   gap?: keyof typeof SPACING | 'none';
@@ -34,4 +35,18 @@ export function HStack({
 }: LayoutProps & { wraps?: boolean }): ReactElement {
   const rowStyle: ViewStyle = { flexDirection: 'row', flexWrap: wraps ? 'wrap' : 'nowrap' };
   return <View {...props} style={[getLayoutStyle({ gap, align, justify, fills }), rowStyle, style]} />;
+}
+
+/** Gives each child an equal column, such as a date field and a time field. With large text, it stacks them. */
+export function Columns({ children }: { children: ReactNode }): ReactElement {
+  const hasLargeText = useHasLargeText();
+  return (
+    <HStack wraps gap="md" align="flex-start">
+      {Children.toArray(children).map((child, index) => (
+        <View key={isValidElement(child) ? child.key : index} style={hasLargeText ? { width: '100%' } : { flex: 1 }}>
+          {child}
+        </View>
+      ))}
+    </HStack>
+  );
 }

@@ -40,7 +40,7 @@ export function MultipleSelectField(props: MultipleSelectFieldProps): ReactEleme
           onSelect={(value) => onChange(toggleValue(values, value))}
           onClose={closeSheet}
           footer={
-            <HStack align="stretch">
+            <HStack wraps align="stretch">
               {selectAllLabel ? <Button fills variant="secondary" label={selectAllLabel} onPress={selectAll} /> : null}
               <Button fills label={t('done')} onPress={closeSheet} />
             </HStack>

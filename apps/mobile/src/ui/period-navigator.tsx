@@ -22,11 +22,11 @@ export function PeriodNavigator({ title, caption, onPrevious, onNext }: PeriodNa
     <HStack style={styles.navigator}>
       <IconButton icon={ChevronLeft} label={t('previous')} onPress={onPrevious} />
       <VStack fills gap="none">
-        <Text variant="bodyStrong" isCentered>
+        <Text variant="bodyStrong" isCentered maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
         {caption ? (
-          <Text variant="caption" color="textMuted" isCentered>
+          <Text variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={1.5}>
             {caption}
           </Text>
         ) : null}

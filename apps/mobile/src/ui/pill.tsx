@@ -34,5 +34,5 @@ export function SendingPill(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pill: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: SPACING.xs, borderRadius: RADIUS.pill },
+  pill: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: SPACING.xs, borderRadius: RADIUS.card },
 });

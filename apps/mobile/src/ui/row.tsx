@@ -8,6 +8,7 @@ import { HStack } from './layout';
 import { Text } from './text';
 import { RADIUS, SIZE, SPACING, useColors, type ColorName, type Tone } from './theme';
 import { Touchable } from './touchable';
+import { useHasLargeText } from './use-screen-space';
 
 interface RowContentProps {
   title: string;
@@ -24,6 +25,7 @@ interface RowContentProps {
   children?: ReactNode;
 }
 
+/** A `trailing` element that leaves the title too little width moves below the text. */
 function RowContent({
   title,
   titleColor,
@@ -33,25 +35,30 @@ function RowContent({
   icon,
   iconTone,
   leading,
+  trailing,
   children,
-}: RowContentProps): ReactElement {
+}: RowContentProps & { trailing?: ReactNode }): ReactElement {
+  const minTextWidth = useHasLargeText() ? '70%' : '42%';
   return (
     <>
       {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
-      <View style={styles.text}>
-        <Text variant="bodyStrong" color={titleColor}>
-          {title}
-        </Text>
-        {caption ? (
-          <Text variant="caption" color={captionColor} numberOfLines={captionLineCount}>
-            {caption}
+      <View style={styles.body}>
+        <View style={[styles.text, { flexBasis: minTextWidth }]}>
+          <Text variant="bodyStrong" color={titleColor}>
+            {title}
           </Text>
-        ) : null}
-        {children ? (
-          <HStack wraps gap="xs" style={styles.details}>
-            {children}
-          </HStack>
-        ) : null}
+          {caption ? (
+            <Text variant="caption" color={captionColor} numberOfLines={captionLineCount}>
+              {caption}
+            </Text>
+          ) : null}
+          {children ? (
+            <HStack wraps gap="xs" style={styles.details}>
+              {children}
+            </HStack>
+          ) : null}
+        </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
     </>
   );
@@ -67,12 +74,13 @@ export function Row({ trailing, onPress, ...content }: RowProps): ReactElement {
   const colors = useColors();
   const { isBusy, handlePress } = useAsyncPress(onPress);
 
+  const hasChevron = trailing === undefined && !!onPress && !isBusy;
+
   function renderTrailing(): ReactNode {
     if (isBusy) return <ActivityIndicator aria-hidden color={colors.primary} />;
-    if (trailing === undefined) return onPress && <Icon icon={ChevronRight} color="textMuted" />;
-    if (typeof trailing !== 'string') return trailing && <View style={styles.trailing}>{trailing}</View>;
+    if (typeof trailing !== 'string') return trailing;
     return (
-      <Text variant="caption" color="textMuted" isTabular style={[styles.trailing, styles.trailingText]}>
+      <Text variant="caption" color="textMuted" isTabular>
         {trailing}
       </Text>
     );
@@ -80,8 +88,8 @@ export function Row({ trailing, onPress, ...content }: RowProps): ReactElement {
 
   const children = (
     <>
-      <RowContent {...content} />
-      {renderTrailing()}
+      <RowContent {...content} trailing={renderTrailing()} />
+      {hasChevron && <Icon icon={ChevronRight} color="textMuted" />}
     </>
   );
   return onPress ? (
@@ -150,10 +158,17 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  text: { flex: 1, gap: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+  },
+  text: { flexGrow: 1, gap: 1 },
   details: { paddingTop: SPACING.xs },
-  trailing: { maxWidth: '45%', flexShrink: 0 },
-  trailingText: { textAlign: 'right' },
+  trailing: { maxWidth: '100%' },
   checkMark: {
     width: 28,
     height: 28,

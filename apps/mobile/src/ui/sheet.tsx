@@ -29,7 +29,7 @@ export function Sheet({ title, onClose, footer, isScrollable = true, children }:
     <BottomModal label={title} onAndroidBack={isConfirming ? () => answerConfirmation(feedbackStore, false) : onClose}>
       <BottomPanel onClose={onClose} isTall={!isScrollable} isHidden={isConfirming}>
         <HStack justify="space-between" style={styles.header}>
-          <Text variant="heading" role="heading">
+          <Text variant="heading" role="heading" numberOfLines={3} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
           <IconButton icon={X} label={t('close')} color="textMuted" onPress={onClose} />

@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
 import { createThemedStyles, RADIUS, SPACING, type ColorName } from './theme';
+import { useHasLargeText } from './use-screen-space';
 
-/** A figure with its label. Several share an `HStack` inside a `Card`. */
+/** A figure with its label. Several share an `HStack` that `wraps`, inside a `Card`. */
 export function StatTile({ value, label, color }: { value: string; label: string; color?: ColorName }): ReactElement {
+  const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <View accessible style={useStyles().tile}>
+    <View accessible style={[styles.tile, { flexBasis: hasLargeText ? '100%' : 0 }]}>
       <Text variant="heading" color={color} isTabular>
         {value}
       </Text>
@@ -19,7 +22,8 @@ export function StatTile({ value, label, color }: { value: string; label: string
 
 const useStyles = createThemedStyles((colors) => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignSelf: 'stretch',
     gap: 2,
     padding: SPACING.md,

@@ -32,7 +32,7 @@ export function SyncBanner(): ReactNode {
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Icon icon={hasFailures ? CircleAlert : CloudOff} size={16} color={foreground} />
-      <Text variant="captionStrong" color={foreground}>
+      <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={1.4}>
         {hasFailures ? t('failedWrites', { count: counts.failedCount }) : offlineText}
       </Text>
     </Touchable>

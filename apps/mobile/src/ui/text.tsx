@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { TYPOGRAPHY, useColors, type ColorName } from './theme';
 
@@ -13,12 +13,21 @@ export interface TextProps extends NativeTextProps {
 // The two largest variants are readable at their base size, and would not fit the screen at 200%.
 const MAX_FONT_SCALES: Partial<Record<keyof typeof TYPOGRAPHY, number>> = { display: 1.15, title: 1.4 };
 
+const SPACE_BEFORE_UNIT = /(\d) (?=(?:h|m|min|km|AM|PM)(?![\wÀ-ÿ]))/g;
+
+/** Replaces the space in `30 m` or `6:00 AM` with a no-break space. */
+function joinUnits(children: ReactNode): ReactNode {
+  if (Array.isArray(children)) return Children.map(children, joinUnits);
+  return typeof children === 'string' ? children.replace(SPACE_BEFORE_UNIT, '$1\u00A0') : children;
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
   isCentered,
   isTabular,
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
   const colors = useColors();
@@ -33,6 +42,8 @@ export function Text({
         isTabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}
-    />
+    >
+      {props.selectable ? children : joinUnits(children)}
+    </NativeText>
   );
 }

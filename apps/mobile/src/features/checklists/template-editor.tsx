@@ -111,7 +111,7 @@ export function ItemSheet<Values extends FieldValues, Item>({
       title={t(item ? 'editItem' : 'addItem')}
       onClose={closeSheet}
       footer={
-        <HStack>
+        <HStack wraps>
           {item ? <Button fills variant="danger" label={tCommon('remove')} onPress={onRemove} /> : null}
           <VStack fills>
             <SubmitButton form={form} submitLabel={tCommon(item ? 'done' : 'add')} onSubmit={onSave} />

@@ -45,7 +45,7 @@ export function ClaimFooter({ claim }: { claim: Claim }): ReactElement {
   if (claim.status === 'submitted') return <Button label={t('startReview')} onPress={startReview} />;
   if (claim.status !== 'under_review') return <Button {...sharePdfAction} />;
   return (
-    <HStack align="stretch">
+    <HStack wraps align="stretch">
       <Button fills variant="neutral" label={t('reject')} onPress={() => openDecision('rejected')} />
       <Button fills label={t('accept')} onPress={() => openDecision('accepted')} />
     </HStack>

@@ -77,7 +77,7 @@ export function VinScanSheet({ scan, onVin }: { scan: VinScan; onVin: (vin: stri
     const scanAgain = state.source === 'barcode' ? scan.openBarcodeScanner : scan.scanPhoto;
     const footer = (
       <>
-        <HStack align="stretch">
+        <HStack wraps align="stretch">
           <Button fills variant="neutral" label={t('scanAgain')} onPress={scanAgain} />
           <Button fills variant="neutral" label={t('correctVin')} onPress={() => acceptVin(scan.switchToTyping)} />
         </HStack>

@@ -60,7 +60,7 @@ function SummaryCard({ detail }: { detail: AssetDetail }): ReactElement {
           )}
         </VStack>
       </HStack>
-      <HStack>
+      <HStack wraps>
         <StatTile value={String(workOrders.length)} label={t('openJobs')} />
         <StatTile value={formatDate(nextDue)} label={t('nextService')} color={isOverdue ? 'danger' : undefined} />
         <StatTile value={formatDate(lastServiceDate)} label={t('lastService')} />

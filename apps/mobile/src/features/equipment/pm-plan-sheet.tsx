@@ -58,7 +58,7 @@ function PmPlanActions({ plan, asset, openWorkOrderId, onClose }: PmPlanSheetPro
   return (
     <>
       {isManager && (
-        <HStack>
+        <HStack wraps>
           <Button
             fills
             variant="neutral"

@@ -114,7 +114,7 @@ function WorkOrderContent({ workOrder, query }: { workOrder: WorkOrder; query: Q
       <RefreshErrorNotice query={query} />
       <SummaryCard workOrder={workOrder} />
       {canWork && otherStatusActions.length > 0 && (
-        <HStack align="stretch">
+        <HStack wraps align="stretch">
           {otherStatusActions.map((action) => (
             <Button key={action.label} fills size="compact" variant="secondary" {...action} />
           ))}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { RefreshErrorNotice, Screen } from '../../ui';
+import { RefreshErrorNotice, Screen, Skeleton } from '../../ui';
 import { sortByOrder, useFeatures, useRuntime } from '../session';
 import { ClockCard } from '../time-clock/clock-card';
 import { useTimeRecords } from '../time-clock/use-time-clock';
@@ -11,6 +11,7 @@ export function HomeScreen(): ReactElement {
   const sections = sortByOrder(useFeatures().flatMap((feature) => feature.homeSections ?? []));
   // All sections share one request, so any section's error stands for the whole screen.
   const timeRecordsQuery = useTimeRecords();
+  const isLoading = timeRecordsQuery.data === undefined && !timeRecordsQuery.error;
 
   return (
     <Screen isTab title="" header={<HomeHeader />} onRefresh={synchronize}>
@@ -20,6 +21,7 @@ export function HomeScreen(): ReactElement {
       {sections.map(({ Section }, index) => (
         <Section key={index} />
       ))}
+      {isLoading && <Skeleton rowCount={4} />}
     </Screen>
   );
 }

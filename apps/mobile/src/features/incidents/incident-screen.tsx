@@ -30,7 +30,7 @@ function IncidentFooter({ incident }: { incident: Incident }): ReactElement {
   }
   const isNew = incident.status === 'new';
   return (
-    <HStack align="stretch">
+    <HStack wraps align="stretch">
       <Button
         fills
         variant="neutral"

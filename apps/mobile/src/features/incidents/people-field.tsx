@@ -110,7 +110,7 @@ export function PeopleField({
           ))}
         </RowGroup>
       )}
-      <HStack align="stretch">
+      <HStack wraps align="stretch">
         <Button
           fills
           variant="secondary"

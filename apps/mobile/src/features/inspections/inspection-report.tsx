@@ -56,7 +56,7 @@ function ScoreCard({ inspection }: { inspection: Inspection }): ReactElement {
           {isSending && <SendingPill />}
         </VStack>
       </HStack>
-      <HStack>
+      <HStack wraps>
         <StatTile label={t('passed')} value={String(countInspectionOutcomes(results, 'pass'))} />
         <StatTile label={t('failed')} value={String(failCount)} color={failCount > 0 ? 'danger' : 'text'} />
         <StatTile label={t('na')} value={String(countInspectionOutcomes(results, 'na'))} />

@@ -54,7 +54,7 @@ function PermissionCard({
           </Text>
         </VStack>
       </HStack>
-      <HStack>
+      <HStack wraps>
         {onDismiss && <Button fills size="compact" variant="neutral" label={tCommon('notNow')} onPress={onDismiss} />}
         <Button fills size="compact" label={t('turnOn')} onPress={onAllow} />
       </HStack>

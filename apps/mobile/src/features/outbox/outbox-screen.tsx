@@ -63,7 +63,7 @@ function CommandRow({ command }: { command: Command }): ReactElement {
       <VStack gap="md" style={styles.failure}>
         {content ? <Text selectable>{content}</Text> : null}
         <Notice tone="danger" message={translateErrorCode(language, failure.code)} />
-        <HStack>
+        <HStack wraps>
           <Button fills size="compact" variant="neutral" label={t('dismiss')} onPress={dismissCommand} />
           <Button fills size="compact" label={tCommon('retry')} onPress={() => outbox.retry(id)} />
         </HStack>

@@ -75,7 +75,11 @@ export function PhotoViewer({ photos, initialIndex, onClose, renderActions }: Ph
             />
           </HStack>
         )}
-        {renderActions && <HStack style={styles.bar}>{renderActions(photo)}</HStack>}
+        {renderActions && (
+          <HStack wraps style={styles.bar}>
+            {renderActions(photo)}
+          </HStack>
+        )}
       </GestureHandlerRootView>
       <FeedbackHost />
     </Modal>

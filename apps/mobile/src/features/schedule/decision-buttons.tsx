@@ -12,7 +12,7 @@ export function DecisionButtons({ decisions, isCompact }: { decisions: Decision[
   if (decisions.length === 0) return null;
   return (
     <VStack>
-      <HStack align="stretch">
+      <HStack wraps align="stretch">
         {decisions.map((decision) => (
           <Button
             key={decision.label}

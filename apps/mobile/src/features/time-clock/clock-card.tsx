@@ -89,7 +89,7 @@ export function ClockCard(): ReactElement {
       {forgottenEntry ? (
         <ForgottenClockOutButtons {...forgottenEntry} isOnHero />
       ) : (
-        <HStack align="stretch">
+        <HStack wraps align="stretch">
           {breakAction && <Button {...breakAction} variant="onHero" fills />}
           <Button {...clockAction} variant="accent" fills />
         </HStack>

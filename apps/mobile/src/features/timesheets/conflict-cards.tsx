@@ -132,7 +132,7 @@ export function ConflictCard({
             onPress={() => mergeIntoEntry(relatedEntry)}
           />
         )}
-        <HStack align="stretch">
+        <HStack wraps align="stretch">
           <Button
             fills
             size="compact"

@@ -44,7 +44,7 @@ function EntryButtons({ entry, onEdit }: { entry: TimesheetEntry; onEdit: () => 
   if (entry.status === 'approved')
     return <Button variant="secondary" icon={LockOpen} label={t('reopen')} onPress={reopenEntry} />;
   return (
-    <HStack align="stretch">
+    <HStack wraps align="stretch">
       <Button fills variant="secondary" icon={Pencil} label={tCommon('edit')} onPress={onEdit} />
       {entry.status === 'closed' && <Button fills icon={Check} label={t('approve')} onPress={approveEntry} />}
     </HStack>

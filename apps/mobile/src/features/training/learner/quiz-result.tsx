@@ -35,7 +35,7 @@ export function QuizResultView({ course, attempt, onRetake }: QuizResultViewProp
     <Screen
       title={course.title}
       footer={
-        <HStack>
+        <HStack wraps>
           <Button fills variant="secondary" {...(isPassed ? retakeAction : doneAction)} />
           <Button fills {...(isPassed ? doneAction : retakeAction)} />
         </HStack>

@@ -89,7 +89,7 @@ function EditorFooter({ form, isPublished, isUploading, onSave }: EditorFooterPr
     <>
       {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
       {isUploading && <Notice tone="neutral" icon={Info} message={t('waitForUpload')} />}
-      <HStack align="stretch">
+      <HStack wraps align="stretch">
         {!isPublished && (
           <Button
             fills

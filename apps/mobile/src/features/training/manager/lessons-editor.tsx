@@ -132,7 +132,7 @@ export function LessonsEditor(props: LessonsEditorProps): ReactElement {
       ))}
       {lessons.length < MAX_LESSON_COUNT && (
         <Field label={t('addLesson')} error={error} focusRef={lessons.length === 0 ? focusRef : undefined}>
-          <HStack>
+          <HStack wraps>
             {lessonKindSchema.options.map((kind) => (
               <Button
                 key={kind}

@@ -58,7 +58,7 @@ function SummaryCard(response: ManagedCourseResponse): ReactElement {
         </VStack>
       </HStack>
       {learnerCount > 0 && (
-        <HStack>
+        <HStack wraps>
           <StatTile value={`${learnerCounts.passed}/${learnerCount}`} label={t('passed')} />
           <StatTile value={String(learnerCounts.in_progress)} label={t('in_progress')} />
           <StatTile

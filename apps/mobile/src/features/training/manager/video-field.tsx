@@ -69,7 +69,7 @@ export function VideoField({ lesson, savedUrl, videoUploads, error }: VideoField
         </HStack>
       )}
       {failure?.retry && <Button size="compact" icon={RotateCcw} label={tCommon('retry')} onPress={failure.retry} />}
-      <HStack>
+      <HStack wraps>
         <Button fills variant="secondary" icon={Video} label={t('recordVideo')} onPress={recordVideo} />
         <Button
           fills
