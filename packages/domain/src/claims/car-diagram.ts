@@ -1,11 +1,11 @@
 import type { DamageArea } from './contract';
 
 // A top view with the front at the left, so the car's left side is at the bottom.
-// The sides are drawn wider than a real car's, so that a finger can select them.
+// The proportions differ from a real car's, so that every touch box is at least 48 units in both directions.
 
-export const CAR_DIAGRAM_WIDTH = 340;
+export const CAR_DIAGRAM_WIDTH = 352;
 export const CAR_DIAGRAM_HEIGHT = 256;
-export const CAR_FRONT_LABEL_CENTER = { x: 65, y: CAR_DIAGRAM_HEIGHT / 2 };
+export const CAR_FRONT_LABEL_CENTER = { x: 70, y: CAR_DIAGRAM_HEIGHT / 2 };
 
 export interface CarShape {
   area: DamageArea;
@@ -27,44 +27,44 @@ interface Outline {
 const CENTER_OUTLINES = {
   front_bumper: {
     material: 'panel',
-    path: 'M35,-62 C14,-51 6,-25 6,0 C6,25 14,51 35,62 L40,41 C28,32 24,17 24,0 C24,-17 28,-32 40,-41 Z',
-    xRange: [0, 38],
+    path: 'M47,-62 C25,-51 16,-25 16,0 C16,25 25,51 47,62 L52,41 C42,32 38,17 38,0 C38,-17 42,-32 52,-41 Z',
+    xRange: [0, 48],
     offsetRange: [-78, 78],
   },
   hood: {
     material: 'panel',
-    path: 'M43,-38 C32,-29 28,-16 28,0 C28,16 32,29 43,38 L110,36 C104,22 102,11 102,0 C102,-11 104,-22 110,-36 Z',
-    xRange: [38, 104],
+    path: 'M55,-38 C46,-29 42,-16 42,0 C42,16 46,29 55,38 L107,36 C101,22 99,11 99,0 C99,-11 101,-22 107,-36 Z',
+    xRange: [48, 100],
     offsetRange: [-28, 28],
   },
   windshield: {
     material: 'glass',
-    path: 'M114,-36 C108,-22 106,-11 106,0 C106,11 108,22 114,36 L147,27 C144,17 143,9 143,0 C143,-9 144,-17 147,-27 Z',
-    xRange: [104, 148],
+    path: 'M111,-36 C105,-22 103,-11 103,0 C103,11 105,22 111,36 L145,27 C142,17 141,9 141,0 C141,-9 142,-17 145,-27 Z',
+    xRange: [100, 148],
     offsetRange: [-28, 28],
   },
   roof: {
     material: 'panel',
-    path: 'M151,-27 C148,-17 147,-9 147,0 C147,9 148,17 151,27 L236,27 C238,17 239,9 239,0 C239,-9 238,-17 236,-27 Z',
-    xRange: [148, 234],
+    path: 'M149,-27 C146,-17 145,-9 145,0 C145,9 146,17 149,27 L211,27 C213,17 214,9 214,0 C214,-9 213,-17 211,-27 Z',
+    xRange: [148, 208],
     offsetRange: [-28, 28],
   },
   rear_window: {
     material: 'glass',
-    path: 'M240,-27 C242,-17 243,-9 243,0 C243,9 242,17 240,27 L264,34 C269,22 271,11 271,0 C271,-11 269,-22 264,-34 Z',
-    xRange: [234, 272],
+    path: 'M215,-27 C217,-17 218,-9 218,0 C218,9 217,17 215,27 L246,34 C251,22 253,11 253,0 C253,-11 251,-22 246,-34 Z',
+    xRange: [208, 256],
     offsetRange: [-28, 28],
   },
   trunk: {
     material: 'panel',
-    path: 'M268,-36 C273,-22 275,-11 275,0 C275,11 273,22 268,36 L301,38 C310,29 313,16 313,0 C313,-16 310,-29 301,-38 Z',
-    xRange: [272, 308],
+    path: 'M250,-36 C255,-22 257,-11 257,0 C257,11 255,22 250,36 L297,38 C306,29 310,16 310,0 C310,-16 306,-29 297,-38 Z',
+    xRange: [256, 304],
     offsetRange: [-28, 28],
   },
   rear_bumper: {
     material: 'panel',
-    path: 'M309,-62 C328,-53 334,-25 334,0 C334,25 328,53 309,62 L304,41 C314,32 317,17 317,0 C317,-17 314,-32 304,-41 Z',
-    xRange: [308, 340],
+    path: 'M305,-62 C327,-53 336,-25 336,0 C336,25 327,53 305,62 L300,41 C310,32 314,17 314,0 C314,-17 310,-32 300,-41 Z',
+    xRange: [304, 352],
     offsetRange: [-78, 78],
   },
 } satisfies Partial<Record<DamageArea, Outline>>;
@@ -72,44 +72,44 @@ const CENTER_OUTLINES = {
 const SIDE_OUTLINES = {
   front_wheel: {
     material: 'tire',
-    path: 'M58,77 L104,79 L104,84 Q104,96 98,96 L64,96 Q58,96 58,84 Z',
-    xRange: [50, 108],
+    path: 'M61,76 L105,79 L105,84 Q105,96 99,96 L67,96 Q61,96 61,84 Z',
+    xRange: [52, 110],
     offsetRange: [78, 128],
   },
   rear_wheel: {
     material: 'tire',
-    path: 'M240,79 L286,77 L286,84 Q286,96 280,96 L246,96 Q240,96 240,84 Z',
-    xRange: [232, 294],
+    path: 'M241,79 L285,76 L285,84 Q285,96 279,96 L247,96 Q241,96 241,84 Z',
+    xRange: [234, 292],
     offsetRange: [78, 128],
   },
   mirror: {
     material: 'panel',
     path: 'M119,80 L134,80 L141,97 Q143,104 136,104 Q121,101 119,80 Z',
-    xRange: [108, 164],
+    xRange: [110, 164],
     offsetRange: [78, 128],
   },
   front_fender: {
     material: 'panel',
-    path: 'M39,64 L44,42 L111,40 L114,76 C86,76 58,73 39,64 Z',
-    xRange: [38, 114],
+    path: 'M51,64 L56,42 L108,40 L111,76 C88,76 66,72 51,64 Z',
+    xRange: [48, 112],
     offsetRange: [28, 78],
   },
   front_door: {
     material: 'panel',
-    path: 'M115,40 L149,31 L190,31 L190,76 L118,76 Z',
-    xRange: [114, 192],
+    path: 'M112,40 L147,31 L177,31 L177,76 L115,76 Z',
+    xRange: [112, 179],
     offsetRange: [28, 78],
   },
   rear_door: {
     material: 'panel',
-    path: 'M194,31 L238,31 L253,36 L248,76 L194,76 Z',
-    xRange: [192, 252],
+    path: 'M181,31 L213,31 L241,37 L237,76 L181,76 Z',
+    xRange: [179, 241],
     offsetRange: [28, 78],
   },
   rear_quarter: {
     material: 'panel',
-    path: 'M257,37 L266,40 L300,42 L305,64 C291,71 272,76 252,76 Z',
-    xRange: [252, 308],
+    path: 'M245,38 L249,40 L296,42 L301,64 C286,72 264,76 241,76 Z',
+    xRange: [241, 304],
     offsetRange: [28, 78],
   },
 } satisfies Record<string, Outline>;

@@ -3,7 +3,7 @@ import { CAR_SHAPES } from './car-diagram';
 import { claimAmountTextSchema, formatClaimAmount, formatVehicleName } from './rules';
 
 const findShape = (area) => CAR_SHAPES.find((shape) => shape.area === area);
-const overlaps = (first, second) =>
+const hasOverlap = (first, second) =>
   first.x < second.x + second.width &&
   second.x < first.x + first.width &&
   first.y < second.y + second.height &&
@@ -23,14 +23,14 @@ test('the left side of the car is at the bottom of the diagram', () => {
 
 test('no two touch boxes of the diagram overlap', () => {
   const overlappingShapes = CAR_SHAPES.filter((shape) =>
-    CAR_SHAPES.some((other) => other !== shape && overlaps(shape.touchBox, other.touchBox)),
+    CAR_SHAPES.some((other) => other !== shape && hasOverlap(shape.touchBox, other.touchBox)),
   );
 
   expect(overlappingShapes).toEqual([]);
 });
 
-test('every touch box of the car diagram is at least 48 units tall', () => {
-  expect(CAR_SHAPES.filter(({ touchBox }) => touchBox.height < 48)).toEqual([]);
+test('every touch box of the car diagram is at least 48 units wide and tall', () => {
+  expect(CAR_SHAPES.filter(({ touchBox }) => Math.min(touchBox.width, touchBox.height) < 48)).toEqual([]);
 });
 
 test.each([
