@@ -117,6 +117,23 @@ describe('status', () => {
     expect(await listNotifications(server, staff)).toMatchObject([{ title: 'Your incident report was closed' }]);
   });
 
+  test('tells the reporter that a closed report was reopened', async () => {
+    await setStatus('closed');
+
+    await setStatus('reviewed');
+
+    const titles = (await listNotifications(server, staff)).map(({ title }) => title);
+    expect(titles).toContain('Your incident report was reopened');
+  });
+
+  test('a repeated status without a note adds no event', async () => {
+    await setStatus('closed');
+
+    await setStatus('closed');
+
+    expect((await getIncident(incidentId)).timeline).toHaveLength(2);
+  });
+
   test('stage=open omits a closed report', async () => {
     await setStatus('closed');
 

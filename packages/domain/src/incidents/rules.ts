@@ -20,3 +20,12 @@ export function createReportedIncident(report: IncidentReport, reporter: MemberS
     createdAt,
   };
 }
+
+export type IncidentAction = 'review' | 'note' | 'close' | 'reopen';
+
+/** Names a manager's status change. One that keeps the status only adds a note. */
+export function getIncidentAction(previousStatus: IncidentStatus, status: IncidentStatus): IncidentAction {
+  if (status === previousStatus) return 'note';
+  if (status === 'closed') return 'close';
+  return previousStatus === 'closed' ? 'reopen' : 'review';
+}

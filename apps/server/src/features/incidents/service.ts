@@ -1,7 +1,9 @@
 import {
+  getIncidentAction,
   getIncidentEndpoint,
   hasMinimumRole,
   listIncidentsEndpoint,
+  type IncidentAction,
   type IncidentPerson,
   type IncidentReport,
   type IncidentStatusChange,
@@ -26,9 +28,11 @@ import { getSite } from '../workspace/queries';
 
 const INCIDENT_QUERIES = [listIncidentsEndpoint, getIncidentEndpoint];
 
-const STATUS_TITLES: Record<IncidentStatusChange['status'], LocalizedText> = {
-  reviewed: { en: 'Your incident report was reviewed', es: 'Tu reporte de incidente fue revisado' },
-  closed: { en: 'Your incident report was closed', es: 'Tu reporte de incidente fue cerrado' },
+const ACTION_TITLES: Record<IncidentAction, LocalizedText> = {
+  review: { en: 'Your incident report was reviewed', es: 'Tu reporte de incidente fue revisado' },
+  note: { en: 'Your incident report has a new note', es: 'Tu reporte de incidente tiene una nota nueva' },
+  close: { en: 'Your incident report was closed', es: 'Tu reporte de incidente fue cerrado' },
+  reopen: { en: 'Your incident report was reopened', es: 'Tu reporte de incidente fue reabierto' },
 };
 
 /** Replaces each coworker's name with the stored one. A coworker deactivated since an offline report still counts. */
@@ -87,13 +91,20 @@ export async function reportIncident(context: RequestContext, report: IncidentRe
 export async function setIncidentStatus(context: RequestContext, change: IncidentStatusChange): Promise<void> {
   const { incidentId, status, note } = change;
   const incident = await context.database
+    .selectFrom('incidents')
+    .select(['siteId', 'reporterId', 'status'])
+    .where('id', '=', incidentId)
+    .where(matchReadableReports(context))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => new NotFoundError('incidentId', incidentId));
+  const action = getIncidentAction(incident.status, status);
+  if (action === 'note' && note === '') return;
+
+  await context.database
     .updateTable('incidents')
     .set({ status, timeline: appendTimelineEvent(context, status, note) })
     .where('id', '=', incidentId)
-    .where(matchReadableReports(context))
-    .returning(['siteId', 'reporterId'])
-    .executeTakeFirstOrThrow(() => new NotFoundError('incidentId', incidentId));
-
-  await notifyAboutIncident(context, [incident.reporterId], incidentId, STATUS_TITLES[status]);
+    .execute();
+  await notifyAboutIncident(context, [incident.reporterId], incidentId, ACTION_TITLES[action]);
   publishReportChange(context, incident, INCIDENT_QUERIES);
 }
