@@ -89,7 +89,9 @@ describe('scheduled job', () => {
     await updatePlan({ defaultAssigneeId: manager.id });
 
     expect(await runJobAt('2026-03-05 08:00')).toMatchObject([{ assignee: { id: manager.id } }]);
-    expect(await listNotifications(server, manager)).toMatchObject([{ title: 'Maintenance due: Check chain tension' }]);
+    expect(await listNotifications(server, manager)).toMatchObject([
+      { title: 'Maintenance due: Check chain tension (Conveyor)' },
+    ]);
   });
 
   test('notifies the technicians when the plan has no default assignee', async () => {

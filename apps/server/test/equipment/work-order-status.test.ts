@@ -24,6 +24,12 @@ test('starting an unassigned work order assigns it to the actor', async () => {
   expect(await getWorkOrder()).toMatchObject({ status: 'in_progress', assignee: { id: technician.id } });
 });
 
+test('closing an unassigned work order assigns it to the actor', async () => {
+  await changeTestStatus(technician, workOrderId, 'done');
+
+  expect((await getWorkOrder()).assignee).toMatchObject({ id: technician.id });
+});
+
 test('a washer cannot change the status', async () => {
   await expect(changeTestStatus(staff, workOrderId, 'done')).rejects.toMatchObject({ status: 403 });
 });

@@ -24,7 +24,7 @@ export function canChangeWorkOrderStatus(currentStatus: WorkOrderStatus, newStat
   return NEXT_STATUSES[currentStatus].includes(newStatus);
 }
 
-/** Returns the fields after a status change. Starting an unassigned work order assigns it to the actor. */
+/** Returns the fields after a status change. Starting or closing an unassigned work order assigns it to the actor. */
 export function getWorkOrderStatusFields<Member>(
   assignee: Member | null,
   change: { status: WorkOrderStatus; actor: Member; occurredAt: string },
@@ -32,7 +32,7 @@ export function getWorkOrderStatusFields<Member>(
   const { status, actor, occurredAt } = change;
   return {
     status,
-    assignee: assignee ?? (status === 'in_progress' ? actor : null),
+    assignee: assignee ?? (status === 'in_progress' || status === 'done' ? actor : null),
     closedAt: status === 'done' ? occurredAt : null,
   };
 }

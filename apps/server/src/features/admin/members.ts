@@ -1,7 +1,13 @@
-import type { ManagedMember, ParsedEndpointInput, updateMemberEndpoint } from '@car-wash/domain';
+import {
+  canWorkOnEquipment,
+  type ManagedMember,
+  type ParsedEndpointInput,
+  type updateMemberEndpoint,
+} from '@car-wash/domain';
 import type { RequestContext, WorkspaceContext } from '../../context';
 import { ConflictError, NotFoundError } from '../../http/errors';
 import { publishAccessChange } from '../../realtime/publish';
+import { releaseEquipmentAssignments } from '../equipment/release-assignments';
 import { listOwnerIds } from '../workspace/members';
 import { listSites } from '../workspace/queries';
 import { describeAccessChange, notifyAccessChange, publishMemberChange } from './member-events';
@@ -75,6 +81,7 @@ export async function updateMember(context: RequestContext, input: MemberInput):
   if (accessChange) {
     publishAccessChange(context, context.workspace.id, { memberIds: [memberId] });
     await notifyAccessChange(context, memberId, accessChange);
+    await releaseEquipmentAssignments(context, memberId, canWorkOnEquipment(after) ? after.siteIds : []);
   }
   publishMemberChange(context, memberId, [...new Set([...before.siteIds, ...after.siteIds])]);
 }
@@ -90,7 +97,7 @@ async function setDeactivatedAt(
 }
 
 /** The member's sessions remain, because they can still submit earlier punches for `DEACTIVATION_GRACE_DAYS`. */
-export async function deactivateMember(context: WorkspaceContext, memberId: string): Promise<void> {
+export async function deactivateMember(context: RequestContext, memberId: string): Promise<void> {
   const member = await lockManagedMember(context, memberId);
   if (member.status === 'deactivated') return;
   if (member.status === 'invited') {
@@ -99,6 +106,7 @@ export async function deactivateMember(context: WorkspaceContext, memberId: stri
   await assertNotLastOwner(context, memberId);
   await context.database.deleteFrom('pushTokens').where('memberId', '=', memberId).execute();
   await setDeactivatedAt(context, member, context.now);
+  await releaseEquipmentAssignments(context, memberId);
 }
 
 /** Revokes the sessions that outlived the deactivation, so that a lost or returned phone regains no access. */

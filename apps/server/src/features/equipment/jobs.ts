@@ -4,16 +4,19 @@ import { sql, type Selectable, type SqlBool } from 'kysely';
 import type { WorkspaceContext } from '../../context';
 import type { PmPlans } from '../../database/generated';
 import type { WorkspaceJob } from '../../jobs/job';
-import { listSiteManagerIds, listSiteMembers } from '../workspace/members';
-import { notifyAboutWorkOrder } from './notifications';
+import { listSiteMembers } from '../workspace/members';
+import { listRepairerIds, notifyAboutWorkOrder } from './notifications';
 import { insertPmWorkOrder } from './pm-plans';
 
-function lockDuePmPlans(context: WorkspaceContext): Promise<Selectable<PmPlans>[]> {
+type DuePmPlan = Selectable<PmPlans> & { assetName: string };
+
+function lockDuePmPlans(context: WorkspaceContext): Promise<DuePmPlan[]> {
   return context.database
     .selectFrom('pmPlans')
     .innerJoin('assets', 'assets.id', 'pmPlans.assetId')
     .innerJoin('sites', 'sites.id', 'pmPlans.siteId')
     .selectAll('pmPlans')
+    .select('assets.name as assetName')
     .where('pmPlans.workspaceId', '=', context.workspace.id)
     .where('nextDue', '<=', getLocalDate(context.now, context.workspace.timezone))
     .where('isPaused', '=', false)
@@ -24,23 +27,17 @@ function lockDuePmPlans(context: WorkspaceContext): Promise<Selectable<PmPlans>[
     .execute();
 }
 
-/** An unassigned work order notifies the site's technicians, or its managers when it has none. */
-async function createSiteWorkOrders(
-  context: WorkspaceContext,
-  siteId: string,
-  plans: Selectable<PmPlans>[],
-): Promise<void> {
+async function createSiteWorkOrders(context: WorkspaceContext, siteId: string, plans: DuePmPlan[]): Promise<void> {
   const assignableMembers = (await listSiteMembers(context, [siteId])).filter(canWorkOnEquipment);
-  const technicianIds = assignableMembers.filter((member) => member.isTechnician).map(({ id }) => id);
-  const fallbackRecipientIds = technicianIds.length > 0 ? technicianIds : await listSiteManagerIds(context, siteId);
+  const repairerIds = await listRepairerIds(context, siteId);
 
   for (const plan of plans) {
     const id = randomUUID();
     // The default assignee may have left the site or lost the technician flag.
     const assigneeId = assignableMembers.find((member) => member.id === plan.defaultAssigneeId)?.id ?? null;
     if (await insertPmWorkOrder(context, plan, { id, assigneeId, createdAt: context.now })) {
-      const recipientIds = assigneeId === null ? fallbackRecipientIds : [assigneeId];
-      await notifyAboutWorkOrder(context, 'due', { id, title: plan.title }, recipientIds);
+      const recipientIds = assigneeId === null ? repairerIds : [assigneeId];
+      await notifyAboutWorkOrder(context, 'due', { id, title: `${plan.title} (${plan.assetName})` }, recipientIds);
     }
   }
 }

@@ -1,9 +1,10 @@
 import type { LocalizedText } from '@car-wash/domain';
 import type { WorkspaceContext } from '../../context';
 import { notifyMembers } from '../notifications/notify-members';
-import { listSiteMembers } from '../workspace/members';
+import { listSiteManagerIds, listSiteMembers } from '../workspace/members';
 
 const TITLE_PREFIXES = {
+  reported: { en: 'New work order', es: 'Nueva orden de trabajo' },
   urgent: { en: 'Urgent work order', es: 'Orden de trabajo urgente' },
   assigned: { en: 'Assigned to you', es: 'Te asignaron' },
   closed: { en: 'Work order done', es: 'Orden de trabajo terminada' },
@@ -12,6 +13,12 @@ const TITLE_PREFIXES = {
 } satisfies Record<string, LocalizedText>;
 
 type NotificationReason = keyof typeof TITLE_PREFIXES;
+
+/** Returns who takes a site's unassigned work orders: its technicians, or its managers when it has none. */
+export async function listRepairerIds(context: WorkspaceContext, siteId: string): Promise<string[]> {
+  const technicians = (await listSiteMembers(context, [siteId])).filter((member) => member.isTechnician);
+  return technicians.length > 0 ? technicians.map(({ id }) => id) : listSiteManagerIds(context, siteId);
+}
 
 export function notifyAboutWorkOrder(
   context: WorkspaceContext,

@@ -13,7 +13,7 @@ import { attachMediaFiles } from '../../media/attachments';
 import { listSiteManagerIds, listSiteMembers } from '../workspace/members';
 import { assertAssignable, assertCanWorkOnEquipment } from './access';
 import { getAssetRow } from './assets';
-import { notifyAboutWorkOrder, notifyParticipants } from './notifications';
+import { listRepairerIds, notifyAboutWorkOrder, notifyParticipants } from './notifications';
 import { publishEquipmentChange } from './publish';
 import { addWorkOrderEvent, lockWorkOrder, type WorkOrderRow } from './work-order-events';
 
@@ -45,7 +45,10 @@ export async function createWorkOrder(
       receivedAt: context.now,
     })
     .execute();
-  if (fields.priority === 'urgent') await notifyAboutUrgentWorkOrder(context, { id, siteId, title: fields.title });
+
+  const workOrder = { id, siteId, title: fields.title };
+  if (fields.priority === 'urgent') await notifyAboutUrgentWorkOrder(context, workOrder);
+  else await notifyAboutWorkOrder(context, 'reported', workOrder, await listRepairerIds(context, siteId));
   publishEquipmentChange(context, siteId);
 }
 

@@ -5,6 +5,7 @@ import { encryptText } from '../../security/encryption';
 import { assertNotLastOwner } from '../admin/members';
 import { lockWorkspace } from '../admin/workspace';
 import { deleteExpiredRecordsJob } from '../auth/jobs';
+import { releaseEquipmentAssignments } from '../equipment/release-assignments';
 import { getWorkspace } from '../workspace/queries';
 import { deleteUnusedAccounts } from './accounts';
 import { eraseMemberData } from './erasure';
@@ -50,6 +51,7 @@ export async function completeDeletionRequest(context: RequestContext, requestId
     .where('members.id', '=', memberId)
     .executeTakeFirstOrThrow();
   await eraseMemberData(context, memberId);
+  await releaseEquipmentAssignments(context, memberId);
   await deleteUnusedAccounts(database, [userId]);
   await database
     .updateTable('deletionRequests')

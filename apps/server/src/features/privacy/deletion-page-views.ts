@@ -8,7 +8,7 @@ import {
   type Language,
 } from '@car-wash/domain';
 import escapeHtml from 'escape-html';
-import { ALL_WORKSPACES_SCOPE, type DeletionConfirmation } from './public-requests';
+import { ALL_WORKSPACES_SCOPE, type DeletionConfirmation, type RequestReceipt } from './public-requests';
 
 export const PAGE_PATH = '/delete-account';
 export const CONFIRMATION_PATH = `${PAGE_PATH}/confirmation`;
@@ -18,7 +18,7 @@ export interface PageView {
   bodyHtml: string;
 }
 
-export type FormError = 'emailInvalid' | 'codeInvalid' | 'tooManyAttempts';
+type FormError = 'emailInvalid' | 'codeInvalid' | 'tooManyAttempts';
 
 const PAGE_TEXT = {
   en: {
@@ -142,10 +142,7 @@ export function renderScopeForm(
   return { title: text.scopeTitle, bodyHtml };
 }
 
-export function renderRequestReceipt(
-  language: Language,
-  requests: { workspaceName: string; dueDate: string }[],
-): PageView {
+export function renderRequestReceipt(language: Language, requests: RequestReceipt[]): PageView {
   const text = PAGE_TEXT[language];
   const items = requests.map(({ workspaceName, dueDate }) => ({
     title: workspaceName,

@@ -18,16 +18,36 @@ export interface DeletionConfirmation {
   scope?: string;
 }
 
-export type ConfirmationResult =
+export interface RequestReceipt {
+  workspaceName: string;
+  dueDate: string;
+}
+
+type ConfirmationResult =
   | { status: 'code_invalid' | 'account_deleted' }
   | { status: 'scope_required'; workspaces: { workspaceId: string; workspaceName: string }[] }
-  | { status: 'requested'; requests: { workspaceName: string; dueDate: string }[] };
+  | { status: 'requested'; requests: RequestReceipt[] };
 
 export async function requestDeletionCode(context: PublicContext, email: string, language: Language): Promise<void> {
   await recordAttempt(context, { action: 'request_deletion_code', email, clientAddress: context.clientAddress });
   const user = await context.database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
   // An unknown address enqueues a job too, so the response time does not reveal whether an account exists.
   await enqueueJob(context, sendDeletionCodeJob, { userId: user?.id ?? null, language });
+}
+
+/** Returns the due date, which is that of the member's earlier request if there is one. */
+async function requestMemberDeletion(
+  context: PublicContext,
+  member: { id: string; name: string; workspaceId: string },
+): Promise<string> {
+  const workspace = await getWorkspace(context.database, member.workspaceId);
+  await createDeletionRequest({ ...context, workspace }, member, 'web');
+  const { dueDate } = await context.database
+    .selectFrom('deletionRequests')
+    .select('dueDate')
+    .where('memberId', '=', member.id)
+    .executeTakeFirstOrThrow();
+  return dueDate;
 }
 
 async function redeemCode(
@@ -56,24 +76,14 @@ async function redeemCode(
     await deleteUnusedAccounts(database, [storedCode.userId]);
     return { status: 'account_deleted' };
   }
-  const selectsAll = members.length === 1 || scope === ALL_WORKSPACES_SCOPE;
-  const selectedMembers = members.filter(({ workspaceId }) => selectsAll || workspaceId === scope);
+  const isEveryWorkspaceSelected = members.length === 1 || scope === ALL_WORKSPACES_SCOPE;
+  const selectedMembers = members.filter(({ workspaceId }) => isEveryWorkspaceSelected || workspaceId === scope);
   if (selectedMembers.length === 0) return { status: 'scope_required', workspaces: members };
 
   await database.deleteFrom('deletionCodes').where('userId', '=', storedCode.userId).execute();
-  const requests = [];
+  const requests: RequestReceipt[] = [];
   for (const member of selectedMembers) {
-    await createDeletionRequest(
-      { ...context, workspace: await getWorkspace(database, member.workspaceId) },
-      member,
-      'web',
-    );
-    const { dueDate } = await database
-      .selectFrom('deletionRequests')
-      .select('dueDate')
-      .where('memberId', '=', member.id)
-      .executeTakeFirstOrThrow();
-    requests.push({ workspaceName: member.workspaceName, dueDate });
+    requests.push({ workspaceName: member.workspaceName, dueDate: await requestMemberDeletion(context, member) });
   }
   return { status: 'requested', requests };
 }

@@ -42,7 +42,7 @@ const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const PARAGRAPH_SEPARATOR = '\n\n';
 
 function formatReadingRange({ reading }: StarterChecklistItem): string {
-  return reading?.max == null ? '' : `${reading.min} – ${reading.max} ${reading.unit}`;
+  return !reading || reading.max === null ? '' : `${reading.min} – ${reading.max} ${reading.unit}`;
 }
 
 function formatInterval(everyDays: number, language: Language): string {

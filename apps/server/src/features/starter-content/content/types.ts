@@ -9,7 +9,7 @@ export interface StarterContent {
 
 export interface StarterChecklistItem extends LocalizedText {
   /** Makes it a number item. */
-  reading?: { unit: string; min: number | null; max: number | null };
+  reading?: { unit: string; min: number; max: number | null };
   isPhoto?: boolean;
   isOptional?: boolean;
 }
