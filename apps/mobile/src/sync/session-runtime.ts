@@ -58,6 +58,8 @@ export interface SyncFeature {
 
 /** Everything that belongs to one signed-in member. Stopping it aborts their requests. */
 export interface SessionRuntime {
+  /** Differs between two sessions of one member. */
+  id: string;
   memberId: string;
   api: ApiClient;
   cache: QueryCache;
@@ -171,6 +173,7 @@ export function createSessionRuntime(options: SessionRuntimeOptions): SessionRun
   prefetchWorkingSet();
 
   return {
+    id: device.system.generateUuid(),
     memberId,
     api,
     cache,

@@ -8,9 +8,11 @@ import {
   fillField,
   launchApp,
   launchAppAs,
+  navigateTo,
   press,
   server,
   signIn,
+  waitUntilOutboxIsEmpty,
 } from '../support/app';
 import { getSignedIn } from '../support/test-device';
 
@@ -83,6 +85,31 @@ describe('sign-in', () => {
     await press('Continue');
 
     expect(await screen.findByText('Join Blue Wave Car Wash')).toBeOnTheScreen();
+  });
+});
+
+describe('an invite of the member who is signed in', () => {
+  async function acceptOwnInvite() {
+    await backend.issueInvite({ database: server.database, now: server.clock.getNow() }, staff.id);
+    await server.runDueJobs();
+    const device = await launchAppAs(staff, '/', { copiedText: server.inbox.listMailsTo(staff.email)[0].text });
+    await screen.findByText('Morning, Ana');
+    navigateTo('/invite');
+    await press('Paste');
+    await press('Continue');
+    await fillField('Your name', 'Anita Ruiz');
+    await press('Join');
+    await screen.findByText('Morning, Anita');
+    return device;
+  }
+
+  test("shows the new session's changes", async () => {
+    const device = await acceptOwnInvite();
+
+    await press('Clock in');
+    await waitUntilOutboxIsEmpty(device);
+
+    expect(await screen.findByRole('button', { name: 'Clock out' })).toBeOnTheScreen();
   });
 });
 

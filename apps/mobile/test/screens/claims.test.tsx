@@ -99,6 +99,16 @@ describe('filing', () => {
     expect(deleteTemporaryFile).toHaveBeenCalledWith('file:///vin.jpg');
   });
 
+  test('a repeated scan closes its sheet before the camera opens', async () => {
+    const device = await launchAppAs(staff, '/claims/new', { scannedText: '' });
+    await press('Read from photo');
+    device.camera.takePhoto = () => new Promise(() => {});
+
+    await press('Try again');
+
+    expect(screen.queryByRole('button', { name: 'Type it' })).toBeNull();
+  });
+
   test('a failure of text recognition offers retry and typing', async () => {
     const device = await launchAppAs(staff, '/claims/new');
     jest.spyOn(device.scanner, 'recognizeText').mockRejectedValue(new Error('The module is not linked'));

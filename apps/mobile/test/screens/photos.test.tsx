@@ -1,11 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { createTestTask } from '../../../server/test/tasks/task-factories';
 import { backend, fillField, launchAppAs, press, restartApp, server } from '../support/app';
 
-let staff;
+let fixture, staff;
 
 beforeEach(async () => {
-  ({ staff } = await backend.createWorkspaceFixture(server));
+  fixture = await backend.createWorkspaceFixture(server);
+  ({ staff } = fixture);
 });
 
 const openForm = (settings) => launchAppAs(staff, '/incidents/new', settings);
@@ -82,4 +84,28 @@ test('a launch deletes the temporary files, after it has recovered the pending p
   await restartApp(device, '/');
 
   await waitFor(() => expect(calls).toEqual(['importFile', 'deleteTemporaryFiles']));
+});
+
+test('the recovery of a photo passes a path parameter only in the path', async () => {
+  const taskId = await createTestTask(fixture, { requiresPhoto: true });
+  const device = await launchAppAs(staff, `/tasks/${taskId}`);
+  device.camera.takePhoto = () => new Promise(() => {});
+  await press('Take photo');
+  const logWarning = jest.spyOn(console, 'warn');
+
+  await restartApp(device, '/');
+
+  await screen.findByRole('button', { name: 'Take photo' });
+  expect(logWarning).not.toHaveBeenCalledWith(expect.stringContaining('taskId'));
+});
+
+test('Retake closes the viewer before the camera opens', async () => {
+  const device = await openForm();
+  await takePhotos(1);
+  device.camera.takePhoto = () => new Promise(() => {});
+
+  await press('Photo 1 of 1');
+  await press('Retake');
+
+  expect(screen.queryByRole('button', { name: 'Retake' })).toBeNull();
 });

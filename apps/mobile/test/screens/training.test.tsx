@@ -71,6 +71,22 @@ describe('learner', () => {
     expect(await screen.findByTestId('video-player')).toHaveProp('startSeconds', 17);
   });
 
+  test("six minutes of playback in Android's fullscreen activity do not lock the app", async () => {
+    const { courseId } = await createTestCourse(manager, { lessons: [await createVideoLesson()] });
+    const device = await launchAppAs(staff, `/training/${courseId}`);
+    await press('Start course');
+    const player = await screen.findByTestId('video-player');
+
+    changeDeviceSettings(device, { appState: 'background' });
+    for (const positionSeconds of [180, 360]) {
+      server.clock.advanceMinutes(3);
+      fireEvent(player, 'positionChange', positionSeconds);
+    }
+    changeDeviceSettings(device, { appState: 'active' });
+
+    expect(screen.queryByText('Enter your PIN')).toBeNull();
+  });
+
   test('a quiz that changes while it is answered starts again, ungraded', async () => {
     const course = await createTestCourse(manager, { quiz: [buildQuestion()] });
     await launchAppAs(staff, `/training/${course.courseId}/quiz`);

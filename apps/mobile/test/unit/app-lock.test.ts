@@ -53,6 +53,19 @@ test.each([
   expect(isLocked()).toBe(expectedIsLocked);
 });
 
+test.each([
+  ['restarts the timeout', 4, false],
+  ['does not cancel a timeout that has elapsed', 5, true],
+])('activity in the background %s', (_name, minutesBeforeActivity, expectedIsLocked) => {
+  device.settings.setState({ appState: 'background' });
+  clock.advanceMinutes(minutesBeforeActivity);
+
+  appLock.recordActivity();
+  leaveApp('background', 4);
+
+  expect(isLocked()).toBe(expectedIsLocked);
+});
+
 test('the same PIN is stored with another salt and hash each time', () => {
   const firstHash = appLock.store.getState().settings.pinHash;
 

@@ -46,6 +46,8 @@ export function useVinScan(): VinScan {
       );
     },
     async scanPhoto() {
+      // Closes the sheet of an earlier scan, which must not stay below the camera.
+      setState({ status: 'idle' });
       if (!(await requestCameraPermission())) return;
       const imageUri = await camera.takePhoto();
       if (imageUri === null) return;

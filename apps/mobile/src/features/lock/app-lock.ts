@@ -37,6 +37,8 @@ export interface AppLock {
   unlock(): void;
   /** Deletes the PIN, so that the next sign-in sets a new one. */
   deletePin(): void;
+  /** Restarts the timeout while the member uses a part of the app that the system reports as the background. */
+  recordActivity(): void;
   watchAppState(): Unsubscribe;
 }
 
@@ -45,6 +47,11 @@ interface AppLockOptions {
   memberId: string;
   startsLocked: boolean;
   onTooManyAttempts: () => void;
+}
+
+interface ClockReading {
+  instant: string;
+  uptimeMs: number;
 }
 
 function hashPin(pin: string, salt: string): string {
@@ -56,6 +63,8 @@ export function createAppLock({ device, memberId, startsLocked, onTooManyAttempt
   const storageKey = `lock.${memberId}`;
   const storedSettings = JSON.parse(secureStore.getItem(storageKey) ?? 'null') as LockSettings | null;
   const store = createStore(() => ({ settings: storedSettings, isLocked: startsLocked && storedSettings !== null }));
+  const readClocks = (): ClockReading => ({ instant: systemClock.getNow(), uptimeMs: system.getUptimeMilliseconds() });
+  let backgroundStart: ClockReading | null = null;
 
   function saveSettings(settings: LockSettings | null): void {
     secureStore.setItem(storageKey, JSON.stringify(settings));
@@ -90,21 +99,28 @@ export function createAppLock({ device, memberId, startsLocked, onTooManyAttempt
     return false;
   }
 
+  function lockIfTimedOut({ instant, uptimeMs }: ClockReading): void {
+    const elapsedWallClockMs = getMillisecondsBetween(instant, systemClock.getNow());
+    const elapsedUptimeMs = system.getUptimeMilliseconds() - uptimeMs;
+    const wasClockSetBack = elapsedWallClockMs < elapsedUptimeMs - CLOCK_DRIFT_TOLERANCE_MS;
+    if (elapsedWallClockMs >= LOCK_TIMEOUT_MS || wasClockSetBack)
+      store.setState({ isLocked: store.getState().settings !== null });
+  }
+
+  function recordActivity(): void {
+    if (!backgroundStart) return;
+    lockIfTimedOut(backgroundStart);
+    backgroundStart = readClocks();
+  }
+
   function watchAppState(): Unsubscribe {
-    let backgroundStart: { instant: string; uptimeMs: number } | null = null;
     // `inactive` is ignored, because the Face ID prompt causes it.
     return appState.subscribe(() => {
       const state = appState.getValue();
-      if (state === 'background')
-        backgroundStart ??= { instant: systemClock.getNow(), uptimeMs: system.getUptimeMilliseconds() };
+      if (state === 'background') backgroundStart ??= readClocks();
       if (state !== 'active' || !backgroundStart) return;
-
-      const wallClockMs = getMillisecondsBetween(backgroundStart.instant, systemClock.getNow());
-      const uptimeMs = system.getUptimeMilliseconds() - backgroundStart.uptimeMs;
-      const wasClockSetBack = wallClockMs < uptimeMs - CLOCK_DRIFT_TOLERANCE_MS;
+      lockIfTimedOut(backgroundStart);
       backgroundStart = null;
-      if (wallClockMs >= LOCK_TIMEOUT_MS || wasClockSetBack)
-        store.setState({ isLocked: store.getState().settings !== null });
     });
   }
 
@@ -118,6 +134,7 @@ export function createAppLock({ device, memberId, startsLocked, onTooManyAttempt
     submitPin,
     unlock,
     deletePin: () => saveSettings(null),
+    recordActivity,
     watchAppState,
   };
 }

@@ -9,5 +9,6 @@ export interface OpenCapture {
   target: CaptureTarget;
   /** The screen that holds the field. */
   pathname: string;
+  /** The query string's parameters. */
   params: Record<string, string | string[]>;
 }

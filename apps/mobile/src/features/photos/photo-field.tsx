@@ -81,6 +81,11 @@ export function PhotoField(props: PhotoFieldProps): ReactElement {
     onChange(keys.map((key) => (key === replacedKey ? newKey : key)));
   }
 
+  function retakePhoto(key: string): Promise<void> {
+    setViewedIndex(null);
+    return takePhoto(key);
+  }
+
   function removePhoto(removedKey: string): void {
     uploads.discardPhoto(removedKey);
     setViewedIndex(null);
@@ -119,7 +124,7 @@ export function PhotoField(props: PhotoFieldProps): ReactElement {
                 accessibilityLabel={t('removePhoto')}
                 onPress={() => removePhoto(key)}
               />
-              <Button fills variant="accent" icon={Camera} label={t('retake')} onPress={() => takePhoto(key)} />
+              <Button fills variant="accent" icon={Camera} label={t('retake')} onPress={() => retakePhoto(key)} />
             </>
           )}
         />

@@ -1,5 +1,5 @@
 import { buildPhotoKey, type MediaEntity } from '@car-wash/domain';
-import { useLocalSearchParams, usePathname } from 'expo-router';
+import { useLocalSearchParams, usePathname, useSegments } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
 import { useDevice } from '../../device/context';
@@ -20,13 +20,20 @@ export interface PhotoActions {
   pickPhoto(): Promise<void>;
 }
 
+/** Returns the route's parameters, without those that its pathname already holds. */
+function useQueryParams(): OpenCapture['params'] {
+  const segments: string[] = useSegments();
+  const params = Object.entries(useLocalSearchParams());
+  return Object.fromEntries(params.filter(([name]) => !segments.includes(`[${name}]`)));
+}
+
 export function usePhotoActions({ entity, captureId, onCaptured }: PhotoCaptureOptions): PhotoActions {
   const device = useDevice();
   const { drafts, uploads } = useRuntime();
   const { workspace } = useMembership();
   const requestCameraPermission = useCameraPermission();
   const pathname = usePathname();
-  const params = useLocalSearchParams();
+  const params = useQueryParams();
   const recoveredPhoto = useStore(uploads.store, ({ photos }) =>
     Object.values(photos).find(({ unclaimedTarget }) => unclaimedTarget?.captureId === captureId),
   );

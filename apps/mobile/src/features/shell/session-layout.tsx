@@ -29,8 +29,9 @@ export function SessionLayout(): ReactNode {
   );
 
   if (!runtime) return null;
+  // A mounted query stays bound to the cache of its first render, so a new session must remount the screens.
   return (
-    <RuntimeContext key={runtime.memberId} value={runtime}>
+    <RuntimeContext key={runtime.id} value={runtime}>
       <SessionProvider>
         <LockGate>
           <SessionNavigator />

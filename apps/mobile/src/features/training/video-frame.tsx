@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useDevice } from '../../device/context';
 import { commonStrings, useStrings } from '../../i18n';
 import { Button, createThemedStyles, Icon, RADIUS, SPACING, Text, useIsAwaitingConnection } from '../../ui';
+import { useAppLock } from '../lock/lock-gate';
 import { useIsScreenVisible, useRuntime } from '../session';
 import { trainingStrings } from './strings';
 
@@ -16,10 +17,20 @@ interface VideoFrameProps {
 
 /** Playback keeps its first `url` and `startSeconds`, so that a refetch with a newer signature does not restart it. */
 function Playback(props: VideoFrameProps & { onError: () => void }): ReactElement {
-  const { url, startSeconds = 0, onPositionChange = () => {}, onError } = props;
+  const { url, startSeconds = 0, onPositionChange, onError } = props;
   const { Player } = useDevice().video;
   const [source] = useState({ url, startSeconds });
-  return <Player {...source} isVisible={useIsScreenVisible()} onPositionChange={onPositionChange} onError={onError} />;
+  const { recordActivity } = useAppLock();
+
+  function handlePositionChange(positionSeconds: number): void {
+    // Android's fullscreen player puts the app in the background. It pauses when the member leaves it.
+    recordActivity();
+    onPositionChange?.(positionSeconds);
+  }
+
+  return (
+    <Player {...source} isVisible={useIsScreenVisible()} onPositionChange={handlePositionChange} onError={onError} />
+  );
 }
 
 /** A video player with its offline and failure states. */
