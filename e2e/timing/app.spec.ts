@@ -1,30 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import {
-  listChannelsEndpoint,
-  listMessagesEndpoint,
-  listOwnTasksEndpoint,
-  sendMessageEndpoint,
-} from '@car-wash/domain';
+import { addMinutes, sendMessageEndpoint } from '@car-wash/domain';
 import { expect } from '@playwright/test';
-import { sql } from 'kysely';
+import { createTestAnnouncement } from '../../apps/server/test/announcements/announcement-factories';
+import { createTestTask } from '../../apps/server/test/tasks/task-factories';
 import { DEMO_NOW, test } from '../support/demo-test';
-import { createPhone } from '../support/phone';
+import { openPhone } from './open-phone';
 
 const QUEUED_COMMAND_COUNT = 1000;
 const CPU_THROTTLE_RATE = 4;
 const SAMPLE_COUNT = 7;
-const THREAD_LENGTH = 10_000;
-const SCROLL_COUNT = 150;
+const TAP_INTERVAL_MS = 500;
 
 const getMedian = (values) => Math.round([...values].sort((a, b) => a - b)[Math.floor(values.length / 2)]);
-
-async function openPhone({ browser, previewUrl, demo }, member) {
-  const phone = await createPhone(browser, { previewUrl, server: demo.server, member, now: DEMO_NOW });
-  await phone.page.goto('/');
-  for (const endpoint of [listOwnTasksEndpoint, listMessagesEndpoint]) await phone.waitUntilCached(endpoint);
-  const { channels } = await member.call(listChannelsEndpoint, {});
-  return { phone, channelIds: channels.filter(({ kind }) => kind === 'site').map(({ id }) => id) };
-}
 
 /** Stores unsent messages in the outbox, for the next launch. */
 function queueMessages(phone, member, channelId) {
@@ -34,7 +21,7 @@ function queueMessages(phone, member, channelId) {
     sequence: index + 1,
     commandName: sendMessageEndpoint.name,
     input: { channelId, clientId: randomUUID(), text: `Queued message ${index}`, photoKeys: [] },
-    partitionKey: `channel:${channelId}`,
+    partitionKey: `chat:${channelId}`,
     photoKeys: [],
     occurredAt: DEMO_NOW,
   }));
@@ -60,77 +47,77 @@ async function timeTap(control) {
   });
 }
 
-async function sampleTaps(phone, getControl) {
+/** Creates a task and an announcement for each sample, since each can be completed or acknowledged once. */
+async function createItemsToTap({ members, sites }) {
+  const fixture = { manager: members.olivia, staff: members.ana, site: sites.riverside };
+  for (let index = 0; index < SAMPLE_COUNT; index++) {
+    await createTestTask(fixture, { title: `Task ${index}`, dueAt: DEMO_NOW });
+    await createTestAnnouncement(fixture.manager, fixture.site, { title: `Announcement ${index}` });
+  }
+}
+
+/** Each action opens its screen once, and `getControl` prepares one tap on it. */
+function listActions(phone, [queuedChannelId, otherChannelId]) {
+  let punchCount = 0;
+
+  /** A punch ignores a tap that comes within a second of the last one. */
+  async function getPunchButton(name) {
+    const now = addMinutes(DEMO_NOW, ++punchCount);
+    await phone.page.evaluate((instant) => localStorage.setItem('preview.now', instant), now);
+    return phone.getControl(name);
+  }
+
+  async function getSendButton() {
+    await phone.fillField('Message', 'On my way');
+    return phone.getControl(/^Send$/);
+  }
+
+  async function getAcknowledgeButton(index) {
+    if (index > 0) await phone.press(/^Back$/);
+    await phone.press(`Announcement ${index}`);
+    return phone.getControl(/^Acknowledge$/);
+  }
+
+  return [
+    { name: 'Start or end a break', url: '/', getControl: () => getPunchButton(/^(Start|End) break$/) },
+    { name: 'Clock in or out', url: '/', getControl: () => getPunchButton(/^Clock (in|out)$/) },
+    {
+      name: 'Tick a checklist item',
+      url: '/',
+      openScreen: () => phone.press('Closing checklist'),
+      getControl: () => phone.page.getByRole('checkbox').first(),
+    },
+    { name: 'Complete a task', url: '/tasks', getControl: (index) => phone.getControl(`Complete: Task ${index}`) },
+    { name: 'Acknowledge an announcement', url: '/announcements', getControl: getAcknowledgeButton },
+    { name: 'Send a message', url: `/chat/${otherChannelId}`, getControl: getSendButton },
+    { name: 'Send a message below the queued ones', url: `/chat/${queuedChannelId}`, getControl: getSendButton },
+  ];
+}
+
+async function sampleTaps(phone, { url, openScreen, getControl }) {
+  await phone.restart(url);
+  await openScreen?.();
   const durations = [];
   for (let index = 0; index < SAMPLE_COUNT; index++) {
-    await phone.page.waitForTimeout(500);
-    durations.push(await timeTap(await getControl(index)));
+    const control = await getControl(index);
+    await phone.page.waitForTimeout(TAP_INTERVAL_MS);
+    durations.push(await timeTap(control));
   }
   return getMedian(durations);
 }
 
 test('tap to feedback, offline, with a long outbox and a throttled CPU', async ({ browser, previewUrl, demo }) => {
+  await createItemsToTap(demo);
   const { phone, channelIds } = await openPhone({ browser, previewUrl, demo }, demo.members.ana);
-  await phone.changeSettings({ isOnline: false });
+  await phone.changeSettings({ isOnline: false, locationPermission: 'granted' });
   await queueMessages(phone, demo.members.ana, channelIds[0]);
   await phone.restart();
-  await expect(phone.getText(/1000 changes/)).toBeVisible();
+  await expect(phone.getText(/1,?000 changes/)).toBeVisible();
   const devTools = await phone.page.context().newCDPSession(phone.page);
   await devTools.send('Emulation.setCPUThrottlingRate', { rate: CPU_THROTTLE_RATE });
 
-  const breakMs = await sampleTaps(phone, async (index) => {
-    const now = new Date(Date.parse(DEMO_NOW) + (index + 1) * 60_000).toISOString();
-    await phone.page.evaluate((instant) => localStorage.setItem('preview.now', instant), now);
-    return phone.getControl(/^(Start|End) break$/);
-  });
-  await phone.restart('/');
-  await phone.press('Closing checklist');
-  const tickMs = await sampleTaps(phone, () => phone.page.getByRole('checkbox').first());
-  await phone.restart(`/chat/${channelIds[1]}`);
-  const sendMs = await sampleTaps(phone, async () => {
-    await phone.fillField('Message', 'On my way');
-    return phone.getControl(/^Send$/);
-  });
-
-  console.table({
-    'Start or end a break': { medianMs: breakMs },
-    'Tick a checklist item': { medianMs: tickMs },
-    'Send a message': { medianMs: sendMs },
-  });
-});
-
-test('mounted rows and persisted cache in a long thread', async ({ browser, previewUrl, demo }) => {
-  const { luis } = demo.members;
-  const { phone, channelIds } = await openPhone({ browser, previewUrl, demo }, luis);
-  await sql`
-    with channel as (update channels set last_sequence = last_sequence + ${THREAD_LENGTH} where id = ${channelIds[0]} returning *)
-    insert into messages (id, workspace_id, channel_id, sequence, author_id, text, photo_keys, sent_at, received_at)
-    select gen_random_uuid(), workspace_id, id, last_sequence - index, ${luis.id}, 'Message ' || index, '{}', ${DEMO_NOW}, ${DEMO_NOW}
-    from channel, generate_series(0, ${THREAD_LENGTH} - 1) as index`.execute(demo.server.database);
-  await phone.restart(`/chat/${channelIds[0]}`);
-  const messages = phone.page.getByText(/^Message \d+$/);
-  await expect(messages.first()).toBeAttached();
-
-  const mountedCounts = [];
-  await phone.page.mouse.move(195, 400);
-  for (let index = 0; index < SCROLL_COUNT; index++) {
-    await phone.page.mouse.wheel(0, -3000);
-    await phone.page.waitForTimeout(150);
-    mountedCounts.push(await messages.count());
-  }
-
-  const scrolledCount = Math.max(...(await messages.allTextContents()).map((text) => Number(text.split(' ')[1])));
-  const cacheLength = await phone.page.evaluate(
-    () =>
-      Object.entries(localStorage)
-        .filter(([key]) => key.includes('cache:'))
-        .join().length,
-  );
-  console.table([
-    {
-      scrolledMessages: scrolledCount,
-      maxMountedRows: Math.max(...mountedCounts),
-      persistedCacheKilobytes: Math.round(cacheLength / 1024),
-    },
-  ]);
+  const results = {};
+  for (const action of listActions(phone, channelIds))
+    results[action.name] = { medianMs: await sampleTaps(phone, action) };
+  console.table(results);
 });
