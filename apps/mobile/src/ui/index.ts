@@ -35,6 +35,7 @@ export * from './select-field';
 export * from './sheet';
 export * from './skeleton';
 export * from './stat-tile';
+export * from './summary-heading';
 export * from './sync-banner';
 export * from './text';
 export * from './text-field';

@@ -8,6 +8,7 @@ import { commonStrings, useStrings } from '../i18n';
 import { IconButton } from './button';
 import { Field, useFieldStyles, type FieldProps } from './field';
 import { Icon } from './icon';
+import { Text } from './text';
 import { createThemedStyles, FONTS, RADIUS, SIZE, SPACING, TYPOGRAPHY, useColors } from './theme';
 
 /** A text input in the app's font and colours, with no frame. */
@@ -29,7 +30,9 @@ export interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText' | 'value' | 'style'> {
   value: string;
   onChange: (value: string) => void;
-  /** A unit or a button at the end of the frame. */
+  /** Shown after the value, such as `days`. */
+  unit?: string;
+  /** A button or an icon at the end of the frame. */
   trailing?: ReactNode;
 }
 
@@ -40,6 +43,7 @@ export function TextField({
   isOptional,
   focusRef,
   onChange,
+  unit,
   trailing,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -64,6 +68,11 @@ export function TextField({
           }}
           style={[styles.framedInput, inputProps.multiline && styles.multilineInput]}
         />
+        {unit ? (
+          <Text color="textMuted" style={styles.unit}>
+            {unit}
+          </Text>
+        ) : null}
         {trailing}
       </View>
     </Field>
@@ -136,6 +145,7 @@ const useStyles = createThemedStyles((colors) => ({
     color: colors.text,
   },
   framedInput: { alignSelf: 'stretch', paddingHorizontal: SPACING.lg },
+  unit: { paddingRight: SPACING.lg },
   multilineInput: { minHeight: 112, paddingTop: SPACING.md, paddingBottom: SPACING.md, textAlignVertical: 'top' },
   searchBox: {
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { listIncidentsEndpoint, listSiteMembersEndpoint } from '@car-wash/domain';
+import { listIncidentsEndpoint, listSiteMembersEndpoint, setIncidentStatusEndpoint } from '@car-wash/domain';
 import { screen } from '@testing-library/react-native';
 import { createTestIncident } from '../../../server/test/incidents/incident-factories';
 import {
@@ -66,8 +66,39 @@ test('a manager closes a report with a note', async () => {
   await press('Close report');
   await fillField('Note', 'Mats installed.');
 
-  await press('Save');
+  await press('Close report');
 
   expect(await screen.findByRole('button', { name: 'Reopen report' })).toBeOnTheScreen();
   expect(screen.getByText('Mats installed.')).toBeOnTheScreen();
+});
+
+async function createIncidentWithStatus(status) {
+  const incidentId = await createTestIncident(server, staff, site);
+  await manager.call(setIncidentStatusEndpoint, { incidentId, status, note: '' });
+  return incidentId;
+}
+
+test('the timeline names a reopening', async () => {
+  await launchAppAs(manager, `/incidents/${await createIncidentWithStatus('closed')}`);
+  await press('Reopen report');
+  await screen.findByLabelText('Note');
+
+  await press('Reopen report');
+
+  expect(await screen.findByText('Reopened')).toBeOnTheScreen();
+});
+
+test('an empty note cannot be added', async () => {
+  await launchAppAs(manager, `/incidents/${await createIncidentWithStatus('reviewed')}/status`);
+
+  await press('Add note');
+
+  expect(await screen.findByText('This is required')).toBeOnTheScreen();
+});
+
+test('the status form of a missing report shows the error and no fields', async () => {
+  await launchAppAs(manager, `/incidents/${crypto.randomUUID()}/status`);
+
+  expect(await screen.findByRole('button', { name: 'Go back' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Note')).toBeNull();
 });

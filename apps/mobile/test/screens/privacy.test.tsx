@@ -63,6 +63,15 @@ test('the last owner’s request cannot be completed', async () => {
   expect(await screen.findByRole('button', { name: 'Delete their data' })).toBeDisabled();
 });
 
+test('the request of a member who is clocked in leads to their timesheet', async () => {
+  await staff.call(domain.clockInEndpoint, { entryId: randomUUID(), siteId: site.id, location: null });
+  await launchAppAs(owner, `/admin/deletion-requests/${await createRequest(staff)}`);
+
+  await press('Open timesheet');
+
+  expect(await screen.findByRole('heading', { name: 'Ana Ruiz' })).toBeOnTheScreen();
+});
+
 test('an off-site entry of a deleted member shows no distance', async () => {
   const punch = {
     entryId: randomUUID(),

@@ -31,6 +31,8 @@ import {
   Row,
   RowGroup,
   Section,
+  SUMMARY_PICTURE_SIZE,
+  SummaryHeading,
   Text,
   VStack,
   type TimelineItem,
@@ -58,15 +60,11 @@ export function VehicleCard({ claim }: { claim: Claim }): ReactElement {
   const { language } = useLocale();
   return (
     <Card>
-      <HStack gap="md">
-        <IconTile icon={CarFront} size={52} />
-        <VStack fills gap="none">
-          <Text variant="heading">{formatVehicleName(claim) || t('vehicle')}</Text>
-          <Text variant="caption" color="textMuted" isTabular selectable>
-            {claim.vin}
-          </Text>
-        </VStack>
-      </HStack>
+      <SummaryHeading
+        picture={<IconTile icon={CarFront} size={SUMMARY_PICTURE_SIZE} />}
+        title={formatVehicleName(claim) || t('vehicle')}
+        caption={claim.vin}
+      />
       <HStack wraps gap="xs">
         <ClaimStatusPill claim={claim} />
         {claim.plate ? <Pill label={claim.plate} /> : null}
@@ -140,7 +138,7 @@ export function CustomerCard({ claim }: { claim: Claim }): ReactElement {
         icon={claim.isCustomerErased ? Eraser : UserRound}
         iconTone="neutral"
         title={claim.isCustomerErased ? t('customerErased') : customerName}
-        caption={customerPhone}
+        caption={claim.isCustomerErased ? undefined : customerPhone || t('customer')}
         trailing={callButton}
       />
       {washedAt && (

@@ -2,7 +2,7 @@ import { isClaimDecided } from '@car-wash/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFormat, useStrings } from '../../i18n';
-import { QueryContent, Screen } from '../../ui';
+import { QueryContent, Screen, Skeleton } from '../../ui';
 import { useIsManager, useSiteName } from '../session';
 import { ClaimFooter, DecidedClaimActions, useSharePdfAction } from './claim-actions';
 import {
@@ -34,7 +34,7 @@ export function ClaimScreen(): ReactElement {
       footer={canManage && data && <ClaimFooter claim={data} />}
       onRefresh={query.isSending ? undefined : query.refetch}
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} skeleton={<Skeleton hasSummary rowCount={3} />}>
         {(claim) => (
           <>
             <VehicleCard claim={claim} />

@@ -1,7 +1,13 @@
-import { DAMAGE_AREA_LABELS, damageAreaSchema, type ClaimSubmission, type DamageArea } from '@car-wash/domain';
+import {
+  CAR_DIAGRAM_WIDTH,
+  DAMAGE_AREA_LABELS,
+  damageAreaSchema,
+  type ClaimSubmission,
+  type DamageArea,
+} from '@car-wash/domain';
 import X from 'lucide-react-native/icons/x';
 import { useImperativeHandle, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../../device/context';
 import { commonStrings, useLocale, useStrings } from '../../i18n';
 import {
@@ -14,6 +20,7 @@ import {
   RowGroup,
   Section,
   SelectSheet,
+  SIZE,
   SPACING,
   Text,
   TextButton,
@@ -29,11 +36,16 @@ import { claimStrings } from './strings';
 import type { ClaimForm } from './use-claim-form';
 import { VehicleRow } from './vehicle-row';
 
+const CARD_BORDER_WIDTH = 1;
+/** On a narrower screen, the diagram's touch boxes would shrink below the minimum unless it is rotated. */
+const MIN_WIDTH_FOR_UNROTATED_DIAGRAM = CAR_DIAGRAM_WIDTH + 2 * (SIZE.screenPadding + CARD_BORDER_WIDTH);
+
 function DamageAreaField({ value: areas, onChange, error, focusRef }: BoundField<DamageArea[]>): ReactElement {
   const t = useStrings(claimStrings);
   const tCommon = useStrings(commonStrings);
   const { language } = useLocale();
   const { system } = useDevice();
+  const isRotated = useWindowDimensions().width < MIN_WIDTH_FOR_UNROTATED_DIAGRAM;
   const [isListOpen, setIsListOpen] = useState(false);
   const viewRef = useRef<View>(null);
   const scrollIntoView = useScrollIntoView();
@@ -49,7 +61,7 @@ function DamageAreaField({ value: areas, onChange, error, focusRef }: BoundField
     <View ref={viewRef} collapsable={false}>
       <Card style={styles.card}>
         <View style={styles.diagram}>
-          <CarDiagram areas={areas} onToggleArea={toggleArea} />
+          <CarDiagram areas={areas} isRotated={isRotated} onToggleArea={toggleArea} />
         </View>
         <HStack wraps style={styles.areas}>
           {areas.map((area) => (
@@ -133,6 +145,6 @@ export function DamageStep({ form }: { form: ClaimForm }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 0 },
   // The diagram extends into the card's padding, which enlarges its touch targets.
-  diagram: { marginHorizontal: -SPACING.md },
+  diagram: { marginHorizontal: -SPACING.lg },
   areas: { minHeight: SPACING.xxl, marginTop: SPACING.xs },
 });

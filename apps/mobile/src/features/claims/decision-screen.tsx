@@ -3,6 +3,7 @@ import {
   claimAmountTextSchema,
   claimCauseSchema,
   decideClaimEndpoint,
+  type Claim,
   type ClaimDecision,
 } from '@car-wash/domain';
 import { useLocalSearchParams } from 'expo-router';
@@ -11,7 +12,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLocale, useStrings } from '../../i18n';
-import { ChoiceField, FormField, FormScreen, TextField, useCloseScreen, useZodForm } from '../../ui';
+import { ChoiceField, FormField, FormScreen, QueryGate, TextField, useCloseScreen, useZodForm } from '../../ui';
 import { RoleGuard, useRuntime } from '../session';
 import { VehicleCard } from './claim-details';
 import { CLAIM_QUERIES } from './commands';
@@ -22,13 +23,12 @@ const decisionFormSchema = decideClaimEndpoint.input.omit({ claimId: true }).ext
   amountCents: claimAmountTextSchema.pipe(decideClaimEndpoint.input.shape.amountCents),
 });
 
-function DecisionForm(): ReactElement {
+function DecisionForm({ claim }: { claim: Claim }): ReactElement {
   const t = useStrings(claimStrings);
   const { language } = useLocale();
   const { writeOnline } = useRuntime();
   const closeScreen = useCloseScreen();
-  const { claimId, status } = useLocalSearchParams<{ claimId: string; status?: string }>();
-  const claim = useClaim(claimId).data;
+  const { status } = useLocalSearchParams<{ status?: string }>();
   const form = useZodForm(decisionFormSchema, {
     status: status === 'rejected' ? 'rejected' : 'accepted',
     decisionNote: '',
@@ -38,7 +38,7 @@ function DecisionForm(): ReactElement {
   const isAccepted = useWatch({ control: form.control, name: 'status' }) === 'accepted';
 
   async function decideClaim(decision: Omit<ClaimDecision, 'claimId'>): Promise<void> {
-    await writeOnline(decideClaimEndpoint, { ...decision, claimId }, CLAIM_QUERIES);
+    await writeOnline(decideClaimEndpoint, { ...decision, claimId: claim.id }, CLAIM_QUERIES);
     closeScreen(t(isAccepted ? 'claimAccepted' : 'claimRejected'));
   }
 
@@ -50,7 +50,7 @@ function DecisionForm(): ReactElement {
       submitLabel={t(isAccepted ? 'acceptClaim' : 'rejectClaim')}
       onSubmit={decideClaim}
     >
-      {claim && <VehicleCard claim={claim} />}
+      <VehicleCard claim={claim} />
       <FormField form={form} name="status">
         {(field) => (
           <ChoiceField
@@ -85,9 +85,13 @@ function DecisionForm(): ReactElement {
 }
 
 export function DecisionScreen(): ReactElement {
+  const t = useStrings(claimStrings);
+  const query = useClaim(useLocalSearchParams<{ claimId: string }>().claimId);
   return (
     <RoleGuard minimumRole="manager">
-      <DecisionForm />
+      <QueryGate query={query} title={t('decision')}>
+        {(claim) => <DecisionForm claim={claim} />}
+      </QueryGate>
     </RoleGuard>
   );
 }

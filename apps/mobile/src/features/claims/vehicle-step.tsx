@@ -6,6 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useStrings } from '../../i18n';
 import {
+  Columns,
   createThemedStyles,
   FormField,
   HStack,
@@ -19,7 +20,6 @@ import {
   Touchable,
   useAsyncPress,
   useColors,
-  VStack,
   type Action,
   type BoundField,
   type TextFieldProps,
@@ -79,19 +79,17 @@ function VinField(field: BoundField<string>): ReactElement {
   );
 }
 
-interface HalfWidthFieldProps extends Pick<TextFieldProps, 'inputMode' | 'autoCapitalize'> {
+interface VehicleFieldProps extends Pick<TextFieldProps, 'inputMode' | 'autoCapitalize'> {
   form: ClaimForm;
   name: 'modelYear' | 'make' | 'model' | 'plate';
 }
 
-function HalfWidthField({ form, name, ...inputProps }: HalfWidthFieldProps): ReactElement {
+function VehicleField({ form, name, ...inputProps }: VehicleFieldProps): ReactElement {
   const t = useStrings(claimStrings);
   return (
-    <VStack fills>
-      <FormField form={form} name={name}>
-        {(field) => <TextField {...field} {...inputProps} label={t(name)} autoCorrect={false} returnKeyType="done" />}
-      </FormField>
-    </VStack>
+    <FormField form={form} name={name}>
+      {(field) => <TextField {...field} {...inputProps} label={t(name)} autoCorrect={false} returnKeyType="done" />}
+    </FormField>
   );
 }
 
@@ -121,14 +119,14 @@ export function VehicleStep({ form, scan, onVinChange }: VehicleStepProps): Reac
       <FormField form={form} name="vin">
         {(field) => <VinField {...field} onChange={onVinChange} />}
       </FormField>
-      <HStack gap="md" align="flex-start">
-        <HalfWidthField form={form} name="modelYear" inputMode="numeric" />
-        <HalfWidthField form={form} name="make" autoCapitalize="words" />
-      </HStack>
-      <HStack gap="md" align="flex-start">
-        <HalfWidthField form={form} name="model" autoCapitalize="words" />
-        <HalfWidthField form={form} name="plate" autoCapitalize="characters" />
-      </HStack>
+      <Columns>
+        <VehicleField form={form} name="modelYear" inputMode="numeric" />
+        <VehicleField form={form} name="make" autoCapitalize="words" />
+      </Columns>
+      <Columns>
+        <VehicleField form={form} name="model" autoCapitalize="words" />
+        <VehicleField form={form} name="plate" autoCapitalize="characters" />
+      </Columns>
       <FormField form={form} name="colour">
         {(field) => <ColourField {...field} />}
       </FormField>

@@ -1,11 +1,23 @@
-import type { Incident, IncidentStatus, IncidentStatusChange } from '@car-wash/domain';
+import { getIncidentAction, type Incident, type IncidentAction, type IncidentStatusChange } from '@car-wash/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactElement } from 'react';
 import { useStrings } from '../../i18n';
-import { Button, HStack, QueryContent, RowGroup, Screen, Section, type TimelineItem } from '../../ui';
+import {
+  Button,
+  HStack,
+  QueryContent,
+  RowGroup,
+  Screen,
+  Section,
+  Skeleton,
+  type Action,
+  type TimelineItem,
+} from '../../ui';
 import { PhotoGallery } from '../photos';
 import { reportStrings, ReportTimeline } from '../reports';
 import { useIsManager, useSiteName } from '../session';
@@ -14,34 +26,28 @@ import { PersonRow } from './people-field';
 import { incidentStrings } from './strings';
 import { useIncident } from './use-incident';
 
-const EVENT_APPEARANCES: Record<IncidentStatus, Pick<TimelineItem, 'icon' | 'tone'>> = {
-  new: { icon: Send },
-  reviewed: { icon: Eye, tone: 'primary' },
-  closed: { icon: Check, tone: 'success' },
+const EVENT_APPEARANCES: Record<IncidentAction | 'report', Pick<TimelineItem, 'icon' | 'tone'>> = {
+  report: { icon: Send },
+  review: { icon: Eye, tone: 'primary' },
+  note: { icon: MessageSquare },
+  close: { icon: Check, tone: 'success' },
+  reopen: { icon: RotateCcw, tone: 'primary' },
 };
 
 function IncidentFooter({ incident }: { incident: Incident }): ReactElement {
   const t = useStrings(incidentStrings);
-  const openStatusForm = (status: IncidentStatusChange['status']): void =>
-    router.push({ pathname: '/incidents/[incidentId]/status', params: { incidentId: incident.id, status } });
+  const createAction = (status: IncidentStatusChange['status']): Action => ({
+    label: t(`${getIncidentAction(incident.status, status)}Action`),
+    onPress: () =>
+      router.push({ pathname: '/incidents/[incidentId]/status', params: { incidentId: incident.id, status } }),
+  });
 
-  if (incident.status === 'closed') {
-    return <Button variant="neutral" label={t('reopen')} onPress={() => openStatusForm('reviewed')} />;
-  }
+  if (incident.status === 'closed') return <Button variant="neutral" {...createAction('reviewed')} />;
   const isNew = incident.status === 'new';
   return (
     <HStack wraps align="stretch">
-      <Button
-        fills
-        variant="neutral"
-        label={t(isNew ? 'close' : 'addNote')}
-        onPress={() => openStatusForm(isNew ? 'closed' : 'reviewed')}
-      />
-      <Button
-        fills
-        label={t(isNew ? 'markReviewed' : 'close')}
-        onPress={() => openStatusForm(isNew ? 'reviewed' : 'closed')}
-      />
+      <Button fills variant="neutral" {...createAction(isNew ? 'closed' : 'reviewed')} />
+      <Button fills {...createAction(isNew ? 'reviewed' : 'closed')} />
     </HStack>
   );
 }
@@ -49,11 +55,11 @@ function IncidentFooter({ incident }: { incident: Incident }): ReactElement {
 function IncidentDetails({ incident }: { incident: Incident }): ReactElement {
   const t = useStrings(incidentStrings);
   const tReport = useStrings(reportStrings);
-  const events = incident.timeline.map((event) => ({
-    ...event,
-    ...EVENT_APPEARANCES[event.kind],
-    title: t(event.kind === 'new' ? 'reported' : event.kind),
-  }));
+  const events = incident.timeline.map((event, index) => {
+    const previousEvent = incident.timeline[index - 1];
+    const action = previousEvent ? getIncidentAction(previousEvent.kind, event.kind) : 'report';
+    return { ...event, ...EVENT_APPEARANCES[action], title: t(`${action}Event`) };
+  });
   return (
     <>
       <IncidentCard incident={incident} />
@@ -90,7 +96,9 @@ export function IncidentScreen(): ReactElement {
       footer={canManage && query.data && <IncidentFooter incident={query.data} />}
       onRefresh={query.isSending ? undefined : query.refetch}
     >
-      <QueryContent query={query}>{(incident) => <IncidentDetails incident={incident} />}</QueryContent>
+      <QueryContent query={query} skeleton={<Skeleton hasSummary rowCount={2} />}>
+        {(incident) => <IncidentDetails incident={incident} />}
+      </QueryContent>
     </Screen>
   );
 }

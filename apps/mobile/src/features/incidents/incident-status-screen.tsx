@@ -1,34 +1,40 @@
 import {
+  getIncidentAction,
   getIncidentEndpoint,
   listIncidentsEndpoint,
   setIncidentStatusEndpoint,
+  type Incident,
   type IncidentStatusChange,
 } from '@car-wash/domain';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { commonStrings, useStrings } from '../../i18n';
-import { ChoiceField, FormField, FormScreen, TextField, useCloseScreen, useZodForm } from '../../ui';
+import { useState, type ReactElement } from 'react';
+import { useStrings } from '../../i18n';
+import { FormField, FormScreen, QueryGate, TextField, useCloseScreen, useZodForm } from '../../ui';
 import { RoleGuard, useRuntime } from '../session';
 import { IncidentCard } from './incident-summary';
 import { incidentStrings } from './strings';
 import { useIncident } from './use-incident';
 
-const statusFormSchema = setIncidentStatusEndpoint.input.omit({ incidentId: true });
+const optionalNoteSchema = setIncidentStatusEndpoint.input.pick({ note: true });
+const requiredNoteSchema = optionalNoteSchema.refine(({ note }) => note !== '', { path: ['note'], error: 'required' });
 
-function IncidentStatusForm(): ReactElement {
+interface IncidentStatusFormProps {
+  incident: Incident;
+  status: IncidentStatusChange['status'];
+}
+
+function IncidentStatusForm({ incident, status }: IncidentStatusFormProps): ReactElement {
   const t = useStrings(incidentStrings);
-  const tCommon = useStrings(commonStrings);
   const { writeOnline } = useRuntime();
   const closeScreen = useCloseScreen();
-  const { incidentId, status } = useLocalSearchParams<{ incidentId: string; status?: string }>();
-  const incident = useIncident(incidentId).data;
-  const form = useZodForm(statusFormSchema, { status: status === 'closed' ? 'closed' : 'reviewed', note: '' });
+  // `incident.status` changes before the screen closes.
+  const [action] = useState(getIncidentAction(incident.status, status));
+  const isNoteRequired = action === 'note';
+  const form = useZodForm(isNoteRequired ? requiredNoteSchema : optionalNoteSchema, { note: '' });
 
-  async function setStatus(change: Omit<IncidentStatusChange, 'incidentId'>): Promise<void> {
-    await writeOnline(setIncidentStatusEndpoint, { ...change, incidentId }, [
-      getIncidentEndpoint,
-      listIncidentsEndpoint,
-    ]);
+  async function setStatus({ note }: { note: string }): Promise<void> {
+    const queries = [getIncidentEndpoint, listIncidentsEndpoint];
+    await writeOnline(setIncidentStatusEndpoint, { incidentId: incident.id, status, note }, queries);
     closeScreen(t('updated'));
   }
 
@@ -37,30 +43,28 @@ function IncidentStatusForm(): ReactElement {
       needsConnection
       title={t('updateStatus')}
       form={form}
-      submitLabel={tCommon('save')}
+      submitLabel={t(`${action}Action`)}
       onSubmit={setStatus}
     >
-      {incident && <IncidentCard incident={incident} />}
-      <FormField form={form} name="status">
-        {(field) => (
-          <ChoiceField
-            {...field}
-            label={t('status')}
-            choices={statusFormSchema.shape.status.options.map((value) => ({ value, label: t(value) }))}
-          />
-        )}
-      </FormField>
+      <IncidentCard incident={incident} descriptionLineCount={3} />
       <FormField form={form} name="note">
-        {(field) => <TextField {...field} label={t('note')} hint={t('noteHint')} isOptional multiline />}
+        {(field) => (
+          <TextField {...field} label={t('note')} hint={t('noteHint')} isOptional={!isNoteRequired} multiline />
+        )}
       </FormField>
     </FormScreen>
   );
 }
 
 export function IncidentStatusScreen(): ReactElement {
+  const t = useStrings(incidentStrings);
+  const { incidentId, status } = useLocalSearchParams<{ incidentId: string; status?: string }>();
+  const query = useIncident(incidentId);
   return (
     <RoleGuard minimumRole="manager">
-      <IncidentStatusForm />
+      <QueryGate query={query} title={t('updateStatus')}>
+        {(incident) => <IncidentStatusForm incident={incident} status={status === 'closed' ? 'closed' : 'reviewed'} />}
+      </QueryGate>
     </RoleGuard>
   );
 }

@@ -5,7 +5,19 @@ import Construction from 'lucide-react-native/icons/construction';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactElement } from 'react';
 import { useFormat, useStrings } from '../../i18n';
-import { Card, HStack, IconTile, Pill, Row, SendingPill, Text, VStack, type IconComponent, type Tone } from '../../ui';
+import {
+  Card,
+  HStack,
+  IconTile,
+  Pill,
+  Row,
+  SendingPill,
+  SUMMARY_PICTURE_SIZE,
+  SummaryHeading,
+  Text,
+  type IconComponent,
+  type Tone,
+} from '../../ui';
 import { ReportDateline } from '../reports';
 import { useIsSending } from '../session';
 import { getIncidentPartitionKey } from './commands';
@@ -48,21 +60,29 @@ export function IncidentRow({ incident }: { incident: Incident }): ReactElement 
   );
 }
 
-export function IncidentCard({ incident }: { incident: Incident }): ReactElement {
+interface IncidentCardProps {
+  incident: Incident;
+  /** Truncates the description, above a form. */
+  descriptionLineCount?: number;
+}
+
+export function IncidentCard({ incident, descriptionLineCount }: IncidentCardProps): ReactElement {
   const t = useStrings(incidentStrings);
   const format = useFormat();
   return (
     <Card>
-      <HStack gap="md">
-        <IconTile icon={INCIDENT_TYPE_ICONS[incident.type]} tone={getIconTone(incident)} size={52} />
-        <VStack fills gap="none">
-          <Text variant="heading">{t(`${incident.type}Title`)}</Text>
-          <Text variant="caption" color="textMuted">
-            {format.formatDayAndTime(incident.occurredAt)}
-          </Text>
-        </VStack>
-      </HStack>
-      <Text>{incident.description}</Text>
+      <SummaryHeading
+        picture={
+          <IconTile
+            icon={INCIDENT_TYPE_ICONS[incident.type]}
+            tone={getIconTone(incident)}
+            size={SUMMARY_PICTURE_SIZE}
+          />
+        }
+        title={t(`${incident.type}Title`)}
+        caption={format.formatDayAndTime(incident.occurredAt)}
+      />
+      <Text numberOfLines={descriptionLineCount}>{incident.description}</Text>
       <HStack>
         <IncidentStatusPill incident={incident} />
       </HStack>

@@ -10,8 +10,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactElement } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { Avatar, EmptyState, QueryList, Row, Screen, Segments } from '../../ui';
-import { restrictToOwners } from '../admin/restrict-to-owners';
-import { useEndpointQuery } from '../session';
+import { RoleGuard, useEndpointQuery } from '../session';
 import { RequestPill } from './request-pill';
 import { privacyStrings } from './strings';
 
@@ -60,4 +59,10 @@ function RequestListPage(): ReactElement {
   );
 }
 
-export const RequestListScreen = restrictToOwners(RequestListPage);
+export function RequestListScreen(): ReactElement {
+  return (
+    <RoleGuard minimumRole="owner">
+      <RequestListPage />
+    </RoleGuard>
+  );
+}

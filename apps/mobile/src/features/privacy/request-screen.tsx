@@ -4,7 +4,7 @@ import {
   listDeletionRequestsEndpoint,
   type DeletionRequest,
 } from '@car-wash/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -15,8 +15,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { Avatar, Button, Notice, QueryContent, Row, RowGroup, Screen, Skeleton, useFeedback } from '../../ui';
-import { restrictToOwners } from '../admin/restrict-to-owners';
-import { useEndpointQuery, useRuntime } from '../session';
+import { RoleGuard, useEndpointQuery, useRuntime } from '../session';
 import { DeletionScope } from './deletion-scope';
 import { LastOwnerNotice } from './last-owner-notice';
 import { RequestPill } from './request-pill';
@@ -98,7 +97,14 @@ function RequestPage(): ReactElement {
           <>
             <RequestSummary request={request} />
             {request.isLastOwner && <LastOwnerNotice />}
-            {request.isClockedIn && <Notice icon={Clock} title={t('clockedInTitle')} message={t('clockedInMessage')} />}
+            {request.isClockedIn && (
+              <Notice
+                icon={Clock}
+                title={t('clockedInTitle')}
+                message={t('clockedInMessage')}
+                action={{ label: t('openTimesheet'), onPress: () => router.push(`/timesheets/${request.member.id}`) }}
+              />
+            )}
             <DeletionScope isCompleted={request.completion !== null} />
           </>
         )}
@@ -107,4 +113,10 @@ function RequestPage(): ReactElement {
   );
 }
 
-export const RequestScreen = restrictToOwners(RequestPage);
+export function RequestScreen(): ReactElement {
+  return (
+    <RoleGuard minimumRole="owner">
+      <RequestPage />
+    </RoleGuard>
+  );
+}

@@ -4,4 +4,3 @@ export * from './report-dateline';
 export * from './report-form';
 export * from './report-timeline';
 export * from './strings';
-export * from './use-listed-report';

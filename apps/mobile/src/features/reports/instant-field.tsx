@@ -1,7 +1,7 @@
 import { convertLocalTimeToInstant, getLocalDate, getLocalTime } from '@car-wash/domain';
 import type { ReactElement } from 'react';
 import { useFormat, useLocale, useStrings } from '../../i18n';
-import { DateField, FieldError, HStack, TimeField, VStack, type BoundField } from '../../ui';
+import { Columns, DateField, FieldError, TimeField, VStack, type BoundField } from '../../ui';
 import { reportStrings } from './strings';
 
 /** Edits a past instant as a date and a time in the workspace timezone. */
@@ -14,24 +14,21 @@ export function InstantField({ value, onChange, error, focusRef }: BoundField<st
 
   return (
     <VStack>
-      <HStack gap="md" align="flex-start">
-        <VStack fills>
-          <DateField
-            label={t('date')}
-            value={date}
-            maximumDate={format.getToday()}
-            focusRef={focusRef}
-            onChange={(newDate) => onChange(convertLocalTimeToInstant(newDate, time, timezone))}
-          />
-        </VStack>
-        <VStack fills>
-          <TimeField
-            label={t('time')}
-            value={time}
-            onChange={(newTime) => onChange(convertLocalTimeToInstant(date, newTime, timezone))}
-          />
-        </VStack>
-      </HStack>
+      <Columns>
+        <DateField
+          label={t('date')}
+          value={date}
+          maximumDate={format.getToday()}
+          focusRef={focusRef}
+          onChange={(newDate) => onChange(convertLocalTimeToInstant(newDate, time, timezone))}
+        />
+
+        <TimeField
+          label={t('time')}
+          value={time}
+          onChange={(newTime) => onChange(convertLocalTimeToInstant(date, newTime, timezone))}
+        />
+      </Columns>
       {error ? <FieldError message={error} /> : null}
     </VStack>
   );

@@ -24,6 +24,13 @@ export function useIsSending(partitionKey: string): boolean {
   );
 }
 
+/** Reads the cached responses of `endpoint` for every input, without subscribing to them. */
+export function useCachedResponses<Definition extends Endpoint>(endpoint: Definition): EndpointResponse<Definition>[] {
+  return useRuntime()
+    .cache.queryClient.getQueriesData<EndpointResponse<Definition>>({ queryKey: [endpoint.name] })
+    .flatMap(([, response]) => (response === undefined ? [] : [response]));
+}
+
 /** Returns `response` with the pending commands applied. */
 export function usePendingUpdates<Definition extends Endpoint>(
   endpoint: Definition,

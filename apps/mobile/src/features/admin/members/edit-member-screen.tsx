@@ -3,8 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../../i18n';
 import { FormScreen, QueryGate, useZodForm } from '../../../ui';
-import { useRuntime } from '../../session';
-import { restrictToOwners } from '../restrict-to-owners';
+import { RoleGuard, useRuntime } from '../../session';
 import { useSavedExit } from '../use-saved-exit';
 import { MemberFields, type MemberValues } from './member-fields';
 import { memberStrings } from './strings';
@@ -59,4 +58,10 @@ function MemberEditor(): ReactElement {
   );
 }
 
-export const EditMemberScreen = restrictToOwners(MemberEditor);
+export function EditMemberScreen(): ReactElement {
+  return (
+    <RoleGuard minimumRole="owner">
+      <MemberEditor />
+    </RoleGuard>
+  );
+}

@@ -5,8 +5,7 @@ import { useDevice } from '../../../device/context';
 import { useLocale, useStrings } from '../../../i18n';
 import { ChoiceField, EmailField, FormField, FormScreen, useCloseScreen, useZodForm } from '../../../ui';
 import { LANGUAGE_CHOICES, profileStrings } from '../../profile/strings';
-import { useCurrentSite, useRuntime } from '../../session';
-import { restrictToOwners } from '../restrict-to-owners';
+import { RoleGuard, useCurrentSite, useRuntime } from '../../session';
 import { MemberFields, type MemberValues } from './member-fields';
 import { memberStrings } from './strings';
 import { MEMBER_QUERIES } from './use-member-queries';
@@ -73,4 +72,10 @@ function InviteForm(): ReactElement {
   );
 }
 
-export const InviteMemberScreen = restrictToOwners(InviteForm);
+export function InviteMemberScreen(): ReactElement {
+  return (
+    <RoleGuard minimumRole="owner">
+      <InviteForm />
+    </RoleGuard>
+  );
+}

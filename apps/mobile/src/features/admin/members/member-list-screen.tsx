@@ -6,7 +6,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../../i18n';
 import { Button, EmptyState, QueryList, Screen, SearchField, Segments, Skeleton, type Choice } from '../../../ui';
-import { restrictToOwners } from '../restrict-to-owners';
+import { RoleGuard } from '../../session';
 import { adminStrings } from '../strings';
 import { MemberRow } from './member-row';
 import { memberStrings } from './strings';
@@ -57,4 +57,10 @@ function MemberList(): ReactElement {
   );
 }
 
-export const MemberListScreen = restrictToOwners(MemberList);
+export function MemberListScreen(): ReactElement {
+  return (
+    <RoleGuard minimumRole="owner">
+      <MemberList />
+    </RoleGuard>
+  );
+}

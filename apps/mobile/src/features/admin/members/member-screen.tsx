@@ -12,7 +12,7 @@ import { MemberCard } from '../../profile/member-card';
 import { profileStrings } from '../../profile/strings';
 import { usePhoneCall } from '../../profile/use-phone-call';
 import { useSiteNames } from '../../profile/use-site-names';
-import { restrictToOwners } from '../restrict-to-owners';
+import { RoleGuard } from '../../session';
 import { MemberActions } from './member-actions';
 import { MemberStatusNotice, MemberStatusPill } from './member-status';
 import { memberStrings } from './strings';
@@ -70,4 +70,10 @@ function MemberPage(): ReactElement {
   );
 }
 
-export const MemberScreen = restrictToOwners(MemberPage);
+export function MemberScreen(): ReactElement {
+  return (
+    <RoleGuard minimumRole="owner">
+      <MemberPage />
+    </RoleGuard>
+  );
+}

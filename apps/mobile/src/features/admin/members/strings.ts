@@ -36,7 +36,7 @@ export const memberStrings = defineStrings(
     deactivate: 'Deactivate',
     deactivateTitle: 'Deactivate {{name}}?',
     deactivateMessage:
-      'They’re signed out and lose all access. Their hours and reports stay, and punches they made offline before now still reach their manager.',
+      'They’re signed out and lose all access, and their open work orders are unassigned. Their hours and reports stay, and punches they made offline before now still reach their manager.',
     deactivatedToast: '{{name}} was deactivated',
     reactivate: 'Reactivate',
     reactivated: '{{name}} can sign in again',
@@ -88,7 +88,7 @@ export const memberStrings = defineStrings(
     deactivate: 'Desactivar',
     deactivateTitle: '¿Desactivar a {{name}}?',
     deactivateMessage:
-      'Se cierra su sesión y pierde todo acceso. Sus horas y reportes se conservan, y lo que ya marcó sin conexión aún le llega a su gerente.',
+      'Se cierra su sesión y pierde todo acceso, y sus órdenes abiertas quedan sin asignar. Sus horas y reportes se conservan, y lo que ya marcó sin conexión aún le llega a su gerente.',
     deactivatedToast: 'Se desactivó a {{name}}',
     reactivate: 'Reactivar',
     reactivated: '{{name}} puede iniciar sesión de nuevo',

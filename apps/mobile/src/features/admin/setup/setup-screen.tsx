@@ -14,8 +14,7 @@ import {
   Text,
   VStack,
 } from '../../../ui';
-import { useMembership } from '../../session';
-import { restrictToOwners } from '../restrict-to-owners';
+import { RoleGuard, useMembership } from '../../session';
 import { openSetupStep, SETUP_STEPS } from './setup-steps';
 import { setupStrings } from './strings';
 
@@ -56,7 +55,13 @@ function SetupOverview(): ReactElement {
   );
 }
 
-export const SetupScreen = restrictToOwners(SetupOverview);
+export function SetupScreen(): ReactElement {
+  return (
+    <RoleGuard minimumRole="owner">
+      <SetupOverview />
+    </RoleGuard>
+  );
+}
 
 const useStyles = createThemedStyles((colors) => ({
   hero: {

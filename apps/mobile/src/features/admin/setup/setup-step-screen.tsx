@@ -1,28 +1,23 @@
 import { completeSetupEndpoint, getMembershipEndpoint } from '@car-wash/domain';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { commonStrings, useLocale, useStrings } from '../../../i18n';
-import { HStack, IconTile, ProgressBar, SPACING, Text, useFeedback, VStack } from '../../../ui';
-import { useRuntime } from '../../session';
-import { restrictToOwners } from '../restrict-to-owners';
+import { IconTile, ProgressBar, SPACING, SUMMARY_PICTURE_SIZE, SummaryHeading, useFeedback } from '../../../ui';
+import { RoleGuard, useRuntime } from '../../session';
 import { openSetupStep, SETUP_STEPS, type SetupStep } from './setup-steps';
 import { setupStrings } from './strings';
 
 function StepIntroduction({ step }: { step: SetupStep }): ReactElement {
   const { language } = useLocale();
   return (
-    <HStack gap="md" style={styles.introduction}>
-      <IconTile icon={step.icon} size={56} />
-      <VStack fills gap="none">
-        <Text variant="heading" role="heading">
-          {step.title[language]}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {step.detail[language]}
-        </Text>
-      </VStack>
-    </HStack>
+    <View style={styles.introduction}>
+      <SummaryHeading
+        picture={<IconTile icon={step.icon} size={SUMMARY_PICTURE_SIZE} />}
+        title={step.title[language]}
+        caption={step.detail[language]}
+      />
+    </View>
   );
 }
 
@@ -57,6 +52,12 @@ function SetupStepPage(): ReactElement {
   );
 }
 
-export const SetupStepScreen = restrictToOwners(SetupStepPage);
+export function SetupStepScreen(): ReactElement {
+  return (
+    <RoleGuard minimumRole="owner">
+      <SetupStepPage />
+    </RoleGuard>
+  );
+}
 
 const styles = StyleSheet.create({ introduction: { paddingVertical: SPACING.sm } });

@@ -13,11 +13,10 @@ import {
   type Site,
 } from '@car-wash/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { z } from 'zod';
 import { useDevice } from '../../../device/context';
 import { useStrings } from '../../../i18n';
-import { FormField, FormScreen, SPACING, Text, TextField, useZodForm, type BoundField } from '../../../ui';
+import { FormField, FormScreen, TextField, useZodForm, type BoundField } from '../../../ui';
 import { useRuntime } from '../../session';
 import type { FormFrame } from '../form-frame';
 import { PositionField } from './position-field';
@@ -44,19 +43,7 @@ function RadiusField(field: BoundField<string>): ReactElement {
   const hint = meters
     ? t('radiusHint', { feet: Math.round((meters * FEET_PER_METER) / 10) * 10 })
     : t('radiusRange', { minimum: MIN_CLOCK_RADIUS_METERS, maximum: MAX_CLOCK_RADIUS_METERS });
-  return (
-    <TextField
-      {...field}
-      label={t('radius')}
-      hint={hint}
-      inputMode="numeric"
-      trailing={
-        <Text color="textMuted" style={styles.unit}>
-          m
-        </Text>
-      }
-    />
-  );
+  return <TextField {...field} label={t('radius')} hint={hint} inputMode="numeric" unit="m" />;
 }
 
 /** Edits `site`, or creates a site without one. */
@@ -95,5 +82,3 @@ export function SiteForm({
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({ unit: { paddingRight: SPACING.lg } });

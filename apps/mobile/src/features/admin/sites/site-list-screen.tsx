@@ -7,8 +7,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../../i18n';
 import { Button, EmptyState, Pill, QueryList, Row, Screen, SearchField, Skeleton } from '../../../ui';
-import { useEndpointQuery } from '../../session';
-import { restrictToOwners } from '../restrict-to-owners';
+import { RoleGuard, useEndpointQuery } from '../../session';
 import { adminStrings } from '../strings';
 import { siteStrings } from './strings';
 
@@ -62,4 +61,10 @@ function SiteList(): ReactElement {
   );
 }
 
-export const SiteListScreen = restrictToOwners(SiteList);
+export function SiteListScreen(): ReactElement {
+  return (
+    <RoleGuard minimumRole="owner">
+      <SiteList />
+    </RoleGuard>
+  );
+}

@@ -5,8 +5,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../../i18n';
 import { ErrorState, Notice, Row, RowGroup, Screen, useCloseScreen, useFeedback } from '../../../ui';
-import { useMembership, useRuntime } from '../../session';
-import { restrictToOwners } from '../restrict-to-owners';
+import { RoleGuard, useMembership, useRuntime } from '../../session';
 import { useSavedExit } from '../use-saved-exit';
 import { SITE_QUERIES, SiteForm } from './site-form';
 import { siteStrings } from './strings';
@@ -79,5 +78,18 @@ function SiteCreator(): ReactElement {
   return <SiteForm title={t('newSite')} submitLabel={t('addSite')} onSaved={useSavedExit()} />;
 }
 
-export const EditSiteScreen = restrictToOwners(SiteEditor);
-export const NewSiteScreen = restrictToOwners(SiteCreator);
+export function EditSiteScreen(): ReactElement {
+  return (
+    <RoleGuard minimumRole="owner">
+      <SiteEditor />
+    </RoleGuard>
+  );
+}
+
+export function NewSiteScreen(): ReactElement {
+  return (
+    <RoleGuard minimumRole="owner">
+      <SiteCreator />
+    </RoleGuard>
+  );
+}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../../i18n';
-import { restrictToOwners } from '../restrict-to-owners';
+import { RoleGuard } from '../../session';
 import { adminStrings } from '../strings';
 import { useSavedExit } from '../use-saved-exit';
 import { WorkspaceForm } from './workspace-form';
@@ -11,4 +11,10 @@ function WorkspaceEditor(): ReactElement {
   return <WorkspaceForm title={t('business')} submitLabel={tCommon('save')} onSaved={useSavedExit()} />;
 }
 
-export const WorkspaceScreen = restrictToOwners(WorkspaceEditor);
+export function WorkspaceScreen(): ReactElement {
+  return (
+    <RoleGuard minimumRole="owner">
+      <WorkspaceEditor />
+    </RoleGuard>
+  );
+}
