@@ -43,7 +43,7 @@ defineScreenshots('setup', [
   { name: 'welcome-spanish', route: '/setup', member: createNewOwner, language: 'es' },
   { ...step, name: 'business', url: '/setup/business' },
   { ...step, name: 'timezone', url: '/setup/business', act: (phone) => phone.press(/^Time zone:/) },
-  { ...step, name: 'site', url: '/setup/site' },
+  { ...step, name: 'site', url: '/setup/site', hasLargeText: true },
   { ...step, name: 'pay', url: '/setup/pay' },
   { ...step, name: 'team', url: '/setup/team', member: createOwnerWithFailedInvite },
   { name: 'home-reminder', route: '/', member: createNewOwner, act: (phone) => phone.press('Back') },

@@ -61,7 +61,7 @@ defineScreenshots('claims', [
       await phone.press('Continue');
     },
   },
-  { name: 'vin-confirmation', ...NEW_CLAIM, act: (phone) => phone.press('Read from photo') },
+  { name: 'vin-confirmation', ...NEW_CLAIM, act: (phone) => phone.press('Read from photo'), hasLargeText: true },
   {
     name: 'vin-mismatch-spanish',
     ...NEW_CLAIM,
@@ -86,7 +86,7 @@ defineScreenshots('claims', [
     },
   },
   { name: 'scanner-blocked', ...NEW_CLAIM, settings: { cameraPermission: 'blocked' }, act: openScanner },
-  { name: 'damage', ...NEW_CLAIM, act: (phone) => fillDamage(phone, 1), hasDark: true },
+  { name: 'damage', ...NEW_CLAIM, act: (phone) => fillDamage(phone, 1), hasDark: true, hasLargeText: true },
   { name: 'damage-spanish', ...NEW_CLAIM, act: (phone) => fillDamage(phone, 1), language: 'es', height: 900 },
   {
     name: 'damage-list',
@@ -97,7 +97,7 @@ defineScreenshots('claims', [
       await phone.press('Hood', 'checkbox');
     },
   },
-  { name: 'customer', ...NEW_CLAIM, act: fillCustomer, height: 960 },
+  { name: 'customer', ...NEW_CLAIM, act: fillCustomer, height: 960, hasLargeText: true },
   {
     name: 'customer-spanish',
     ...NEW_CLAIM,

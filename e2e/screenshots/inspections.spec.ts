@@ -23,7 +23,13 @@ defineScreenshots('inspections', [
   { name: 'start', route: '/inspections', member: 'ana' },
   { name: 'start-manager', route: '/inspections', member: 'dana' },
   { name: 'empty', route: '/inspections', member: createNewManager },
-  { name: 'history', route: '/inspections', member: 'dana', act: (phone) => phone.press('History', 'tab') },
+  {
+    name: 'history',
+    route: '/inspections',
+    member: 'dana',
+    act: (phone) => phone.press('History', 'tab'),
+    hasLargeText: true,
+  },
   { ...unfinishedInspection, name: 'unfinished', hasDark: true },
   {
     ...unfinishedInspection,
@@ -31,7 +37,10 @@ defineScreenshots('inspections', [
     language: 'es',
     act: (phone) => phone.press('Terminar inspección'),
   },
-  { name: 'report', route: INSPECTION_ROUTE, url: getReportUrl, member: 'dana', hasDark: true },
+  { name: 'report', route: INSPECTION_ROUTE, url: getReportUrl, member: 'dana', hasDark: true, hasLargeText: true },
+  { name: 'report-long', route: INSPECTION_ROUTE, url: getReportUrl, member: 'dana', hasLongText: true },
+  { name: 'report-spanish', route: INSPECTION_ROUTE, url: getReportUrl, member: 'dana', language: 'es' },
+  { ...unfinishedInspection, name: 'unfinished-long', hasLongText: true },
   { name: 'template', route: '/inspections/templates/[templateId]', url: getTemplateUrl, member: 'dana' },
   {
     name: 'template-new',

@@ -64,7 +64,7 @@ defineScreenshots('training', [
     state: 'offline',
     act: (phone) => phone.press(/^Quiz/),
   },
-  { name: 'quiz-failed', ...quizShot, act: answerQuiz([0, 0, 1, 1]) },
+  { name: 'quiz-failed', ...quizShot, act: answerQuiz([0, 0, 1, 1]), hasLargeText: true },
   { name: 'quiz-failed-spanish', ...quizShot, language: 'es', act: answerQuiz([0, 0, 1, 1]) },
   { name: 'quiz-passed', ...quizShot, act: answerQuiz([1, 0, 2, 1]) },
 ]);

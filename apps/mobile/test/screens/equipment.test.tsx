@@ -1,6 +1,7 @@
 import { buildAssetLink, getSiteEquipmentEndpoint, getWorkOrderEndpoint } from '@car-wash/domain';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import {
+  assignTestWorkOrder,
   changeTestStatus,
   createTestAsset,
   createTestPmPlan,
@@ -18,10 +19,10 @@ import {
   waitUntilOutboxIsEmpty,
 } from '../support/app';
 
-let site, manager, staff, technician, assetId;
+let site, otherSite, owner, manager, staff, technician, assetId;
 
 beforeEach(async () => {
-  ({ site, manager, staff, technician } = await backend.createWorkspaceFixture(server));
+  ({ site, otherSite, owner, manager, staff, technician } = await backend.createWorkspaceFixture(server));
   assetId = await createTestAsset(manager, site);
 });
 
@@ -75,7 +76,7 @@ test('a plan that is started and closed offline shows its next due date at once'
   await launchOffline(technician, `/equipment/${assetId}`);
 
   await press(/Check chain tension/);
-  await press('Start now');
+  await press('Take this job');
   await press('Mark done');
   await screen.findByLabelText('What did you do?');
   await press('Mark done');
@@ -166,4 +167,32 @@ test('printing labels shares the site’s PDF', async () => {
   await press('Print QR labels');
 
   await waitFor(() => expect(device.sharedFiles).toMatchObject([{ fileName: 'QR-labels-Riverside.pdf' }]));
+});
+
+test('Home shows a technician a work order that nobody has taken', async () => {
+  await createTestWorkOrder(staff, assetId, { title: 'Guide rail is loose' });
+
+  await launchAppAs(technician);
+
+  expect(await screen.findByRole('heading', { name: 'Unassigned jobs' })).toBeOnTheScreen();
+  expect(screen.getByText('Guide rail is loose')).toBeOnTheScreen();
+});
+
+test('Mine includes an assignment at another site than the current one', async () => {
+  const workOrderId = await createTestWorkOrder(owner, await createTestAsset(owner, otherSite), { title: 'Rattles' });
+  await assignTestWorkOrder(owner, workOrderId, owner);
+
+  await launchAppAs(owner, '/work-orders?view=mine');
+
+  expect(await screen.findByText('Conveyor · Oak Street')).toBeOnTheScreen();
+});
+
+test('the maintenance list switches site', async () => {
+  await createTestPmPlan(owner, await createTestAsset(owner, otherSite), { title: 'Drain the tank' });
+  await launchAppAs(owner, '/equipment/maintenance');
+
+  await press('Switch site');
+  await press('Oak Street', 'radio');
+
+  expect(await screen.findByText('Drain the tank')).toBeOnTheScreen();
 });

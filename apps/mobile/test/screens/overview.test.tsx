@@ -57,3 +57,14 @@ test('staff have no overview on Home', async () => {
 
   expect(screen.queryByText('Overview')).toBeNull();
 });
+
+test('the summary on Home is current when the member returns to it', async () => {
+  await launchAppAs(fixture.manager);
+  await screen.findByText('Everything is on track');
+  await press(/^Incident$/);
+  await createTestIncident(server, fixture.staff, fixture.site);
+
+  await press('Back');
+
+  expect(await screen.findByText('1 thing needs attention')).toBeOnTheScreen();
+});

@@ -2,10 +2,10 @@ import { getSiteEquipmentEndpoint } from '@car-wash/domain';
 import { screen } from '@testing-library/react-native';
 import { backend, launchAppAs, press, server } from '../support/app';
 
-let manager, staff, site;
+let owner, manager, staff, site, otherSite;
 
 beforeEach(async () => {
-  ({ manager, staff, site } = await backend.createWorkspaceFixture(server));
+  ({ owner, manager, staff, site, otherSite } = await backend.createWorkspaceFixture(server));
 });
 
 test.each([
@@ -13,6 +13,7 @@ test.each([
   ['/equipment', 'Air compressor'],
   ['/inspections', 'Tunnel safety inspection'],
   ['/courses', 'Chemical safety'],
+  ['/training', 'Chemical safety'],
 ])('the empty state of %s adds its starter content', async (url, expectedTitle) => {
   await launchAppAs(manager, url);
 
@@ -35,6 +36,17 @@ test('only the selected items are added, in the selected language', async () => 
   await screen.findByText('Starter content added');
   const { assets } = await manager.call(getSiteEquipmentEndpoint, { siteId: site.id });
   expect(assets).toMatchObject([{ name: 'Vaporizadora' }]);
+});
+
+test('an owner adds content to another site', async () => {
+  await launchAppAs(owner, '/starter-content?category=equipment');
+
+  await press('Switch site');
+  await press('Oak Street', 'radio');
+  await press(/^Add \d+ selected$/);
+
+  await screen.findByText('Starter content added');
+  expect((await owner.call(getSiteEquipmentEndpoint, { siteId: otherSite.id })).assets).not.toEqual([]);
 });
 
 test('staff are not offered starter content', async () => {

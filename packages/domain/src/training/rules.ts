@@ -49,7 +49,7 @@ export function applyQuizResult(enrollment: Enrollment, result: QuizResult, subm
   };
 }
 
-export function countCompletedLessons({ lessonIds, enrollment }: Omit<EnrolledCourse, 'questionCount'>): number {
+function countCompletedLessons({ lessonIds, enrollment }: Omit<EnrolledCourse, 'questionCount'>): number {
   return lessonIds.filter((lessonId) => enrollment.completedLessonIds.includes(lessonId)).length;
 }
 

@@ -13,13 +13,14 @@ import { useState, type ReactElement } from 'react';
 import { useDevice } from '../../device/context';
 import { commonStrings, useStrings } from '../../i18n';
 import {
-  Button,
   Chip,
   FormField,
   FormScreen,
   goBack,
   HStack,
   QueryGate,
+  Row,
+  RowGroup,
   TextField,
   useCloseScreen,
   useCurrentScreenCheck,
@@ -41,16 +42,18 @@ function TypeField({ siteId, ...field }: BoundField<string> & { siteId: string }
   return (
     <VStack>
       <TextField {...field} label={t('type')} hint={t('typeHint')} />
-      <HStack wraps>
-        {usedTypes.slice(0, MAX_SUGGESTED_TYPE_COUNT).map((type) => (
-          <Chip key={type} label={type} isSelected={type === field.value} onPress={() => field.onChange(type)} />
-        ))}
-      </HStack>
+      {usedTypes.length > 0 && (
+        <HStack wraps>
+          {usedTypes.slice(0, MAX_SUGGESTED_TYPE_COUNT).map((type) => (
+            <Chip key={type} label={type} isSelected={type === field.value} onPress={() => field.onChange(type)} />
+          ))}
+        </HStack>
+      )}
     </VStack>
   );
 }
 
-function ArchiveButton({ asset: { id, isArchived } }: { asset: Asset }): ReactElement {
+function ArchiveRow({ asset: { id, isArchived } }: { asset: Asset }): ReactElement {
   const t = useStrings(equipmentStrings);
   const tCommon = useStrings(commonStrings);
   const { writeOnline } = useRuntime();
@@ -65,12 +68,16 @@ function ArchiveButton({ asset: { id, isArchived } }: { asset: Asset }): ReactEl
   }
 
   return (
-    <Button
-      variant="neutral"
-      icon={isArchived ? ArchiveRestore : Archive}
-      label={t(isArchived ? 'restore' : 'archive')}
-      onPress={toggleArchived}
-    />
+    <RowGroup>
+      <Row
+        icon={isArchived ? ArchiveRestore : Archive}
+        iconTone={isArchived ? 'primary' : 'danger'}
+        title={t(isArchived ? 'restore' : 'archive')}
+        titleColor={isArchived ? 'text' : 'danger'}
+        trailing={null}
+        onPress={toggleArchived}
+      />
+    </RowGroup>
   );
 }
 
@@ -93,7 +100,7 @@ function AssetForm({ siteId, asset }: { siteId: string; asset?: Asset }): ReactE
       if (isCurrentScreen()) goBack();
     } else {
       await writeOnline(createAssetEndpoint, { assetId: newAssetId, siteId, ...fields }, EQUIPMENT_QUERIES);
-      router.replace(`/equipment/${newAssetId}`);
+      if (isCurrentScreen()) router.replace(`/equipment/${newAssetId}`);
     }
     showSuccess(asset ? tCommon('saved') : t('assetAdded'));
   }
@@ -136,7 +143,7 @@ function AssetForm({ siteId, asset }: { siteId: string; asset?: Asset }): ReactE
           />
         )}
       </FormField>
-      {asset && <ArchiveButton asset={asset} />}
+      {asset && <ArchiveRow asset={asset} />}
     </FormScreen>
   );
 }

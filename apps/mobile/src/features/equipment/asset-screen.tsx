@@ -12,16 +12,15 @@ import {
   Card,
   HStack,
   Notice,
-  QueryGate,
-  RefreshErrorNotice,
+  QueryContent,
   Row,
   RowGroup,
   Screen,
   Section,
+  Skeleton,
   StatTile,
-  Text,
-  VStack,
-  type QueryState,
+  SUMMARY_PICTURE_SIZE,
+  SummaryHeading,
 } from '../../ui';
 import { PhotoGallery } from '../photos';
 import { useIsManager, useSiteName } from '../session';
@@ -32,7 +31,6 @@ import { useAssetDetail, type AssetDetail } from './use-equipment';
 import { WorkOrderRow } from './work-order-row';
 import { workOrderStrings } from './work-order-strings';
 
-const PICTURE_SIZE = 56;
 const NO_DATE_TEXT = '–';
 
 function SummaryCard({ detail }: { detail: AssetDetail }): ReactElement {
@@ -43,23 +41,18 @@ function SummaryCard({ detail }: { detail: AssetDetail }): ReactElement {
   const lastServiceDate = asset.lastServicedAt && format.getDate(asset.lastServicedAt);
   const formatDate = (date?: string | null): string => (date ? format.formatDate(date, 'monthDay') : NO_DATE_TEXT);
   const isOverdue = nextDue !== undefined && nextDue < format.getToday();
+  const picture = asset.photo ? (
+    <PhotoGallery photos={[asset.photo]} size={SUMMARY_PICTURE_SIZE} />
+  ) : (
+    <AssetPicture asset={asset} size={SUMMARY_PICTURE_SIZE} />
+  );
   return (
     <Card>
-      <HStack gap="md">
-        {asset.photo ? (
-          <PhotoGallery photos={[asset.photo]} size={PICTURE_SIZE} />
-        ) : (
-          <AssetPicture asset={asset} size={PICTURE_SIZE} />
-        )}
-        <VStack fills gap="none">
-          <Text variant="heading">{asset.name}</Text>
-          {asset.serial !== '' && (
-            <Text selectable variant="caption" color="textMuted">
-              {t('serialValue', { serial: asset.serial })}
-            </Text>
-          )}
-        </VStack>
-      </HStack>
+      <SummaryHeading
+        picture={picture}
+        title={asset.name}
+        caption={asset.serial && t('serialValue', { serial: asset.serial })}
+      />
       <HStack wraps>
         <StatTile value={String(workOrders.length)} label={t('openJobs')} />
         <StatTile value={formatDate(nextDue)} label={t('nextService')} color={isOverdue ? 'danger' : undefined} />
@@ -69,35 +62,18 @@ function SummaryCard({ detail }: { detail: AssetDetail }): ReactElement {
   );
 }
 
-function AssetContent({ detail, query }: { detail: AssetDetail; query: QueryState<AssetDetail> }): ReactElement {
+function AssetSections({ detail }: { detail: AssetDetail }): ReactElement {
   const t = useStrings(equipmentStrings);
   const tWorkOrders = useStrings(workOrderStrings);
   const tCommon = useStrings(commonStrings);
-  const getSiteName = useSiteName();
+
   const isManager = useIsManager();
   const { asset, workOrders, pmPlans } = detail;
   const { id, siteId, isArchived } = asset;
   const addPlanAction = { label: tCommon('add'), onPress: () => router.push(`/equipment/${id}/plans/new`) };
 
   return (
-    <Screen
-      title={asset.name}
-      subtitle={`${getSiteName(siteId)} · ${asset.type}`}
-      onRefresh={query.refetch}
-      actions={[
-        isManager && { icon: Pencil, label: tCommon('edit'), onPress: () => router.push(`/equipment/${id}/edit`) },
-      ]}
-      footer={
-        !isArchived && (
-          <Button
-            icon={Plus}
-            label={tWorkOrders('newWorkOrder')}
-            onPress={() => router.push(`/work-orders/new?assetId=${id}`)}
-          />
-        )
-      }
-    >
-      <RefreshErrorNotice query={query} />
+    <>
       {isArchived && <Notice tone="neutral" icon={Archive} message={t('archivedNotice')} />}
       <SummaryCard detail={detail} />
       <Section
@@ -122,16 +98,40 @@ function AssetContent({ detail, query }: { detail: AssetDetail; query: QueryStat
         </RowGroup>
       </Section>
       {isManager && !isArchived && <PrintLabelsButton siteId={siteId} assetId={id} />}
-    </Screen>
+    </>
   );
 }
 
 export function AssetScreen(): ReactElement {
   const t = useStrings(equipmentStrings);
+  const tWorkOrders = useStrings(workOrderStrings);
+  const tCommon = useStrings(commonStrings);
+  const getSiteName = useSiteName();
+  const isManager = useIsManager();
   const query = useAssetDetail();
+  const asset = query.data?.asset;
+  const editAction = asset && {
+    icon: Pencil,
+    label: tCommon('edit'),
+    onPress: () => router.push(`/equipment/${asset.id}/edit`),
+  };
+  const reportAction = asset && {
+    icon: Plus,
+    label: tWorkOrders('newWorkOrder'),
+    onPress: () => router.push(`/work-orders/new?assetId=${asset.id}`),
+  };
+
   return (
-    <QueryGate query={query} title={t('equipment')}>
-      {(detail) => <AssetContent detail={detail} query={query} />}
-    </QueryGate>
+    <Screen
+      title={asset?.name ?? t('equipment')}
+      subtitle={asset && `${getSiteName(asset.siteId)} · ${asset.type}`}
+      onRefresh={query.refetch}
+      actions={[isManager && editAction]}
+      footer={reportAction && !asset.isArchived && <Button {...reportAction} />}
+    >
+      <QueryContent query={query} skeleton={<Skeleton hasSummary rowCount={3} />}>
+        {(detail) => <AssetSections detail={detail} />}
+      </QueryContent>
+    </Screen>
   );
 }

@@ -11,7 +11,9 @@ function AssigneeSheet({ workOrder, onClose }: { workOrder: WorkOrder; onClose: 
   const t = useStrings(workOrderStrings);
   const { setAssignee } = useWorkOrderActions(workOrder);
   const members = useSiteMembers(workOrder.siteId).filter(canWorkOnEquipment);
-  const memberOptions = useMemberOptions(members.sort((a, b) => Number(b.isTechnician) - Number(a.isTechnician)));
+  const memberOptions = useMemberOptions(
+    members.sort((first, second) => Number(second.isTechnician) - Number(first.isTechnician)),
+  );
   const unassignedOption = {
     value: null,
     label: t('unassigned'),

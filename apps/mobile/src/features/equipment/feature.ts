@@ -10,7 +10,7 @@ import {
   startPmPlanCommand,
   updateWorkOrderCommand,
 } from './commands';
-import { AssignedWorkOrdersSection } from './home-section';
+import { AssignedWorkOrdersSection, UnassignedWorkOrdersSection } from './home-section';
 import { equipmentStrings } from './strings';
 import { workOrderStrings } from './work-order-strings';
 
@@ -28,7 +28,10 @@ export const equipmentFeature: Feature = {
       cache.fetchQuery(listAssignedWorkOrdersEndpoint, {}),
       ...siteIds.map((siteId) => cache.fetchQuery(getSiteEquipmentEndpoint, { siteId })),
     ]),
-  homeSections: [{ order: 50, Section: AssignedWorkOrdersSection }],
+  homeSections: [
+    { order: 50, Section: AssignedWorkOrdersSection },
+    { order: 55, Section: UnassignedWorkOrdersSection },
+  ],
   quickActions: [
     { order: 20, label: workOrderStrings.getLocalizedText('workOrder'), icon: Wrench, href: '/work-orders/new' },
   ],

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { EmptyState, QueryList, Screen } from '../../ui';
 import { useCurrentSite, useIsManager } from '../session';
+import { useSiteSwitcher } from '../session/use-site-switcher';
 import { PmPlanRow } from './pm-plan-row';
 import { equipmentStrings } from './strings';
 import { useSiteEquipment } from './use-equipment';
@@ -21,6 +22,7 @@ export function MaintenanceScreen(): ReactElement {
   const format = useFormat();
   const { site } = useCurrentSite();
   const isManager = useIsManager();
+  const siteSwitcher = useSiteSwitcher();
   const query = useSiteEquipment();
   const addPlanAction = { label: t('chooseAssetForPlan'), onPress: () => router.dismissTo('/equipment') };
 
@@ -32,7 +34,7 @@ export function MaintenanceScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t('maintenance')} subtitle={site.name} isScrollable={false}>
+    <Screen title={t('maintenance')} subtitle={site.name} isScrollable={false} actions={[siteSwitcher.action]}>
       <QueryList
         query={query}
         getItems={listItems}
@@ -46,6 +48,7 @@ export function MaintenanceScreen(): ReactElement {
           />
         }
       />
+      {siteSwitcher.sheet}
     </Screen>
   );
 }

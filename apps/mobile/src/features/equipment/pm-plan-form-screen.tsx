@@ -10,20 +10,9 @@ import {
 } from '@car-wash/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDevice } from '../../device/context';
 import { commonStrings, useFormat, useStrings } from '../../i18n';
-import {
-  DateField,
-  FormField,
-  FormScreen,
-  QueryGate,
-  SPACING,
-  Text,
-  TextField,
-  useCloseScreen,
-  useZodForm,
-} from '../../ui';
+import { DateField, FormField, FormScreen, QueryGate, TextField, useCloseScreen, useZodForm } from '../../ui';
 import { MemberField, RoleGuard, useRuntime, useSiteMembers } from '../session';
 import { equipmentStrings } from './strings';
 import { EQUIPMENT_QUERIES, useAssetDetail, type AssetDetail } from './use-equipment';
@@ -82,17 +71,7 @@ function PmPlanForm({ asset, plan }: { asset: Asset; plan?: PmPlan }): ReactElem
       </FormField>
       <FormField form={form} name="everyDays">
         {(field) => (
-          <TextField
-            {...field}
-            label={t('interval')}
-            hint={t('intervalHint')}
-            inputMode="numeric"
-            trailing={
-              <Text color="textMuted" style={styles.unit}>
-                {t('days')}
-              </Text>
-            }
-          />
+          <TextField {...field} label={t('interval')} hint={t('intervalHint')} inputMode="numeric" unit={t('days')} />
         )}
       </FormField>
       <FormField form={form} name="nextDue">
@@ -124,5 +103,3 @@ export function PmPlanFormScreen(): ReactElement {
     </RoleGuard>
   );
 }
-
-const styles = StyleSheet.create({ unit: { paddingRight: SPACING.lg } });

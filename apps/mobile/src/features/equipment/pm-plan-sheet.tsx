@@ -10,10 +10,12 @@ import type { ReactElement } from 'react';
 import { commonStrings, useFormat, useStrings } from '../../i18n';
 import { Avatar, Button, HStack, IconTile, Row, RowGroup, Sheet, Text, useFeedback } from '../../ui';
 import { useIsManager, useMembership, useRuntime } from '../session';
+import { AssetPicture } from './asset-parts';
 import { startPmPlanCommand } from './commands';
 import { equipmentStrings } from './strings';
 import { EQUIPMENT_QUERIES } from './use-equipment';
 import { useWorkOrderBuilder } from './use-work-order-actions';
+import { workOrderStrings } from './work-order-strings';
 
 interface PmPlanSheetProps {
   plan: PmPlan;
@@ -24,6 +26,7 @@ interface PmPlanSheetProps {
 
 function PmPlanActions({ plan, asset, openWorkOrderId, onClose }: PmPlanSheetProps): ReactElement {
   const t = useStrings(equipmentStrings);
+  const tWorkOrders = useStrings(workOrderStrings);
   const tCommon = useStrings(commonStrings);
   const { member } = useMembership();
   const isManager = useIsManager();
@@ -79,7 +82,7 @@ function PmPlanActions({ plan, asset, openWorkOrderId, onClose }: PmPlanSheetPro
         <Button icon={Wrench} label={t('seeWorkOrder')} onPress={() => openScreen(`/work-orders/${openWorkOrderId}`)} />
       ) : (
         canWorkOnEquipment(member) &&
-        !asset.isArchived && <Button icon={Play} label={t('startNow')} onPress={startPlan} />
+        !asset.isArchived && <Button icon={Wrench} label={tWorkOrders('take')} onPress={startPlan} />
       )}
     </>
   );
@@ -93,11 +96,11 @@ export function PmPlanSheet(props: PmPlanSheetProps): ReactElement {
     <Sheet title={title} onClose={props.onClose} footer={<PmPlanActions {...props} />}>
       {instructions !== '' && <Text selectable>{instructions}</Text>}
       <RowGroup>
+        <Row leading={<AssetPicture asset={props.asset} />} title={props.asset.name} caption={props.asset.type} />
         <Row
           icon={Calendar}
           title={format.formatDay(nextDue)}
-          caption={t('nextDue')}
-          trailing={t('every', { count: everyDays })}
+          caption={`${t('nextDue')} · ${t('every', { count: everyDays })}`}
         />
         <Row
           leading={defaultAssignee ? <Avatar member={defaultAssignee} /> : <IconTile icon={UserRound} tone="neutral" />}

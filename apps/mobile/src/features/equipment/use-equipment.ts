@@ -5,14 +5,12 @@ import {
   listAssignedWorkOrdersEndpoint,
   listClosedWorkOrdersEndpoint,
   type Asset,
-  type Endpoint,
-  type EndpointResponse,
   type Equipment,
   type WorkOrder,
 } from '@car-wash/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { QueryState } from '../../ui';
-import { useCommands, useCurrentSite, useEndpointQuery, useRuntime } from '../session';
+import { useCachedResponses, useCommands, useCurrentSite, useEndpointQuery } from '../session';
 import { createWorkOrderCommand, startPmPlanCommand } from './commands';
 
 /** The queries that a change of an asset or a PM plan affects. */
@@ -20,13 +18,6 @@ export const EQUIPMENT_QUERIES = [getSiteEquipmentEndpoint, getAssetEquipmentEnd
 
 export interface AssetDetail extends Equipment {
   asset: Asset;
-}
-
-/** Reads the cached responses of `endpoint` for every input, without subscribing to them. */
-function useCachedResponses<Definition extends Endpoint>(endpoint: Definition): EndpointResponse<Definition>[] {
-  return useRuntime()
-    .cache.queryClient.getQueriesData<EndpointResponse<Definition>>({ queryKey: [endpoint.name] })
-    .flatMap(([, response]) => (response === undefined ? [] : [response]));
 }
 
 /** Returns the equipment of `siteId`, which defaults to the current site. */

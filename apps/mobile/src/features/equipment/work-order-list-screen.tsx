@@ -1,12 +1,18 @@
-import { canWorkOnEquipment, listClosedWorkOrdersEndpoint, type WorkOrder } from '@car-wash/domain';
-import { router } from 'expo-router';
+import {
+  canWorkOnEquipment,
+  compareWorkOrders,
+  listAssignedWorkOrdersEndpoint,
+  listClosedWorkOrdersEndpoint,
+  type WorkOrder,
+} from '@car-wash/domain';
+import { router, useLocalSearchParams } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactElement } from 'react';
 import { useStrings } from '../../i18n';
-import { Button, EmptyState, QueryList, Screen, Segments } from '../../ui';
+import { Button, EmptyState, QueryList, Screen, Segments, type QueryState } from '../../ui';
 import { useCurrentSite, useEndpointQuery, useMembership } from '../session';
 import { useSiteSwitcher } from '../session/use-site-switcher';
 import { equipmentStrings } from './strings';
@@ -16,20 +22,32 @@ import { workOrderStrings } from './work-order-strings';
 
 const LIST_NAMES = ['mine', 'open', 'done'] as const;
 
+type ListName = (typeof LIST_NAMES)[number];
+
+function useWorkOrderList(listName: ListName): QueryState<WorkOrder[]> {
+  const { member } = useMembership();
+  const siteQuery = useSiteEquipment();
+  const assignedQuery = useEndpointQuery(listAssignedWorkOrdersEndpoint, {});
+  const closedQuery = useEndpointQuery(listClosedWorkOrdersEndpoint, { siteId: useCurrentSite().site.id });
+  if (listName === 'done') return { ...closedQuery, data: closedQuery.data?.items };
+  if (listName === 'open') return { ...siteQuery, data: siteQuery.data?.workOrders };
+
+  const reportedWorkOrders = (siteQuery.data?.workOrders ?? []).filter(
+    ({ reporter, assignee }) => reporter?.id === member.id && assignee?.id !== member.id,
+  );
+  const workOrders = assignedQuery.data?.workOrders.concat(reportedWorkOrders).sort(compareWorkOrders);
+  return { ...assignedQuery, data: workOrders };
+}
+
 export function WorkOrderListScreen(): ReactElement {
   const t = useStrings(workOrderStrings);
   const tEquipment = useStrings(equipmentStrings);
   const { member } = useMembership();
   const { site } = useCurrentSite();
-  const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>(member.isTechnician ? 'mine' : 'open');
+  const { view } = useLocalSearchParams<{ view?: string }>();
+  const [listName, setListName] = useState<ListName>(view === 'mine' ? 'mine' : 'open');
   const siteSwitcher = useSiteSwitcher();
-  const openQuery = useSiteEquipment();
-  const closedQuery = useEndpointQuery(listClosedWorkOrdersEndpoint, { siteId: site.id });
-
-  const isMine = ({ assignee, reporter }: WorkOrder): boolean => [assignee?.id, reporter?.id].includes(member.id);
-  const openWorkOrders = listName === 'mine' ? openQuery.data?.workOrders.filter(isMine) : openQuery.data?.workOrders;
-  const query =
-    listName === 'done' ? { ...closedQuery, data: closedQuery.data?.items } : { ...openQuery, data: openWorkOrders };
+  const query = useWorkOrderList(listName);
   const createAction = { label: t('newWorkOrder'), icon: Plus, onPress: () => router.push('/work-orders/new') };
   const listChoices = LIST_NAMES.map((value) => ({ value, label: t(`${value}List`) }));
 

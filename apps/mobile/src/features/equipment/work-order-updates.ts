@@ -56,7 +56,11 @@ export function defineWorkOrderUpdates<Input>(
   defineUpdate: DefineUpdate<WorkOrderCommand<Input>>,
   applyChange: WorkOrderChange<Input>,
 ): QueryUpdate<WorkOrderCommand<Input>>[] {
-  function getChanged(workOrders: WorkOrder[], command: WorkOrderCommand<Input>, membership: Membership): WorkOrder {
+  function getChangedWorkOrder(
+    workOrders: WorkOrder[],
+    command: WorkOrderCommand<Input>,
+    membership: Membership,
+  ): WorkOrder {
     const seenWorkOrder = command.metadata.workOrder;
     const { id, name, photo } = membership.member;
     const workOrder = workOrders.find((other) => other.id === seenWorkOrder.id) ?? seenWorkOrder;
@@ -68,21 +72,23 @@ export function defineWorkOrderUpdates<Input>(
       defineUpdate(endpoint, (equipment, command, { membership }) =>
         updateEquipment(
           equipment,
-          getChanged(equipment.workOrders, command, membership),
+          getChangedWorkOrder(equipment.workOrders, command, membership),
           membership.workspace.timezone,
         ),
       ),
     ),
     defineUpdate(getWorkOrderEndpoint, (workOrder, command, { membership }) =>
-      workOrder.id === command.metadata.workOrder.id ? getChanged([workOrder], command, membership) : workOrder,
+      workOrder.id === command.metadata.workOrder.id
+        ? getChangedWorkOrder([workOrder], command, membership)
+        : workOrder,
     ),
     defineUpdate(listAssignedWorkOrdersEndpoint, ({ workOrders }, command, { membership }) => {
-      const workOrder = getChanged(workOrders, command, membership);
+      const workOrder = getChangedWorkOrder(workOrders, command, membership);
       const isListed = workOrder.status !== 'done' && workOrder.assignee?.id === membership.member.id;
       return { workOrders: updateList(workOrders, workOrder, isListed).sort(compareWorkOrders) };
     }),
     defineUpdate(listClosedWorkOrdersEndpoint, (page, command, { membership, queryInput }) => {
-      const workOrder = getChanged(page.items, command, membership);
+      const workOrder = getChangedWorkOrder(page.items, command, membership);
       const { siteId, assetId = workOrder.assetId } = queryInput;
       const isListed = workOrder.status === 'done' && workOrder.siteId === siteId && workOrder.assetId === assetId;
       return { ...page, items: updateList(page.items, workOrder, isListed) };

@@ -50,7 +50,7 @@ export function useSiteFigures(site: SiteOverview): Record<OverviewFigureName, F
     return {
       value: isFraction ? formatFraction(clockedInCount, scheduledCount) : String(clockedInCount),
       detail: t('scheduled', { count: scheduledCount }),
-      fraction: clockedInCount / Math.max(scheduledCount, 1),
+      fraction: scheduledCount === 0 ? 0 : clockedInCount / scheduledCount,
     };
   }
 

@@ -1,19 +1,16 @@
-import { getOverviewEndpoint } from '@car-wash/domain';
 import { router } from 'expo-router';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useStrings } from '../../i18n';
 import { Row, RowGroup } from '../../ui';
-import { useEndpointQuery, useIsManager } from '../session';
+import { useIsManager } from '../session';
 import { formatHeadline } from './site-status';
 import { overviewStrings } from './strings';
+import { useOverview } from './use-overview';
 
-export function OverviewSection(): ReactNode {
+function OverviewRow(): ReactElement {
   const t = useStrings(overviewStrings);
-  const isManager = useIsManager();
-  // The prefetch loads this query anyway, so that the overview opens offline. Reading it here adds no request.
-  const sites = useEndpointQuery(getOverviewEndpoint, {}, { isEnabled: isManager }).data?.sites;
-  if (!isManager) return null;
+  const sites = useOverview().data?.sites;
   return (
     <RowGroup>
       <Row
@@ -24,4 +21,8 @@ export function OverviewSection(): ReactNode {
       />
     </RowGroup>
   );
+}
+
+export function OverviewSection(): ReactNode {
+  return useIsManager() && <OverviewRow />;
 }

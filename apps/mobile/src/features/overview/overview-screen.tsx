@@ -1,44 +1,16 @@
-import { getOverviewEndpoint, matchesSearchText, type EndpointResponse } from '@car-wash/domain';
+import { matchesSearchText } from '@car-wash/domain';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useIsOnline } from '../../device/context';
+import { useState, type ReactElement } from 'react';
 import { commonStrings, useFormat, useStrings } from '../../i18n';
-import {
-  Card,
-  EmptyState,
-  HStack,
-  QueryList,
-  Screen,
-  SearchField,
-  SkeletonBlock,
-  VStack,
-  type QueryState,
-} from '../../ui';
-import { RoleGuard, useEndpointQuery, useIsScreenVisible } from '../session';
+import { Card, EmptyState, HStack, QueryList, Screen, SearchField, SkeletonBlock, VStack } from '../../ui';
+import { RoleGuard } from '../session';
 import { OverviewHero } from './overview-hero';
 import { SiteCard } from './site-card';
 import { overviewStrings } from './strings';
+import { useOverview } from './use-overview';
 
-const POLL_INTERVAL_MS = 60_000;
 const MAX_SITE_COUNT_WITHOUT_SEARCH = 5;
 const SKELETON_ROW_TILE_COUNTS = [2, 3, 3];
-
-/** Polls while the screen is visible. Invalidation would refetch on every punch and answer at every site. */
-function useOverview(): QueryState<EndpointResponse<typeof getOverviewEndpoint>> {
-  const query = useEndpointQuery(getOverviewEndpoint, {});
-  const isVisible = useIsScreenVisible();
-  const isOnline = useIsOnline();
-  const refetchOverview = useEffectEvent(() => void query.refetch());
-
-  useEffect(() => {
-    if (!isVisible || !isOnline) return undefined;
-    refetchOverview();
-    const interval = setInterval(() => refetchOverview(), POLL_INTERVAL_MS);
-    return () => clearInterval(interval);
-  }, [isVisible, isOnline]);
-
-  return query;
-}
 
 function OverviewSkeleton(): ReactElement {
   return (

@@ -16,7 +16,7 @@ import {
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 import { useLocale, useStrings } from '../../i18n';
-import { Button, ChoiceField, Notice, QueryContent, Screen, useFeedback } from '../../ui';
+import { Button, ChoiceField, Notice, QueryContent, Screen, useCurrentScreenCheck, useFeedback } from '../../ui';
 import type { FormFrame } from '../admin/form-frame';
 import { LANGUAGE_CHOICES } from '../profile/strings';
 import { useCurrentSite, useEndpointQuery, useRuntime } from '../session';
@@ -47,6 +47,7 @@ export function StarterContentForm(props: StarterContentFormProps): ReactElement
   const t = useStrings(starterStrings);
   const { writeOnline } = useRuntime();
   const { showSuccess } = useFeedback();
+  const isCurrentScreen = useCurrentScreenCheck();
   const siteId = useCurrentSite().site.id;
   const [businessType, setBusinessType] = useState<BusinessType>('express_tunnel');
   const [language, setLanguage] = useState(useLocale().language);
@@ -71,7 +72,7 @@ export function StarterContentForm(props: StarterContentFormProps): ReactElement
       await writeOnline(addStarterItemsEndpoint, { siteId, language, itemKeys: selectedKeys }, AFFECTED_QUERIES);
       showSuccess(t('added'));
     }
-    await onSaved();
+    if (isCurrentScreen()) await onSaved();
   }
 
   return (

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../i18n';
 import { goBack } from '../../ui';
 import { RoleGuard, useCurrentSite } from '../session';
+import { useSiteSwitcher } from '../session/use-site-switcher';
 import { StarterContentForm } from './starter-content-form';
 import { starterStrings } from './strings';
 
@@ -11,16 +12,19 @@ export function StarterContentScreen(): ReactElement {
   const t = useStrings(starterStrings);
   const tCommon = useStrings(commonStrings);
   const { site } = useCurrentSite();
+  const siteSwitcher = useSiteSwitcher();
   const { category } = useLocalSearchParams<{ category?: string }>();
   return (
     <RoleGuard minimumRole="manager">
       <StarterContentForm
         title={t('title')}
         subtitle={site.name}
+        actions={[siteSwitcher.action]}
         category={starterCategorySchema.safeParse(category).data}
         submitLabel={tCommon('done')}
         onSaved={goBack}
       />
+      {siteSwitcher.sheet}
     </RoleGuard>
   );
 }

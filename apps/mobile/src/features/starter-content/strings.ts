@@ -4,7 +4,7 @@ export const starterStrings = defineStrings(
   'starter-content',
   {
     title: 'Starter content',
-    stepDetail: 'Ready-made checklists and more, yours to edit',
+    stepDetail: 'Ready-made checklists and more',
     offer: 'Use starter content',
     businessType: 'Kind of business',
     express_tunnel: 'Express tunnel',

@@ -7,19 +7,17 @@ import TextIcon from 'lucide-react-native/icons/text-align-start';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat, useStrings } from '../../i18n';
-import { HStack, IconTile, Pill, ProgressBar, Text, type IconComponent } from '../../ui';
+import { HStack, IconTile, Pill, ProgressBar, SUMMARY_PICTURE_SIZE, Text, type IconComponent } from '../../ui';
 import { PhotoThumbnail } from '../photos/photo-thumbnail';
 import { trainingStrings } from './strings';
-
-const COVER_SIZE = 56;
 
 export const LESSON_ICONS: Record<LessonKind, IconComponent> = { text: TextIcon, image: ImageIcon, video: Play };
 
 export function CourseCover({ course }: { course: Pick<CourseSummary, 'cover'> }): ReactElement {
   return course.cover ? (
-    <PhotoThumbnail photo={course.cover} size={COVER_SIZE} />
+    <PhotoThumbnail photo={course.cover} size={SUMMARY_PICTURE_SIZE} />
   ) : (
-    <IconTile icon={GraduationCap} size={COVER_SIZE} />
+    <IconTile icon={GraduationCap} size={SUMMARY_PICTURE_SIZE} />
   );
 }
 

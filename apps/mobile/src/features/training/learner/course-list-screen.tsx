@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useStrings } from '../../../i18n';
 import { EmptyState, QueryList, Screen } from '../../../ui';
 import { useEndpointQuery, useIsManager } from '../../session';
+import { StarterContentButton } from '../../starter-content/starter-content-button';
 import { trainingStrings } from '../strings';
 import { CourseRow } from './course-row';
 
@@ -19,7 +20,7 @@ function getSection({ enrollment }: Course): (typeof SECTIONS)[number] {
 
 function sortCourses(courses: Course[]): Course[] {
   const getDueDate = ({ enrollment }: Course): string => enrollment.dueDate ?? NO_DUE_DATE;
-  const coursesByDueDate = [...courses].sort((a, b) => getDueDate(a).localeCompare(getDueDate(b)));
+  const coursesByDueDate = [...courses].sort((first, second) => getDueDate(first).localeCompare(getDueDate(second)));
   return SECTIONS.flatMap((section) => coursesByDueDate.filter((course) => getSection(course) === section));
 }
 
@@ -36,7 +37,11 @@ export function CourseListScreen(): ReactElement {
         getItems={({ courses }) => sortCourses(courses)}
         getSectionTitle={(course) => t(getSection(course))}
         renderItem={(course) => <CourseRow course={course} />}
-        empty={<EmptyState icon={GraduationCap} title={t('empty')} action={isManager ? createAction : undefined} />}
+        empty={
+          <EmptyState icon={GraduationCap} title={t('empty')} action={isManager ? createAction : undefined}>
+            <StarterContentButton category="courses" />
+          </EmptyState>
+        }
       />
     </Screen>
   );

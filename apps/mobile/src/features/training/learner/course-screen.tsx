@@ -1,4 +1,4 @@
-import { countCompletedLessons, getCourseProgressPercent, getNextLessonId, type Course } from '@car-wash/domain';
+import { getCourseProgressPercent, getNextLessonId, type Course } from '@car-wash/domain';
 import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
@@ -30,6 +30,7 @@ import { RouteCourse } from './route-course';
 function CourseCard({ course }: { course: Course }): ReactElement {
   const t = useStrings(trainingStrings);
   const coverSource = usePhotoSource(course.cover, 'full');
+  const percent = getCourseProgressPercent(course);
   const isSending = useIsSending(getCoursePartitionKey(course.id));
   return (
     <RowGroup>
@@ -45,12 +46,12 @@ function CourseCard({ course }: { course: Course }): ReactElement {
         {course.description ? <Text color="textMuted">{course.description}</Text> : null}
         <HStack gap="md">
           <ProgressBar
-            fraction={getCourseProgressPercent(course) / 100}
+            fraction={percent / 100}
             label={t('progress')}
             color={course.enrollment.passedAt ? 'success' : 'primary'}
           />
           <Text variant="caption" color="textMuted" isTabular>
-            {t('lessonsDone', { completed: countCompletedLessons(course), total: course.lessons.length })}
+            {percent}%
           </Text>
         </HStack>
         <HStack wraps gap="xs">

@@ -28,16 +28,19 @@ export function QuizResultView({ course, attempt, onRetake }: QuizResultViewProp
   const { score, isPassed, missedQuestionIds } = attempt.result;
   const color = isPassed ? 'success' : 'warning';
   const retakeAction = { label: t('retake'), icon: RotateCcw, onPress: onRetake };
-  const doneAction = { label: tCommon('done'), onPress: () => router.dismissTo(`/training/${course.id}`) };
+  const exitAction = {
+    label: isPassed ? tCommon('done') : t('review'),
+    onPress: () => router.dismissTo(`/training/${course.id}`),
+  };
   const correctText = t('correctCount', { correct: quiz.length - missedQuestionIds.length, total: quiz.length });
 
   return (
     <Screen
       title={course.title}
       footer={
-        <HStack wraps>
-          <Button fills variant="secondary" {...(isPassed ? retakeAction : doneAction)} />
-          <Button fills {...(isPassed ? doneAction : retakeAction)} />
+        <HStack wraps align="stretch">
+          <Button fills variant="secondary" {...(isPassed ? retakeAction : exitAction)} />
+          <Button fills {...(isPassed ? exitAction : retakeAction)} />
         </HStack>
       }
     >

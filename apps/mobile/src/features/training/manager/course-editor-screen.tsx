@@ -14,8 +14,6 @@ import {
   HStack,
   Notice,
   Screen,
-  SPACING,
-  Text,
   TextField,
   useCurrentScreenCheck,
   useDiscardConfirmation,
@@ -60,16 +58,10 @@ function PassMarkField({ form }: { form: CourseForm }): ReactNode {
   const hint =
     passPercent &&
     t('passingAnswers', { correct: getPassingAnswerCount(quiz.length, passPercent), total: quiz.length });
-  const unit = (
-    <Text color="textMuted" style={{ paddingRight: SPACING.lg }}>
-      %
-    </Text>
-  );
+
   return (
     <FormField form={form} name="passPercent">
-      {(field) => (
-        <TextField {...field} label={t('passMark')} hint={hint || undefined} inputMode="numeric" trailing={unit} />
-      )}
+      {(field) => <TextField {...field} label={t('passMark')} hint={hint || undefined} inputMode="numeric" unit="%" />}
     </FormField>
   );
 }

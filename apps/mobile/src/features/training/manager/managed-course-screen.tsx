@@ -9,6 +9,7 @@ import {
 } from '@car-wash/domain';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
+import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
@@ -23,9 +24,8 @@ import {
   Screen,
   Segments,
   StatTile,
-  Text,
+  SummaryHeading,
   useFeedback,
-  VStack,
 } from '../../../ui';
 import { useEndpointQuery, useRuntime } from '../../session';
 import { CourseCover, useCourseSizeText } from '../course-parts';
@@ -46,17 +46,7 @@ function SummaryCard(response: ManagedCourseResponse): ReactElement {
   const learnerCount = countLearners(response);
   return (
     <Card>
-      <HStack gap="md">
-        <CourseCover course={course} />
-        <VStack fills gap="none">
-          <Text variant="heading" role="heading">
-            {course.title}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {getSizeText(course)}
-          </Text>
-        </VStack>
-      </HStack>
+      <SummaryHeading picture={<CourseCover course={course} />} title={course.title} caption={getSizeText(course)} />
       {learnerCount > 0 && (
         <HStack wraps>
           <StatTile value={`${learnerCounts.passed}/${learnerCount}`} label={t('passed')} />
@@ -67,6 +57,15 @@ function SummaryCard(response: ManagedCourseResponse): ReactElement {
             color={learnerCounts.overdue > 0 ? 'danger' : 'text'}
           />
         </HStack>
+      )}
+      {course.status === 'published' && (
+        <Button
+          variant="secondary"
+          size="compact"
+          icon={Eye}
+          label={t('viewCourse')}
+          onPress={() => router.push(`/training/${course.id}`)}
+        />
       )}
     </Card>
   );
