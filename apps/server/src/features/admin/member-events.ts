@@ -1,6 +1,9 @@
 import {
   getMembershipEndpoint,
+  getTeamScheduleEndpoint,
+  listAttendanceEndpoint,
   listSiteMembersEndpoint,
+  listTimesheetsEndpoint,
   MANAGED_MEMBER_QUERIES,
   type LocalizedText,
   type MemberScope,
@@ -9,6 +12,9 @@ import {
 import type { WorkspaceContext } from '../../context';
 import { publishInvalidation } from '../../realtime/publish';
 import { notifyMembers } from '../notifications/notify-members';
+
+/** The managers' queries that have a row for each member of a site. */
+const ROSTER_QUERIES = [getTeamScheduleEndpoint, listAttendanceEndpoint, listTimesheetsEndpoint];
 
 const ROLE_CHANGE_TITLES: Record<Role, LocalizedText> = {
   owner: { en: 'You are now an owner', es: 'Ahora tienes el rol de dueño' },
@@ -20,7 +26,9 @@ const ROLE_CHANGE_TITLES: Record<Role, LocalizedText> = {
 export function publishMemberChange(context: WorkspaceContext, memberId: string, siteIds: string[]): void {
   publishInvalidation(context, { memberIds: [memberId] }, [getMembershipEndpoint]);
   publishInvalidation(context, { minimumRole: 'owner' }, MANAGED_MEMBER_QUERIES);
-  if (siteIds.length > 0) publishInvalidation(context, { siteIds }, [listSiteMembersEndpoint]);
+  if (siteIds.length === 0) return;
+  publishInvalidation(context, { siteIds }, [listSiteMembersEndpoint]);
+  publishInvalidation(context, { siteIds, minimumRole: 'manager' }, ROSTER_QUERIES);
 }
 
 /** Describes the most significant difference in access, or returns null when there is none. */

@@ -12,6 +12,7 @@ import {
 import type { RequestContext } from '../../context';
 import { ConflictError, ForbiddenError, InvalidInputError, NotFoundError } from '../../http/errors';
 import { getSiteMember, listSiteMembers } from '../workspace/members';
+import { markApprovalNotificationsRead } from './approval-notifications';
 import { listApproverIds, listSiteStaffIds, publishScheduleChange } from './schedule-events';
 import { lockSchedule } from './schedule-lock';
 import { notifyAboutShift } from './shift-notifications';
@@ -70,11 +71,12 @@ async function lockSwapRequest(
 
 async function closeSwapRequest(
   context: RequestContext,
-  request: SwapRequest,
+  request: PendingSwapRequest,
   status: SwapStatus,
   headline: LocalizedText,
 ): Promise<void> {
   await updateSwapRequest(context, request.id, { status });
+  await markApprovalNotificationsRead(context, [request.siteId], { refType: 'shift', refId: request.shiftId });
   await notifyAboutShift(context, { ...request, recipientIds: listSwapPartyIds(request), headline });
   publishScheduleChange(context, { siteId: request.siteId, isPublished: true });
 }

@@ -13,6 +13,7 @@ import { ConflictError, ForbiddenError } from '../../http/errors';
 import { publishInvalidation } from '../../realtime/publish';
 import { notifyMembers } from '../notifications/notify-members';
 import { assertCanApproveFor } from '../workspace/access';
+import { markApprovalNotificationsRead } from './approval-notifications';
 import { listApproverIds, SCHEDULE_MANAGER_QUERIES } from './schedule-events';
 import { getVisibleTimeOff } from './time-off-queries';
 
@@ -88,6 +89,7 @@ export async function withdrawTimeOff(context: RequestContext, { timeOffId }: { 
     throw new ForbiddenError('forbidden', `timeOffId=${timeOffId} does not belong to memberId=${context.member.id}`);
   }
   await updateTimeOffStatus(context, timeOffId, 'pending', 'withdrawn');
+  await markApprovalNotificationsRead(context, siteIds, { refType: 'time_off', refId: timeOffId });
   publishTimeOffChange(context, memberId, siteIds);
 }
 
@@ -100,6 +102,7 @@ export async function decideTimeOff(
   const request = await getVisibleTimeOff(context, timeOffId);
   assertCanApproveFor(context, request.memberId);
   await updateTimeOffStatus(context, timeOffId, previousStatus, status);
+  await markApprovalNotificationsRead(context, request.siteIds, { refType: 'time_off', refId: timeOffId });
   await notifyMembers(context, {
     recipientIds: [request.memberId],
     kind: 'schedule',
