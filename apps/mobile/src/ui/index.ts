@@ -1,3 +1,4 @@
+export * from './archive-row';
 export * from './avatar';
 export * from './bar-chart';
 export * from './bottom-modal';

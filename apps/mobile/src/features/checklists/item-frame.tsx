@@ -51,7 +51,10 @@ export function ItemProgress({ doneCount, itemCount }: { doneCount: number; item
   const t = useStrings(checklistStrings);
   return (
     <HStack gap="md" style={useStyles().progress}>
-      <ProgressBar label={t('progressLabel')} fraction={doneCount / itemCount} />
+      {/* The text beside the bar says the same. */}
+      <HStack fills aria-hidden>
+        <ProgressBar label={t('progressLabel')} fraction={doneCount / itemCount} />
+      </HStack>
       <Text variant="caption" color="textMuted" isTabular>
         {t('progress', { doneCount, itemCount })}
       </Text>

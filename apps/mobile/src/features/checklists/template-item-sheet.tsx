@@ -10,7 +10,7 @@ import { useStrings } from '../../i18n';
 import { ChoiceField, FormField, HStack, RowGroup, SwitchRow, Text, TextField, useZodForm, VStack } from '../../ui';
 import { readingTextSchema, SIGNED_KEYBOARD_TYPE } from './reading-item';
 import { checklistStrings } from './strings';
-import { ItemSheet, type ItemSheetProps } from './template-editor';
+import { ItemSheet, type ItemSheetProps } from './template-items';
 
 const ITEM_TYPES = [
   { value: 'tick', icon: Check },

@@ -14,19 +14,16 @@ import {
   type ChecklistTemplate,
   type ChecklistTemplateFields,
 } from '@car-wash/domain';
-import { useLocalSearchParams } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { useDevice } from '../../device/context';
-import { commonStrings, joinCaption, useFormat, useLocale, useStrings } from '../../i18n';
+import { commonStrings, joinCaption, useLocale, useStrings } from '../../i18n';
 import {
+  ArchiveRow,
   ChoiceField,
   FormField,
-  FormScreen,
-  MultipleChoiceField,
   Row,
   RowGroup,
   SelectSheet,
@@ -34,12 +31,14 @@ import {
   useCloseScreen,
   useFeedback,
 } from '../../ui';
+import { WeekdayField } from '../schedule/weekday-field';
 import { RoleGuard, SiteField, useCurrentSite, useDraftForm, useRuntime, useSiteName } from '../session';
 import { isDeepEqual } from './item-frame';
 import { KIND_ICONS } from './run-rows';
 import { checklistStrings } from './strings';
-import { RestoredDraftNotice, TemplateItemsField, TemplateLoader } from './template-editor';
+import { TemplateFormScreen, TemplateLoader } from './template-form-screen';
 import { ChecklistItemSheet } from './template-item-sheet';
+import { TemplateItemsField } from './template-items';
 import { useRangeFormatter, useSiteChecklists } from './use-checklists';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
@@ -63,7 +62,7 @@ function TemplateActions({
   const t = useStrings(checklistStrings);
   const { system } = useDevice();
   const { writeOnline } = useRuntime();
-  const { confirm, showSuccess, showError } = useFeedback();
+  const { showSuccess, showError } = useFeedback();
   const closeScreen = useCloseScreen();
   const getSiteName = useSiteName();
   const otherSites = useCurrentSite().activeSites.filter(({ id }) => id !== template.siteId);
@@ -81,8 +80,6 @@ function TemplateActions({
   }
 
   async function archiveTemplate(): Promise<void> {
-    const confirmation = { title: t('archiveTitle'), message: t('archiveMessage'), confirmLabel: t('archive') };
-    if (!(await confirm({ ...confirmation, icon: Archive, isDestructive: true }))) return;
     await writeOnline(archiveChecklistTemplateEndpoint, { templateId }, AFFECTED_QUERIES);
     closeScreen(t('archived'));
   }
@@ -97,13 +94,11 @@ function TemplateActions({
             onPress={() => (isEdited() ? showError(t('saveBeforeCopy')) : setIsChoosingSite(true))}
           />
         )}
-        <Row
-          icon={Archive}
-          iconTone="danger"
-          title={t('archive')}
-          titleColor="danger"
-          trailing={null}
-          onPress={archiveTemplate}
+        <ArchiveRow
+          label={t('archive')}
+          question={t('archiveTitle')}
+          message={t('archiveMessage')}
+          onArchive={archiveTemplate}
         />
       </RowGroup>
       {isChoosingSite && (
@@ -122,14 +117,10 @@ function TemplateActions({
 function TemplateForm({ template }: { template: ChecklistTemplate | undefined }): ReactElement {
   const t = useStrings(checklistStrings);
   const tCommon = useStrings(commonStrings);
-  const format = useFormat();
   const formatRange = useRangeFormatter();
   const { language } = useLocale();
-  const { system } = useDevice();
   const { site } = useCurrentSite();
   const { writeOnline } = useRuntime();
-  const closeScreen = useCloseScreen();
-  const [templateId] = useState(() => template?.id ?? system.generateUuid());
   const savedFields: ChecklistTemplateFields = template
     ? templateFormSchema.parse(template)
     : { siteId: site.id, kind: 'opening', name: '', weekdays: WEEKDAYS, items: [] };
@@ -140,22 +131,15 @@ function TemplateForm({ template }: { template: ChecklistTemplate | undefined })
     return joinCaption(t(item.type), formatRange(item) || item.unit, !item.isRequired && tCommon('optional'));
   }
 
-  async function saveTemplate(fields: ChecklistTemplateFields): Promise<void> {
-    const endpoint = template ? updateChecklistTemplateEndpoint : createChecklistTemplateEndpoint;
-    await writeOnline(endpoint, { templateId, ...fields }, AFFECTED_QUERIES);
-    closeScreen(tCommon('saved'));
-  }
+  const saveEndpoint = template ? updateChecklistTemplateEndpoint : createChecklistTemplateEndpoint;
 
   return (
-    <FormScreen
-      hasDraft
-      needsConnection
+    <TemplateFormScreen
       form={form}
       title={t(template ? 'editTemplate' : 'newTemplate')}
-      submitLabel={tCommon('save')}
-      onSubmit={saveTemplate}
+      savedTemplateId={template?.id}
+      onSave={(input) => writeOnline(saveEndpoint, input, AFFECTED_QUERIES)}
     >
-      <RestoredDraftNotice form={form} />
       <FormField form={form} name="siteId">
         {(field) => <SiteField {...field} />}
       </FormField>
@@ -180,13 +164,7 @@ function TemplateForm({ template }: { template: ChecklistTemplate | undefined })
         )}
       </FormField>
       <FormField form={form} name="weekdays">
-        {(field) => (
-          <MultipleChoiceField
-            {...field}
-            label={t('weekdays')}
-            choices={WEEKDAYS.map((value) => ({ value, label: format.formatWeekday(value, 'shortWeekday') }))}
-          />
-        )}
+        {(field) => <WeekdayField {...field} label={t('weekdays')} />}
       </FormField>
       <FormField form={form} name="items">
         {(field) => (
@@ -198,17 +176,16 @@ function TemplateForm({ template }: { template: ChecklistTemplate | undefined })
         )}
       </FormField>
       {template && <TemplateActions template={template} isEdited={() => !isDeepEqual(savedFields, form.getValues())} />}
-    </FormScreen>
+    </TemplateFormScreen>
   );
 }
 
 export function ChecklistTemplateScreen(): ReactElement {
   const t = useStrings(checklistStrings);
-  const { templateId } = useLocalSearchParams<{ templateId?: string }>();
   const query = useSiteChecklists();
   return (
     <RoleGuard minimumRole="manager">
-      <TemplateLoader title={t('editTemplate')} query={query} templateId={templateId}>
+      <TemplateLoader title={t('editTemplate')} query={query}>
         {(template) => <TemplateForm template={template} />}
       </TemplateLoader>
     </RoleGuard>

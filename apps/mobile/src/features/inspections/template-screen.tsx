@@ -7,22 +7,14 @@ import {
   updateInspectionTemplateEndpoint,
   type InspectionItem,
   type InspectionTemplate,
-  type InspectionTemplateFields,
 } from '@car-wash/domain';
-import { useLocalSearchParams } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useDevice } from '../../device/context';
-import { commonStrings, useStrings } from '../../i18n';
-import { FormField, FormScreen, Row, RowGroup, TextField, useCloseScreen, useFeedback, useZodForm } from '../../ui';
+import { useStrings } from '../../i18n';
+import { ArchiveRow, FormField, RowGroup, TextField, useCloseScreen, useZodForm } from '../../ui';
 import { checklistStrings } from '../checklists/strings';
-import {
-  ItemSheet,
-  RestoredDraftNotice,
-  TemplateItemsField,
-  TemplateLoader,
-  type ItemSheetProps,
-} from '../checklists/template-editor';
+import { TemplateFormScreen, TemplateLoader } from '../checklists/template-form-screen';
+import { ItemSheet, TemplateItemsField, type ItemSheetProps } from '../checklists/template-items';
 import { RoleGuard, useDraftForm, useRuntime } from '../session';
 import { inspectionStrings } from './strings';
 import { useSiteInspections } from './use-inspections';
@@ -51,12 +43,8 @@ function InspectionItemSheet(props: ItemSheetProps<InspectionItem>): ReactElemen
 function TemplateForm({ template }: { template: InspectionTemplate | undefined }): ReactElement {
   const t = useStrings(inspectionStrings);
   const tChecklists = useStrings(checklistStrings);
-  const tCommon = useStrings(commonStrings);
-  const { system } = useDevice();
   const { writeOnline } = useRuntime();
-  const { confirm } = useFeedback();
   const closeScreen = useCloseScreen();
-  const [templateId] = useState(() => template?.id ?? system.generateUuid());
   const savedFields = { title: template?.title ?? '', items: template?.items ?? [] };
   const form = useDraftForm(
     `inspection-template:${template?.id ?? 'new'}`,
@@ -64,33 +52,20 @@ function TemplateForm({ template }: { template: InspectionTemplate | undefined }
     savedFields,
   );
 
-  async function saveTemplate(fields: InspectionTemplateFields): Promise<void> {
-    const endpoint = template ? updateInspectionTemplateEndpoint : createInspectionTemplateEndpoint;
-    await writeOnline(endpoint, { templateId, ...fields }, [getSiteInspectionsEndpoint]);
-    closeScreen(tCommon('saved'));
-  }
-
-  async function archiveTemplate(): Promise<void> {
-    const confirmation = {
-      title: t('archiveTitle'),
-      message: t('archiveMessage'),
-      confirmLabel: tChecklists('archive'),
-    };
-    if (!(await confirm({ ...confirmation, icon: Archive, isDestructive: true }))) return;
+  async function archiveTemplate(templateId: string): Promise<void> {
     await writeOnline(archiveInspectionTemplateEndpoint, { templateId }, [getSiteInspectionsEndpoint]);
     closeScreen(tChecklists('archived'));
   }
 
+  const saveEndpoint = template ? updateInspectionTemplateEndpoint : createInspectionTemplateEndpoint;
+
   return (
-    <FormScreen
-      hasDraft
-      needsConnection
+    <TemplateFormScreen
       form={form}
       title={t(template ? 'editTemplate' : 'newTemplate')}
-      submitLabel={tCommon('save')}
-      onSubmit={saveTemplate}
+      savedTemplateId={template?.id}
+      onSave={(input) => writeOnline(saveEndpoint, input, [getSiteInspectionsEndpoint])}
     >
-      <RestoredDraftNotice form={form} />
       <FormField form={form} name="title">
         {(field) => <TextField {...field} label={t('templateTitle')} returnKeyType="done" />}
       </FormField>
@@ -99,27 +74,24 @@ function TemplateForm({ template }: { template: InspectionTemplate | undefined }
       </FormField>
       {template && (
         <RowGroup>
-          <Row
-            icon={Archive}
-            iconTone="danger"
-            title={tChecklists('archive')}
-            titleColor="danger"
-            trailing={null}
-            onPress={archiveTemplate}
+          <ArchiveRow
+            label={tChecklists('archive')}
+            question={t('archiveTitle')}
+            message={t('archiveMessage')}
+            onArchive={() => archiveTemplate(template.id)}
           />
         </RowGroup>
       )}
-    </FormScreen>
+    </TemplateFormScreen>
   );
 }
 
 export function InspectionTemplateScreen(): ReactElement {
   const t = useStrings(inspectionStrings);
-  const { templateId } = useLocalSearchParams<{ templateId?: string }>();
   const query = useSiteInspections();
   return (
     <RoleGuard minimumRole="manager">
-      <TemplateLoader title={t('editTemplate')} query={query} templateId={templateId}>
+      <TemplateLoader title={t('editTemplate')} query={query}>
         {(template) => <TemplateForm template={template} />}
       </TemplateLoader>
     </RoleGuard>

@@ -4,16 +4,15 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../../i18n';
-import { ErrorState, Notice, Row, RowGroup, Screen, useCloseScreen, useFeedback } from '../../../ui';
+import { ArchiveRow, ErrorState, Notice, Row, RowGroup, Screen, useCloseScreen } from '../../../ui';
 import { RoleGuard, useMembership, useRuntime } from '../../session';
 import { useSavedExit } from '../use-saved-exit';
 import { SITE_QUERIES, SiteForm } from './site-form';
 import { siteStrings } from './strings';
 
-function ArchiveRow({ site: { id: siteId, name, isArchived } }: { site: Site }): ReactElement {
+function SiteActions({ site: { id: siteId, name, isArchived } }: { site: Site }): ReactElement {
   const t = useStrings(siteStrings);
   const { writeOnline } = useRuntime();
-  const { confirm } = useFeedback();
   const closeScreen = useCloseScreen();
 
   async function setArchived(willBeArchived: boolean): Promise<void> {
@@ -21,23 +20,16 @@ function ArchiveRow({ site: { id: siteId, name, isArchived } }: { site: Site }):
     closeScreen(t(willBeArchived ? 'siteArchived' : 'siteRestored'));
   }
 
-  async function archiveSite(): Promise<void> {
-    const question = { title: t('archiveTitle', { name }), message: t('archiveMessage'), confirmLabel: t('archive') };
-    if (await confirm({ ...question, icon: Archive, isDestructive: true })) await setArchived(true);
-  }
-
   return (
     <RowGroup>
       {isArchived ? (
         <Row icon={ArchiveRestore} title={t('restore')} trailing={null} onPress={() => setArchived(false)} />
       ) : (
-        <Row
-          icon={Archive}
-          iconTone="danger"
-          title={t('archive')}
-          titleColor="danger"
-          trailing={null}
-          onPress={archiveSite}
+        <ArchiveRow
+          label={t('archive')}
+          question={t('archiveTitle', { name })}
+          message={t('archiveMessage')}
+          onArchive={() => setArchived(true)}
         />
       )}
     </RowGroup>
@@ -68,7 +60,7 @@ function SiteEditor(): ReactElement {
       submitLabel={tCommon('save')}
       onSaved={exitScreen}
     >
-      <ArchiveRow site={site} />
+      <SiteActions site={site} />
     </SiteForm>
   );
 }

@@ -1,4 +1,4 @@
-import { ApiError, MAX_TEMPLATE_ITEMS } from '@car-wash/domain';
+import { MAX_TEMPLATE_ITEMS } from '@car-wash/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -8,23 +8,19 @@ import {
   Field,
   HStack,
   moveItem,
-  Notice,
-  QueryContent,
   ReorderButtons,
   Row,
   RowGroup,
-  Screen,
   Sheet,
   SubmitButton,
   useConfirmedClose,
   VStack,
   type BoundField,
-  type QueryState,
   type ZodForm,
 } from '../../ui';
 import { checklistStrings } from './strings';
 
-// The parts that the checklist and the inspection template editors share.
+// The item list and item sheet of the checklist and the inspection template editors.
 
 export interface ItemSheetProps<Item> {
   /** Undefined for a new item. */
@@ -121,50 +117,5 @@ export function ItemSheet<Values extends FieldValues, Item>({
     >
       {children}
     </Sheet>
-  );
-}
-
-export function RestoredDraftNotice({ form }: { form: { isRestored: boolean; discardDraft(): void } }): ReactNode {
-  const t = useStrings(checklistStrings);
-  const [isDiscarded, setIsDiscarded] = useState(false);
-
-  function discardDraft(): void {
-    form.discardDraft();
-    setIsDiscarded(true);
-  }
-
-  if (!form.isRestored || isDiscarded) return null;
-  return (
-    <Notice tone="neutral" message={t('draftRestored')} action={{ label: t('discardDraft'), onPress: discardDraft }} />
-  );
-}
-
-interface TemplateLoaderProps<Template> {
-  title: string;
-  query: QueryState<{ templates: Template[] }>;
-  /** Undefined for a new template. */
-  templateId: string | undefined;
-  children: (template: Template | undefined) => ReactElement;
-}
-
-/** Keeps the template that it found, so that the editor stays mounted while a save moves or archives it. */
-export function TemplateLoader<Template extends { id: string }>({
-  title,
-  query,
-  templateId,
-  children,
-}: TemplateLoaderProps<Template>): ReactElement {
-  const listedTemplate = query.data?.templates.find(({ id }) => id === templateId);
-  const [template, setTemplate] = useState(listedTemplate);
-  if (listedTemplate && !template) setTemplate(listedTemplate);
-  if (templateId === undefined || template) return children(template);
-
-  const notFoundError = new ApiError(404, { code: 'not_found', message: `templateId=${templateId} is not listed` });
-  return (
-    <Screen title={title}>
-      <QueryContent query={{ ...query, data: undefined, error: query.data ? notFoundError : query.error }}>
-        {() => null}
-      </QueryContent>
-    </Screen>
   );
 }
