@@ -18,6 +18,8 @@ interface DateTimeFieldProps extends FieldProps, Pick<DateTimePickerProps, 'mini
   value: string | null;
   onChange: (value: string) => void;
   placeholder?: string;
+  /** Where the picker starts while `value` is not chosen. */
+  initialPickerValue?: string;
 }
 
 const MemoizedPicker = memo(function MemoizedPicker(props: DateTimePickerProps): ReactElement {
@@ -40,7 +42,7 @@ function DialogPicker({ onChange, onDismiss, ...props }: DateTimePickerProps): R
   return <MemoizedPicker {...props} onChange={handleChange} onDismiss={handleDismiss} />;
 }
 
-/** The platform's picker: a dialog on Android, and a sheet with Done on iOS. */
+/** The platform's picker: a dialog on Android, and a sheet with Done on iOS. Do not render it inside a `Sheet`. */
 export function DateTimePicker({
   title,
   onChange,
@@ -71,13 +73,14 @@ function DateTimeField({
   onChange,
   minimumDate,
   maximumDate,
+  initialPickerValue,
   ...field
 }: DateTimeFieldProps & { mode: 'date' | 'time' }): ReactElement {
   const format = useFormat();
   const [isOpen, setIsOpen] = useState(false);
   const isDate = mode === 'date';
   const valueText = value ? (isDate ? format.formatDay(value) : formatLocalTime(value)) : null;
-  const defaultValue = isDate ? (minimumDate ?? format.getToday()) : DEFAULT_TIME;
+  const defaultValue = initialPickerValue ?? (isDate ? (minimumDate ?? format.getToday()) : DEFAULT_TIME);
 
   function selectValue(selectedValue: string): void {
     setIsOpen(false);

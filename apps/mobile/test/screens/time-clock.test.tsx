@@ -39,6 +39,12 @@ test('a refused permission gives an entry labelled No location', async () => {
   expect(await screen.findByText('No location')).toBeOnTheScreen();
 });
 
+test('Home says that a week has no hours', async () => {
+  await launchAppAs(staff);
+
+  expect(await screen.findByText('No hours this week')).toBeOnTheScreen();
+});
+
 test('Home reports no total when the hours have never loaded', async () => {
   await launchAppAs(staff, '/', { isOnline: false });
 
@@ -61,12 +67,23 @@ test('a double tap does not clock out again', async () => {
   expect(await listEntries()).toMatchObject([{ status: 'open' }]);
 });
 
+function clockInYesterday() {
+  const punch = { entryId: randomUUID(), siteId: site.id, location: site };
+  return staff.call(clockInEndpoint, punch, { occurredAt: backend.getTestInstant('2026-07-13 09:00') });
+}
+
+test('the picker of a forgotten clock-out starts 8 hours after the clock-in', async () => {
+  await clockInYesterday();
+  await launchAppAs(staff, '/time-clock/left-at');
+
+  await press('Time: Choose');
+  await press('Done');
+
+  expect(screen.getByRole('button', { name: 'Time: 5:00 PM' })).toBeOnTheScreen();
+});
+
 test('a member who forgot to clock out enters the time, then clocks in', async () => {
-  await staff.call(
-    clockInEndpoint,
-    { entryId: randomUUID(), siteId: site.id, location: site },
-    { occurredAt: backend.getTestInstant('2026-07-13 09:00') },
-  );
+  await clockInYesterday();
   const device = await launchAppAs(staff);
 
   await press('Enter the time I left');

@@ -65,5 +65,6 @@ export function useTimeClock(refreshIntervalMs?: number): TimeClock {
 
 export function useWeekTotalText({ weekMinutes }: TimeClock): string {
   const t = useStrings(timeClockStrings);
-  return weekMinutes === null ? t('hoursNotLoaded') : t('thisWeek', { duration: formatDuration(weekMinutes) });
+  if (weekMinutes === null) return t('hoursNotLoaded');
+  return weekMinutes === 0 ? t('noHoursThisWeek') : t('thisWeek', { duration: formatDuration(weekMinutes) });
 }

@@ -1,0 +1,1 @@
+export { LeftAtScreen as default } from '../../../features/time-clock/left-at-screen';
