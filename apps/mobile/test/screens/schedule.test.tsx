@@ -1,4 +1,5 @@
 import {
+  approveTimeOffEndpoint,
   getAvailabilityEndpoint,
   getOwnScheduleEndpoint,
   listOwnTimeOffEndpoint,
@@ -16,6 +17,7 @@ import {
 import {
   backend,
   changeDeviceSettings,
+  enterPin,
   launchAppAs,
   navigateTo,
   pickValue,
@@ -51,6 +53,55 @@ describe('Home', () => {
 
     expect(await screen.findByText('Starts in 19 min · Loader')).toBeOnTheScreen();
   });
+
+  test('skips a shift on approved time off', async () => {
+    const today = '2026-07-14';
+    await createPublishedShift(fixture, { date: today });
+    await createPublishedShift(fixture, { date: '2026-07-15' });
+    const timeOff = await createTimeOffRequest(fixture.staff, { startDate: today, endDate: today });
+    await fixture.manager.call(approveTimeOffEndpoint, timeOff);
+
+    await launchAppAs(fixture.staff);
+
+    expect(await screen.findByText('Tomorrow · Loader')).toBeOnTheScreen();
+  });
+
+  test('leads to a swap that waits for the member', async () => {
+    await createOfferedSwap(fixture);
+    await launchAppAs(fixture.coworker);
+
+    await press('Answer');
+
+    expect(await screen.findByText('Waiting for you')).toBeOnTheScreen();
+  });
+});
+
+describe('the Schedule tab', () => {
+  test('returns to the current week on a new day', async () => {
+    const device = await launchAppAs(fixture.staff, '/schedule?date=2026-07-13');
+    await screen.findByText('Jul 13 – 19');
+    changeDeviceSettings(device, { appState: 'background' });
+
+    server.clock.setNow(backend.getTestInstant('2026-07-20 08:00'));
+    changeDeviceSettings(device, { appState: 'active' });
+    await enterPin();
+
+    expect(await screen.findByText('Jul 20 – 26')).toBeOnTheScreen();
+  });
+
+  test('points a manager with no shifts to the team schedule', async () => {
+    await launchAppAs(fixture.manager, '/schedule');
+
+    expect(await screen.findByText(/Open the team schedule/)).toBeOnTheScreen();
+  });
+});
+
+test('the attendance list offers to message a late member', async () => {
+  await createPublishedShift(fixture, { date: '2026-07-14' });
+
+  await launchAppAs(fixture.manager, '/attendance');
+
+  expect(await screen.findByRole('button', { name: 'Message Ana Ruiz' })).toBeOnTheScreen();
 });
 
 describe('the team grid', () => {
@@ -68,6 +119,23 @@ describe('the team grid', () => {
       memberId: fixture.staff.id,
       date: '2026-07-16',
     });
+  });
+
+  test('names the available hours in the warning', async () => {
+    await fixture.staff.call(setAvailabilityEndpoint, {
+      windows: [{ weekday: 4, startTime: '12:00', endTime: '20:00' }],
+    });
+    await launchAppAs(fixture.manager, '/team-schedule');
+
+    await press('Ana Ruiz · Thu, Jul 16 · Add shift');
+
+    expect(await screen.findByText('Ana can only work 12:00 – 8:00 PM that day.')).toBeOnTheScreen();
+  });
+
+  test('suggests a first shift, not a copy, at a site with no recent shifts', async () => {
+    await launchAppAs(fixture.manager, '/team-schedule');
+
+    expect(await screen.findByText(/to add their first shift/)).toBeOnTheScreen();
   });
 
   test('publishes the week’s drafts', async () => {

@@ -12,6 +12,7 @@ import {
   changeDeviceSettings,
   fillField,
   launchAppAs,
+  pickValue,
   press,
   server,
   waitUntilCached,
@@ -99,4 +100,16 @@ test('a manager reassigns a task', async () => {
   await waitUntilOutboxIsEmpty(device);
 
   expect((await fixture.coworker.call(listOwnTasksEndpoint, {})).tasks).toMatchObject([{ id: taskId }]);
+});
+
+test('a new task for a later day names the list that holds it', async () => {
+  await launchAppAs(fixture.manager, '/tasks/new');
+
+  await fillField('What needs doing?', 'Order towels');
+  await press(/^Assign to:/);
+  await press(/Ana Ruiz/, 'radio');
+  await pickValue('Due date', '2026-07-20');
+  await press('Create task');
+
+  expect(await screen.findByText('Task added to Upcoming')).toBeOnTheScreen();
 });

@@ -224,3 +224,14 @@ test('closing the note sheet asks first, and Keep editing keeps the note', async
 
   expect(screen.getByDisplayValue('Day off')).toBeOnTheScreen();
 });
+
+test('the export becomes the main action once the period is approved', async () => {
+  await punchDay('2026-07-13', '09:00', '17:00');
+  await launchAppAs(manager, '/timesheets');
+
+  await press('Approve 1 unflagged entry');
+  await screen.findByText('Approve the team’s hours?');
+  await press(/^Approve/);
+
+  expect(await screen.findByText('Export payroll')).toBeOnTheScreen();
+});

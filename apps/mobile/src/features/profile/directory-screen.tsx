@@ -1,39 +1,12 @@
 import { listSiteMembersEndpoint, matchesSearchText, type TeamMember } from '@car-wash/domain';
-import { router } from 'expo-router';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Phone from 'lucide-react-native/icons/phone';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../i18n';
-import { Avatar, EmptyState, HStack, IconButton, Pill, QueryList, Row, Screen, SearchField } from '../../ui';
+import { Avatar, EmptyState, Pill, QueryList, Row, Screen, SearchField } from '../../ui';
 import { useCurrentSite, useEndpointQuery, useRoleName, useRuntime } from '../session';
 import { useSiteSwitcher } from '../session/use-site-switcher';
+import { ContactButtons } from './contact-buttons';
 import { profileStrings } from './strings';
-import { usePhoneCall } from './use-phone-call';
-
-function ContactButtons({ member: { id, name, phone } }: { member: TeamMember }): ReactElement {
-  const t = useStrings(profileStrings);
-  const callPhone = usePhoneCall();
-  return (
-    <HStack gap="xs">
-      {phone !== '' && (
-        <IconButton
-          icon={Phone}
-          label={t('call', { name })}
-          color="success"
-          background="successMuted"
-          onPress={() => callPhone(phone)}
-        />
-      )}
-      <IconButton
-        icon={MessageCircle}
-        label={t('message', { name })}
-        background="primaryMuted"
-        onPress={() => router.push({ pathname: '/chat/direct/[memberId]', params: { memberId: id } })}
-      />
-    </HStack>
-  );
-}
 
 export function DirectoryScreen(): ReactElement {
   const t = useStrings(profileStrings);

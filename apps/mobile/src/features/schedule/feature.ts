@@ -15,6 +15,7 @@ import { ApprovalsSection } from './approvals/approvals-section';
 import { AttendanceSection } from './attendance/attendance-section';
 import { setAvailabilityCommand } from './availability/commands';
 import { scheduleStrings } from './strings';
+import { IncomingSwapNotice } from './swaps/incoming-swap-notice';
 import { requestTimeOffCommand, withdrawTimeOffCommand } from './time-off/commands';
 
 export const scheduleFeature: Feature = {
@@ -31,6 +32,7 @@ export const scheduleFeature: Feature = {
     ]);
   },
   homeSections: [
+    { order: 9, Section: IncomingSwapNotice },
     { order: 10, Section: ApprovalsSection },
     { order: 30, Section: AttendanceSection },
   ],

@@ -13,7 +13,7 @@ import { swapStrings } from './swaps/strings';
 import { SwapsTab } from './swaps/swaps-tab';
 import { timeOffStrings } from './time-off/strings';
 import { TimeOffTab } from './time-off/time-off-tab';
-import { useRouteDate } from './week-navigator';
+import { useDailyDateReset, useRouteDate } from './week-navigator';
 
 const TAB_CONTENTS = { shifts: ShiftsTab, swaps: SwapsTab, timeOff: TimeOffTab, availability: AvailabilityTab };
 type ScheduleTab = keyof typeof TAB_CONTENTS;
@@ -55,6 +55,7 @@ export function ScheduleScreen(): ReactElement {
   const params = useLocalSearchParams<{ tab?: string }>();
   const tab = TABS.find((name) => name === params.tab) ?? 'shifts';
   const TabContent = TAB_CONTENTS[tab];
+  useDailyDateReset();
 
   return (
     <Screen

@@ -7,10 +7,10 @@ import {
   type DateRange,
   type Shift,
 } from '@car-wash/domain';
-import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { joinCaption, useFormat, useStrings } from '../../i18n';
-import { PeriodNavigator } from '../../ui';
+import { PeriodNavigator, useNow } from '../../ui';
 import { useMembership } from '../session';
 import { formatScheduledHours } from './schedule-format';
 import { scheduleStrings } from './strings';
@@ -19,6 +19,17 @@ import { scheduleStrings } from './strings';
 export function useRouteDate(): string {
   const { date } = useLocalSearchParams<{ date?: string }>();
   return dateSchema.catch(useFormat().getToday()).parse(date);
+}
+
+/** Clears the route's `date` parameter when a new day starts, because a tab stays mounted for days. */
+export function useDailyDateReset(): void {
+  const navigation = useNavigation<{ setParams(params: { date: undefined }): void }>();
+  const today = useFormat().getDate(useNow());
+  const previousDateRef = useRef(today);
+  useEffect(() => {
+    if (previousDateRef.current !== today) navigation.setParams({ date: undefined });
+    previousDateRef.current = today;
+  }, [navigation, today]);
 }
 
 /** Weekly queries take the week's `startDate`, so that every date of a week shares one cache entry. */

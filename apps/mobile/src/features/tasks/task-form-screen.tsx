@@ -15,13 +15,13 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useDevice } from '../../device/context';
-import { commonStrings, useLocale, useStrings } from '../../i18n';
+import { commonStrings, useFormat, useLocale, useStrings } from '../../i18n';
 import {
+  Columns,
   DateField,
   FormField,
   FormScreen,
   goBack,
-  HStack,
   QueryGate,
   RowGroup,
   SwitchRow,
@@ -29,7 +29,6 @@ import {
   TimeField,
   useFeedback,
   useZodForm,
-  VStack,
 } from '../../ui';
 import {
   MemberField,
@@ -77,6 +76,7 @@ function useDefaultValues(task: Task | undefined): z.input<typeof taskFormSchema
 function TaskForm({ task }: { task?: Task }): ReactElement {
   const t = useStrings(taskStrings);
   const tCommon = useStrings(commonStrings);
+  const format = useFormat();
   const { timezone } = useLocale();
   const { system } = useDevice();
   const { outbox } = useRuntime();
@@ -94,11 +94,12 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
 
     if (task) {
       outbox.enqueue(updateTaskCommand, input, { metadata: { ...task, ...fields, assignee } });
+      showSuccess(tCommon('saved'));
     } else {
       const newTask = createOpenTask({ ...fields, id: taskId, siteId, assignee, creatorName: member.name });
       outbox.enqueue(createTaskCommand, input, { metadata: newTask });
+      showSuccess(t(dueDate > format.getToday() ? 'createdForLater' : 'created'));
     }
-    showSuccess(task ? tCommon('saved') : t('created'));
     goBack();
   }
 
@@ -125,18 +126,14 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
       <FormField form={form} name="assigneeId">
         {(field) => <MemberField {...field} label={t('assignee')} members={members} />}
       </FormField>
-      <HStack gap="md" align="flex-start">
-        <VStack fills>
-          <FormField form={form} name="dueDate">
-            {(field) => <DateField {...field} label={t('dueDate')} />}
-          </FormField>
-        </VStack>
-        <VStack fills>
-          <FormField form={form} name="dueTime">
-            {(field) => <TimeField {...field} label={t('dueTime')} />}
-          </FormField>
-        </VStack>
-      </HStack>
+      <Columns>
+        <FormField form={form} name="dueDate">
+          {(field) => <DateField {...field} label={t('dueDate')} />}
+        </FormField>
+        <FormField form={form} name="dueTime">
+          {(field) => <TimeField {...field} label={t('dueTime')} />}
+        </FormField>
+      </Columns>
       <FormField form={form} name="notes">
         {(field) => <TextField {...field} label={t('notes')} isOptional multiline />}
       </FormField>

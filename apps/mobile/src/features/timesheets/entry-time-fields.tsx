@@ -4,6 +4,7 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { useDevice } from '../../device/context';
 import { useFormat, useStrings } from '../../i18n';
 import {
+  Columns,
   DateField,
   FormField,
   HStack,
@@ -33,41 +34,33 @@ export function ClockFields({ form, canBeOpen }: { form: EntryForm; canBeOpen: b
 
   return (
     <>
-      <HStack align="flex-start" gap="md">
-        <VStack fills>
-          <FormField form={form} name="clockInDate">
-            {(field) => (
-              <DateField
-                {...field}
-                label={t('clockInDate')}
-                maximumDate={today}
-                onChange={(date) => {
-                  moveClockOutDate(date);
-                  field.onChange(date);
-                }}
-              />
-            )}
-          </FormField>
-        </VStack>
-        <VStack fills>
-          <FormField form={form} name="clockInTime">
-            {(field) => <TimeField {...field} label={t('clockInTime')} />}
-          </FormField>
-        </VStack>
-      </HStack>
+      <Columns>
+        <FormField form={form} name="clockInDate">
+          {(field) => (
+            <DateField
+              {...field}
+              label={t('clockInDate')}
+              maximumDate={today}
+              onChange={(date) => {
+                moveClockOutDate(date);
+                field.onChange(date);
+              }}
+            />
+          )}
+        </FormField>
+        <FormField form={form} name="clockInTime">
+          {(field) => <TimeField {...field} label={t('clockInTime')} />}
+        </FormField>
+      </Columns>
       {!isOpen && (
-        <HStack align="flex-start" gap="md">
-          <VStack fills>
-            <FormField form={form} name="clockOutDate">
-              {(field) => <DateField {...field} label={t('clockOutDate')} maximumDate={today} />}
-            </FormField>
-          </VStack>
-          <VStack fills>
-            <FormField form={form} name="clockOutTime">
-              {(field) => <TimeField {...field} label={t('clockOutTime')} />}
-            </FormField>
-          </VStack>
-        </HStack>
+        <Columns>
+          <FormField form={form} name="clockOutDate">
+            {(field) => <DateField {...field} label={t('clockOutDate')} maximumDate={today} />}
+          </FormField>
+          <FormField form={form} name="clockOutTime">
+            {(field) => <TimeField {...field} label={t('clockOutTime')} />}
+          </FormField>
+        </Columns>
       )}
       {canBeOpen && (
         <RowGroup>
@@ -103,18 +96,14 @@ export function BreakFields({
       </Text>
       {fields.map(({ id }, index) => (
         <VStack key={id} gap="none">
-          <HStack align="flex-start" gap="md">
-            <VStack fills>
-              <FormField form={form} name={`breaks.${index}.startTime`}>
-                {(field) => <TimeField {...field} label={t('breakStart')} />}
-              </FormField>
-            </VStack>
-            <VStack fills>
-              <FormField form={form} name={`breaks.${index}.endTime`}>
-                {(field) => <TimeField {...field} label={t('breakEnd')} />}
-              </FormField>
-            </VStack>
-          </HStack>
+          <Columns>
+            <FormField form={form} name={`breaks.${index}.startTime`}>
+              {(field) => <TimeField {...field} label={t('breakStart')} />}
+            </FormField>
+            <FormField form={form} name={`breaks.${index}.endTime`}>
+              {(field) => <TimeField {...field} label={t('breakEnd')} />}
+            </FormField>
+          </Columns>
           <HStack justify="flex-end">
             <TextButton color="danger" label={t('removeBreak')} onPress={() => remove(index)} />
           </HStack>

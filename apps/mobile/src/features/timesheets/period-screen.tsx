@@ -10,7 +10,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useFormat, useStrings } from '../../i18n';
-import { Avatar, EmptyState, Pill, QueryList, Row, Screen, Skeleton, Text } from '../../ui';
+import { Avatar, Button, EmptyState, Pill, QueryList, Row, Screen, Skeleton, Text } from '../../ui';
 import { RoleGuard, useCurrentSite, useEndpointQuery } from '../session';
 import { useSiteSwitcher } from '../session/use-site-switcher';
 import { timeClockStrings } from '../time-clock/strings';
@@ -42,9 +42,11 @@ function SummaryRow({ summary, date }: { summary: TimesheetSummary; date: string
       caption={getCaption()}
       captionColor={isFullyApproved ? 'success' : 'textMuted'}
       trailing={
-        <Text variant="bodyStrong" isTabular>
-          {formatMilliseconds(pay.workedMs)}
-        </Text>
+        pay.workedMs > 0 ? (
+          <Text variant="bodyStrong" isTabular>
+            {formatMilliseconds(pay.workedMs)}
+          </Text>
+        ) : undefined
       }
       onPress={() => router.push({ pathname: '/timesheets/[memberId]', params: { memberId: member.id, date } })}
     >
@@ -82,28 +84,33 @@ function PeriodContent(): ReactElement {
   const siteSwitcher = useSiteSwitcher();
   const query = useEndpointQuery(listTimesheetsEndpoint, { siteId: site.id, date });
   const approvableEntries = query.data?.timesheets.flatMap((summary) => summary.approvableEntries) ?? [];
+  const hasHours = query.data?.timesheets.some(({ pay }) => pay.paidMs > 0) ?? false;
+  const exportAction = {
+    label: tPayroll('exportTitle'),
+    icon: Share,
+    onPress: () => router.push({ pathname: '/timesheets/export', params: { date } }),
+  };
+  const footer =
+    approvableEntries.length > 0 ? (
+      <BulkApprovalButton entries={approvableEntries} needsConfirmation />
+    ) : (
+      hasHours && <Button {...exportAction} />
+    );
 
   return (
     <Screen
       isScrollable={false}
       title={t('title')}
       subtitle={site.name}
-      actions={[
-        siteSwitcher.action,
-        {
-          label: tPayroll('exportTitle'),
-          icon: Share,
-          onPress: () => router.push({ pathname: '/timesheets/export', params: { date } }),
-        },
-      ]}
+      actions={[siteSwitcher.action, exportAction]}
       toolbar={<PayPeriodNavigator period={query.data?.period} date={date} onChange={setDate} />}
-      footer={approvableEntries.length > 0 && <BulkApprovalButton entries={approvableEntries} needsConfirmation />}
+      footer={footer}
     >
       <QueryList
         query={query}
         getItems={({ timesheets }) => timesheets.map((summary) => ({ id: summary.member.id, summary }))}
         renderItem={({ summary }) => <SummaryRow summary={summary} date={date} />}
-        header={query.data?.timesheets.some(({ pay }) => pay.paidMs > 0) && <TeamPayCard {...query.data} />}
+        header={hasHours && query.data && <TeamPayCard {...query.data} />}
         skeleton={<Skeleton hasSummary />}
         empty={<EmptyState icon={CalendarClock} title={t('noHours')} />}
       />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
-import { useStrings } from '../../../i18n';
+import { commonStrings, useStrings } from '../../../i18n';
 import { Row, RowGroup, Section, useNow } from '../../../ui';
 import { SwapRow } from '../swaps/swap-row';
 import { approvalStrings } from './strings';
@@ -11,6 +11,7 @@ import { useApprovals } from './use-approvals';
 /** Shows the earliest swap, the earliest time off, and one row for all timesheets. */
 export function ApprovalsSection(): ReactNode {
   const t = useStrings(approvalStrings);
+  const tCommon = useStrings(commonStrings);
   const now = useNow();
   const approvals = useApprovals(now).data;
   if (!approvals) return null;
@@ -23,7 +24,10 @@ export function ApprovalsSection(): ReactNode {
   const [timeOffRequest] = timeOffRequests;
   const openApprovals = (): void => router.push('/approvals');
   return (
-    <Section title={t('waitingOnYou')} action={{ label: t('all', { count }), onPress: openApprovals }}>
+    <Section
+      title={t('waitingOnYou')}
+      action={{ label: count > 1 ? t('all', { count }) : tCommon('seeAll'), onPress: openApprovals }}
+    >
       <RowGroup>
         {swapRequest && (
           <SwapRow key={swapRequest.id} request={swapRequest} warnings={swapRequest.warnings} now={now} />

@@ -21,12 +21,11 @@ import {
   Button,
   Card,
   ChoiceRow,
+  Columns,
   Field,
   FormField,
   FormScreen,
   goBack,
-  HStack,
-  MultipleChoiceField,
   QueryContent,
   RowGroup,
   Screen,
@@ -34,13 +33,13 @@ import {
   TimeField,
   useFeedback,
   useZodForm,
-  VStack,
   type BoundField,
 } from '../../../ui';
 import { useEndpointQuery, useRuntime } from '../../session';
+import { WeekdayField } from '../weekday-field';
 import { setAvailabilityCommand } from './commands';
 import { availabilityStrings } from './strings';
-import { DAY_MODES, getDayMode, useWeekdays } from './weekdays';
+import { DAY_MODES, getDayMode } from './weekdays';
 
 const FIRST_WINDOW = { startTime: '08:00', endTime: '16:00' };
 const FURTHER_WINDOW = { startTime: '17:00', endTime: '21:00' };
@@ -60,23 +59,19 @@ function WindowsField({ value: windows, onChange }: BoundField<WindowTimes[]>): 
     <>
       {windows.map((window, index) => (
         <Card key={index}>
-          <HStack gap="md" align="flex-start">
-            <VStack fills>
-              <TimeField
-                label={t('from')}
-                value={window.startTime}
-                onChange={(startTime) => updateWindow(index, { startTime })}
-              />
-            </VStack>
-            <VStack fills>
-              <TimeField
-                label={t('until')}
-                hint={doesEndNextDay(window) ? t('endsNextDay') : undefined}
-                value={window.endTime}
-                onChange={(endTime) => updateWindow(index, { endTime })}
-              />
-            </VStack>
-          </HStack>
+          <Columns>
+            <TimeField
+              label={t('from')}
+              value={window.startTime}
+              onChange={(startTime) => updateWindow(index, { startTime })}
+            />
+            <TimeField
+              label={t('until')}
+              hint={doesEndNextDay(window) ? t('endsNextDay') : undefined}
+              value={window.endTime}
+              onChange={(endTime) => updateWindow(index, { endTime })}
+            />
+          </Columns>
           {windows.length > 1 && (
             <TextButton
               color="danger"
@@ -119,9 +114,6 @@ function AvailabilityForm({
     otherWeekdays: [],
   });
   const hasHours = useWatch({ control: form.control, name: 'mode' }) === 'hours';
-  const weekdayChoices = useWeekdays()
-    .filter((value) => value !== weekday)
-    .map((value) => ({ value, label: format.formatWeekday(value, 'shortWeekday') }));
 
   function saveAvailability({ mode, times, otherWeekdays }: z.output<typeof formSchema>): void {
     const dayTimes = { allDay: [WHOLE_DAY_TIMES], hours: times, unavailable: [] }[mode];
@@ -157,7 +149,7 @@ function AvailabilityForm({
         </FormField>
       )}
       <FormField form={form} name="otherWeekdays">
-        {(field) => <MultipleChoiceField {...field} label={t('copyTo')} isOptional choices={weekdayChoices} />}
+        {(field) => <WeekdayField {...field} label={t('copyTo')} isOptional excludedWeekday={weekday} />}
       </FormField>
     </FormScreen>
   );

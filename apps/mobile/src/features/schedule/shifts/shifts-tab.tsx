@@ -1,42 +1,24 @@
 import {
   doDateRangesOverlap,
   getOwnScheduleEndpoint,
-  getSwapStatus,
   isActiveTimeOff,
   listDates,
   listOwnTimeOffEndpoint,
-  listSwapsEndpoint,
 } from '@car-wash/domain';
-import { router } from 'expo-router';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useStrings } from '../../../i18n';
-import { EmptyState, Notice, QueryContent, ScrollContent, useNow, VStack } from '../../../ui';
-import { useEndpointQuery, useMembership, useRuntime } from '../../session';
+import { EmptyState, QueryContent, ScrollContent, useNow, VStack } from '../../../ui';
+import { useEndpointQuery, useIsManager, useRuntime } from '../../session';
+import { IncomingSwapNotice } from '../swaps/incoming-swap-notice';
 import { useRouteDate, useWorkweek, WeekNavigator } from '../week-navigator';
 import { ScheduleDay } from './schedule-day';
 import { shiftStrings } from './strings';
 
-function IncomingSwapNotice({ now }: { now: string }): ReactNode {
-  const t = useStrings(shiftStrings);
-  const { member } = useMembership();
-  const offerer = useEndpointQuery(listSwapsEndpoint, {}).data?.swapRequests.find(
-    (request) => request.recipient?.id === member.id && getSwapStatus(request, now) === 'pending_peer',
-  )?.offerer;
-  if (!offerer) return null;
-  return (
-    <Notice
-      icon={ArrowLeftRight}
-      message={t('askedToCover', { name: offerer.name })}
-      action={{ label: t('answer'), onPress: () => router.setParams({ tab: 'swaps' }) }}
-    />
-  );
-}
-
 export function ShiftsTab(): ReactElement {
   const t = useStrings(shiftStrings);
   const now = useNow();
+  const isManager = useIsManager();
   const week = useWorkweek(useRouteDate());
   const query = useEndpointQuery(getOwnScheduleEndpoint, { date: week.startDate });
   const timeOffRequests = useEndpointQuery(listOwnTimeOffEndpoint, {}).data?.timeOffRequests ?? [];
@@ -46,12 +28,16 @@ export function ShiftsTab(): ReactElement {
 
   return (
     <ScrollContent onRefresh={useRuntime().synchronize}>
-      <IncomingSwapNotice now={now} />
+      <IncomingSwapNotice />
       <WeekNavigator week={week} shifts={query.data?.shifts} />
       <QueryContent query={query}>
         {({ shifts }) =>
           shifts.length === 0 && weekTimeOff.length === 0 ? (
-            <EmptyState icon={CalendarDays} title={t('emptyWeek')} message={t('emptyWeekDetail')} />
+            <EmptyState
+              icon={CalendarDays}
+              title={t('emptyWeek')}
+              message={t(isManager ? 'emptyWeekManagerDetail' : 'emptyWeekDetail')}
+            />
           ) : (
             <VStack>
               {listDates(week).map((date) => (

@@ -53,9 +53,16 @@ function useSwapRowContent({ request, now }: SwapRowProps): Pick<RowProps, 'titl
 function SwapStatusPill({ request, now }: SwapRowProps): ReactElement {
   const t = useStrings(swapStrings);
   const status = getSwapStatus(request, now);
-  const name = request.recipient ? getFirstName(request.recipient.name) : '';
-  const isOfferedToAnyone = status === 'pending_peer' && !request.recipient;
-  return <Pill tone={STATUS_TONES[status]} label={isOfferedToAnyone ? t('waitingForAnyone') : t(status, { name })} />;
+  const { member } = useMembership();
+  const { recipient } = request;
+
+  function getLabel(): string {
+    if (status !== 'pending_peer') return t(status);
+    if (!recipient) return t('waitingForAnyone');
+    return recipient.id === member.id ? t('waitingForYou') : t(status, { name: getFirstName(recipient.name) });
+  }
+
+  return <Pill tone={STATUS_TONES[status]} label={getLabel()} />;
 }
 
 /** A request with its status and no buttons. */

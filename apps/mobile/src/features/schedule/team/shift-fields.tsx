@@ -14,6 +14,7 @@ import {
   Avatar,
   Chip,
   ChoiceField,
+  Columns,
   FormField,
   HStack,
   IconTile,
@@ -80,24 +81,20 @@ export function ShiftTimeFields({ form, presets }: PresetFieldProps): ReactEleme
 
   return (
     <>
-      <HStack gap="md" align="flex-start">
-        <VStack fills>
-          <FormField form={form} name="startTime">
-            {(field) => <TimeField {...field} label={t('startTime')} />}
-          </FormField>
-        </VStack>
-        <VStack fills>
-          <FormField form={form} name="endTime">
-            {(field) => (
-              <TimeField
-                {...field}
-                label={t('endTime')}
-                hint={doesEndNextDay({ startTime, endTime }) ? t('endsNextDay') : undefined}
-              />
-            )}
-          </FormField>
-        </VStack>
-      </HStack>
+      <Columns>
+        <FormField form={form} name="startTime">
+          {(field) => <TimeField {...field} label={t('startTime')} />}
+        </FormField>
+        <FormField form={form} name="endTime">
+          {(field) => (
+            <TimeField
+              {...field}
+              label={t('endTime')}
+              hint={doesEndNextDay({ startTime, endTime }) ? t('endsNextDay') : undefined}
+            />
+          )}
+        </FormField>
+      </Columns>
       {presets.length > 0 && (
         <ChoiceField
           label={t('recentTimes')}

@@ -126,6 +126,7 @@ interface TeamGridProps {
 /** The day headings stay in place while the virtualized rows scroll. */
 export function TeamGrid({ siteId, dates, rows, onRefresh }: TeamGridProps): ReactElement {
   const styles = useStyles();
+  const t = useStrings(teamScheduleStrings);
   return (
     <View style={styles.grid}>
       <DayHeadings dates={dates} />
@@ -136,6 +137,11 @@ export function TeamGrid({ siteId, dates, rows, onRefresh }: TeamGridProps): Rea
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.listContent}
+        ListFooterComponent={
+          <Text variant="caption" color="textMuted" isCentered style={styles.footer}>
+            {t('invitedNote')}
+          </Text>
+        }
         renderItem={({ item, index }) => (
           <RowGroupItem isFirst={false} isLast={index === rows.length - 1}>
             <GridRowView row={item} siteId={siteId} />
@@ -158,6 +164,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
+  footer: { paddingTop: SPACING.md },
   row: { padding: 10 },
   name: { flexGrow: 1 },
 }));

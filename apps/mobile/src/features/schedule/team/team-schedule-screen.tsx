@@ -54,14 +54,17 @@ function TeamSchedule(): ReactElement {
         <>
           <WeekNavigator week={week} shifts={schedule?.shifts} />
           <RefreshErrorNotice query={query} />
-          {schedule?.shifts.length === 0 && (
-            <Notice
-              tone="primary"
-              icon={Copy}
-              message={t('emptyWeek')}
-              action={{ label: t('copyWeek'), onPress: copyPreviousWeek }}
-            />
-          )}
+          {schedule?.shifts.length === 0 &&
+            (schedule.presets.length > 0 ? (
+              <Notice
+                tone="primary"
+                icon={Copy}
+                message={t('emptyWeek')}
+                action={{ label: t('copyWeek'), onPress: copyPreviousWeek }}
+              />
+            ) : (
+              <Notice tone="primary" icon={Plus} message={t('emptyFirstWeek')} />
+            ))}
         </>
       }
       footer={rows && <DecisionButtons decisions={[mainDecision]} />}

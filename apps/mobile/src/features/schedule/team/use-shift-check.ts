@@ -5,10 +5,14 @@ import {
   getShiftTimes,
   getShiftWarnings,
   getTeamScheduleEndpoint,
+  getWeekday,
+  listWeekdayWindows,
   type ShiftFields,
+  type ShiftWarning,
 } from '@car-wash/domain';
 import { getFirstName, useFormat, useStrings } from '../../../i18n';
 import { useEndpointQuery, useMembership } from '../../session';
+import { getDayMode } from '../availability/weekdays';
 import { formatScheduledHours } from '../schedule-format';
 import { useWorkweek } from '../week-navigator';
 import { teamScheduleStrings } from './strings';
@@ -39,7 +43,16 @@ export function useShiftCheck(siteId: string, shiftId: string, fields: Omit<Shif
     };
     return { overlapMessage: t('overlap', parameters), warningMessages: [] };
   }
-  const hours = formatScheduledHours(getProposedWeekMinutes(shift, member.commitments, payPeriodStartDay));
+  const weekHours = formatScheduledHours(getProposedWeekMinutes(shift, member.commitments, payPeriodStartDay));
+  const windows = listWeekdayWindows(member.commitments.availability, getWeekday(shift.date));
+
+  function describeWarning(warning: ShiftWarning): string {
+    if (warning === 'outside_availability' && getDayMode(windows) === 'hours') {
+      return t('availableHours', { name, hours: windows.map(formatShiftHours).join(', ') });
+    }
+    return t(warning, { name, hours: weekHours });
+  }
+
   const warnings = getShiftWarnings(shift, member.commitments, payPeriodStartDay);
-  return { overlapMessage: undefined, warningMessages: warnings.map((warning) => t(warning, { name, hours })) };
+  return { overlapMessage: undefined, warningMessages: warnings.map(describeWarning) };
 }
