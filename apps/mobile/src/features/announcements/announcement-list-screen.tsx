@@ -4,7 +4,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import Check from 'lucide-react-native/icons/check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useStrings } from '../../i18n';
 import {
   Button,
@@ -47,7 +47,11 @@ function AcknowledgementStatus({ announcement }: { announcement: Announcement })
   );
 }
 
-function AnnouncementCard({ announcement }: { announcement: Announcement }): ReactElement {
+const AnnouncementCard = memo(function AnnouncementCard({
+  announcement,
+}: {
+  announcement: Announcement;
+}): ReactElement {
   return (
     <Touchable onPress={() => router.push(`/announcements/${announcement.id}`)}>
       <Card>
@@ -62,7 +66,7 @@ function AnnouncementCard({ announcement }: { announcement: Announcement }): Rea
       </Card>
     </Touchable>
   );
-}
+});
 
 export function AnnouncementListScreen(): ReactElement {
   const t = useStrings(announcementStrings);

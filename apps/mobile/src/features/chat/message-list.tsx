@@ -1,11 +1,12 @@
-import type { Channel, ChannelMember } from '@car-wash/domain';
+import type { Channel, ChannelMember, ChatMessage } from '@car-wash/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useCallback, useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, Platform, View, type NativeScrollEvent } from 'react-native';
 import { useIsOnline } from '../../device/context';
 import { commonStrings, useStrings } from '../../i18n';
 import { createThemedStyles, IconButton, RADIUS, SIZE, SPACING, TextButton, useColors } from '../../ui';
+import type { SendMessageCommand } from './commands';
 import { ReadStatus, RefusalStatus, SendingStatus } from './delivery-status';
 import { hasSequence } from './message-page';
 import { MessageRow } from './message-row';
@@ -18,6 +19,8 @@ import { useReadMarker, type Thread } from './use-thread';
 /** Within this fraction of the list's height from its end, the list follows new messages. */
 const LATEST_THRESHOLD = 0.25;
 const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', android: 'on-drag' } as const);
+/** One element serves every row, so that the row's memoized line sees an unchanged prop. */
+const SENDING_STATUS = <SendingStatus />;
 
 export interface MessageListHandle {
   scrollToLatest(): void;
@@ -50,7 +53,7 @@ function HistoryHeader({ query }: Pick<Thread, 'query'>): ReactElement {
 }
 
 export function MessageList({ ref, channel, members, thread }: MessageListProps): ReactElement {
-  const { query, rows, commands } = thread;
+  const { query, rows, commandsByMessageId } = thread;
   const t = useStrings(chatStrings);
   const styles = useStyles();
   const isOnline = useIsOnline();
@@ -58,21 +61,22 @@ export function MessageList({ ref, channel, members, thread }: MessageListProps)
   const [isAtLatest, setIsAtLatest] = useState(true);
   const [selection, setSelection] = useState<MessageSelection | null>(null);
   const [unreadRowIndex] = useState(() => rows.findIndex((row) => row.hasUnreadDivider));
+  const showActions = useCallback((message: ChatMessage) => setSelection({ message, view: 'actions' }), []);
   // An animated scroll would pass through offsets that count as having left the end.
   const scrollToLatest = (): void => listRef.current?.scrollToEnd({ animated: false });
   useImperativeHandle(ref, () => ({ scrollToLatest }));
   useReadMarker(channel, rows, isAtLatest);
 
   // The socket can deliver a message before its command is acknowledged.
-  const findCommand = ({ message }: ThreadRow): Thread['commands'][number] | undefined =>
-    hasSequence(message) ? undefined : commands.find(({ input }) => input.clientId === message.id);
+  const findCommand = ({ message }: ThreadRow): SendMessageCommand | undefined =>
+    hasSequence(message) ? undefined : commandsByMessageId.get(message.id);
   const lastSentRow = rows.findLast((row) => row.isOwn && row.message.deletedBy === null && !findCommand(row));
 
   function renderStatus(row: ThreadRow): ReactNode {
     const { message } = row;
     const command = findCommand(row);
     if (command?.failure) return <RefusalStatus commandId={command.id} errorCode={command.failure.code} />;
-    if (command) return <SendingStatus />;
+    if (command) return SENDING_STATUS;
     if (row !== lastSentRow) return null;
     return (
       <ReadStatus
@@ -93,13 +97,7 @@ export function MessageList({ ref, channel, members, thread }: MessageListProps)
         getItemType={({ message, isOwn }) =>
           `${isOwn ? 'own' : 'other'}-${message.photos.length > 0 ? 'photo' : 'text'}`
         }
-        renderItem={({ item: row }) => (
-          <MessageRow
-            row={row}
-            status={renderStatus(row)}
-            onLongPress={() => setSelection({ message: row.message, view: 'actions' })}
-          />
-        )}
+        renderItem={({ item: row }) => <MessageRow row={row} status={renderStatus(row)} onLongPress={showActions} />}
         initialScrollIndex={unreadRowIndex === -1 ? undefined : unreadRowIndex}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,

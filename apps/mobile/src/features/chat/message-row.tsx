@@ -1,5 +1,6 @@
+import type { ChatMessage } from '@car-wash/domain';
 import Ban from 'lucide-react-native/icons/ban';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDevice } from '../../device/context';
 import { getFirstName, useFormat, useStrings } from '../../i18n';
@@ -38,10 +39,16 @@ function GroupLabel({ row: { message, isOwn, date } }: { row: ThreadRow }): Reac
   );
 }
 
-function MessageContent({ row, onLongPress }: { row: ThreadRow; onLongPress: () => void }): ReactElement {
+type BubbleProps = Pick<ThreadRow, 'message' | 'isOwn' | 'isGroupEnd'>;
+
+function MessageContent({
+  message,
+  isOwn,
+  isGroupEnd,
+  onLongPress,
+}: BubbleProps & { onLongPress: () => void }): ReactElement {
   const t = useStrings(chatStrings);
   const styles = useStyles();
-  const { message, isOwn, isGroupEnd } = row;
   const shapeStyle = [styles.bubble, isGroupEnd && (isOwn ? styles.ownTail : styles.otherTail)];
 
   if (message.deletedBy !== null) {
@@ -80,24 +87,41 @@ function MessageContent({ row, onLongPress }: { row: ThreadRow; onLongPress: () 
   );
 }
 
-interface MessageRowProps {
-  row: ThreadRow;
+interface MessageLineProps extends BubbleProps {
   /** The delivery state, below the member's own message. */
   status: ReactNode;
-  onLongPress: () => void;
+  onLongPress: (message: ChatMessage) => void;
 }
 
-export function MessageRow({ row, status, onLongPress }: MessageRowProps): ReactElement {
-  const format = useFormat();
+/** A new message renders every mounted row again, but not the lines whose props are unchanged. */
+const MessageLine = memo(function MessageLine({ status, onLongPress, ...bubble }: MessageLineProps): ReactElement {
   const styles = useStyles();
   const { system } = useDevice();
-  const { message, isOwn } = row;
+  const { message, isOwn, isGroupEnd } = bubble;
 
   function handleLongPress(): void {
     system.playHaptic('selection');
-    onLongPress();
+    onLongPress(message);
   }
 
+  return (
+    <HStack align="flex-end" style={isOwn ? styles.ownLine : styles.otherLine}>
+      {!isOwn && (
+        <View style={styles.avatar}>{isGroupEnd && <Avatar member={message.author} size={AVATAR_SIZE} />}</View>
+      )}
+      <VStack fills gap="xs" align={isOwn ? 'flex-end' : 'flex-start'}>
+        <MessageContent {...bubble} onLongPress={handleLongPress} />
+        {status}
+      </VStack>
+    </HStack>
+  );
+});
+
+type MessageRowProps = Pick<MessageLineProps, 'status' | 'onLongPress'> & { row: ThreadRow };
+
+export function MessageRow({ row, ...lineProps }: MessageRowProps): ReactElement {
+  const format = useFormat();
+  const styles = useStyles();
   return (
     <VStack gap="xs" style={[styles.row, row.isGroupStart && styles.groupStart]}>
       {row.hasDaySeparator && (
@@ -107,15 +131,7 @@ export function MessageRow({ row, status, onLongPress }: MessageRowProps): React
       )}
       {row.hasUnreadDivider && <UnreadDivider />}
       {row.isGroupStart && <GroupLabel row={row} />}
-      <HStack align="flex-end" style={isOwn ? styles.ownLine : styles.otherLine}>
-        {!isOwn && (
-          <View style={styles.avatar}>{row.isGroupEnd && <Avatar member={message.author} size={AVATAR_SIZE} />}</View>
-        )}
-        <VStack fills gap="xs" align={isOwn ? 'flex-end' : 'flex-start'}>
-          <MessageContent row={row} onLongPress={handleLongPress} />
-          {status}
-        </VStack>
-      </HStack>
+      <MessageLine {...lineProps} message={row.message} isOwn={row.isOwn} isGroupEnd={row.isGroupEnd} />
     </VStack>
   );
 }

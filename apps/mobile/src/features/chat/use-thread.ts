@@ -19,7 +19,7 @@ export interface Thread {
   query: EndpointQuery<MessagePage>;
   rows: ThreadRow[];
   /** The channel's messages that are still in the outbox, refused ones included. */
-  commands: SendMessageCommand[];
+  commandsByMessageId: Map<string, SendMessageCommand>;
 }
 
 export function useThread(channel: Channel): Thread {
@@ -41,7 +41,7 @@ export function useThread(channel: Channel): Thread {
     [cache, channelId],
   );
 
-  const { rows, commands } = useMemo(() => {
+  const { rows, commandsByMessageId } = useMemo(() => {
     const channelCommands = allCommands.filter(({ input }) => input.channelId === channelId);
     const refusedMessages = channelCommands
       .filter(({ failure, input }) => failure && !page.items.some(({ id }) => id === input.clientId))
@@ -49,10 +49,13 @@ export function useThread(channel: Channel): Thread {
       .reverse();
     const hasEarlierMessages = page.nextCursor !== null;
     const options = { memberId: member.id, timezone: workspace.timezone, hasEarlierMessages, opening };
-    return { commands: channelCommands, rows: buildThreadRows([...refusedMessages, ...page.items], options) };
+    return {
+      commandsByMessageId: new Map(channelCommands.map((command) => [command.input.clientId, command])),
+      rows: buildThreadRows([...refusedMessages, ...page.items], options),
+    };
   }, [allCommands, channelId, page, member, workspace.timezone, opening]);
 
-  return { query, rows, commands };
+  return { query, rows, commandsByMessageId };
 }
 
 /** Advances the read marker while the member sees the end of the thread, and a coworker's message is beyond it. */

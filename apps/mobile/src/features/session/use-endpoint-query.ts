@@ -2,8 +2,8 @@ import type { Endpoint, EndpointInput, EndpointResponse } from '@car-wash/domain
 import { hashKey, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/shallow';
-import { applyCommands, getCommandDefinition, type Command, type OutboxCommand } from '../../sync/command';
+import { applyCommands, type Command, type OutboxCommand } from '../../sync/command';
+import { createCommandSelector, createIncrementalUpdater } from '../../sync/pending-commands';
 import { useFeedback, type QueryState } from '../../ui';
 import { useRuntime } from './contexts';
 
@@ -11,10 +11,9 @@ type CommandOf<Definition extends OutboxCommand> = Parameters<Definition['descri
 
 /** Returns the commands of one kind that are still in the outbox, refused ones included. */
 export function useCommands<Definition extends OutboxCommand>(definition: Definition): CommandOf<Definition>[] {
-  return useStore(
-    useRuntime().outbox.store,
-    useShallow(({ commands }) => commands.filter(({ commandName }) => commandName === definition.endpoint.name)),
-  );
+  const { name } = definition.endpoint;
+  const selectCommands = useMemo(() => createCommandSelector(({ commandName }) => commandName === name), [name]);
+  return useStore(useRuntime().outbox.store, selectCommands);
 }
 
 /** Returns whether a command of the partition is waiting to be sent. */
@@ -31,27 +30,38 @@ export function useCachedResponses<Definition extends Endpoint>(endpoint: Defini
     .flatMap(([, response]) => (response === undefined ? [] : [response]));
 }
 
+/** Returns the pending commands that update the named query. */
+function useUpdatingCommands(queryName: string): Command[] {
+  const { outbox, registry } = useRuntime();
+  const selectCommands = useMemo(() => {
+    const definitions = [...registry.values()].filter(({ updates }) =>
+      updates.some(({ query }) => query.name === queryName),
+    );
+    const commandNames = new Set(definitions.map(({ endpoint }) => endpoint.name));
+    return createCommandSelector(({ commandName, failure }) => !failure && commandNames.has(commandName));
+  }, [registry, queryName]);
+  return useStore(outbox.store, selectCommands);
+}
+
 /** Returns `response` with the pending commands applied. */
 export function usePendingUpdates<Definition extends Endpoint>(
-  endpoint: Definition,
+  { name: queryName }: Definition,
   input: EndpointInput<Definition>,
   response: EndpointResponse<Definition> | undefined,
 ): EndpointResponse<Definition> | undefined {
-  const { outbox, registry, getMembership } = useRuntime();
-  const updatesQuery = ({ commandName, failure }: Command): boolean =>
-    !failure && getCommandDefinition(registry, commandName).updates.some(({ query }) => query.name === endpoint.name);
-  const commands = useStore(
-    outbox.store,
-    useShallow((state) => state.commands.filter(updatesQuery)),
-  );
+  const { registry, getMembership } = useRuntime();
+  const pendingCommands = useUpdatingCommands(queryName);
   // Callers pass a new input object on every render.
   const inputText = hashKey([input]);
 
-  return useMemo(() => {
+  const updateResponse = useMemo(() => {
     if (response === undefined) return undefined;
     const [queryInput] = JSON.parse(inputText) as [Record<string, unknown>];
-    return applyCommands(registry, commands, endpoint.name, response, { queryInput, membership: getMembership() });
-  }, [registry, commands, endpoint, response, inputText, getMembership]);
+    return createIncrementalUpdater(response, (baseResponse, commands) =>
+      applyCommands(registry, commands, queryName, baseResponse, { queryInput, membership: getMembership() }),
+    );
+  }, [registry, queryName, response, inputText, getMembership]);
+  return useMemo(() => updateResponse?.(pendingCommands), [updateResponse, pendingCommands]);
 }
 
 export interface EndpointQuery<Response> extends QueryState<Response> {

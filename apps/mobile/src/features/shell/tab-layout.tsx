@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../../i18n';
 import { FONTS, Icon, useColors } from '../../ui';
@@ -22,11 +22,10 @@ const TABS = [
   { name: 'more', titleKey: 'more', icon: LayoutGrid },
 ] as const;
 
-export function TabLayout(): ReactElement {
+const TabNavigator = memo(function TabNavigator({ unreadCount }: { unreadCount: number }): ReactElement {
   const t = useStrings(shellStrings);
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const unreadCount = useUnreadChatCount();
   const badgeOptions = {
     tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
     tabBarAccessibilityLabel: t('unreadCount', { name: t('chat'), count: unreadCount }),
@@ -68,4 +67,9 @@ export function TabLayout(): ReactElement {
       ))}
     </Tabs>
   );
+});
+
+/** Every message changes the channel list, but the tab bar renders again only when the count changes. */
+export function TabLayout(): ReactElement {
+  return <TabNavigator unreadCount={useUnreadChatCount()} />;
 }
