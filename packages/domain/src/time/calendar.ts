@@ -16,16 +16,21 @@ export interface InstantRange {
   end: string;
 }
 
+/**
+ * Intl also accepts abbreviations and offsets, which PostgreSQL reads differently: to it, `CST` has no daylight saving
+ * time and `IST` is not India. Only an `Area/Location` name and `UTC` mean the same to both.
+ */
 export function isValidTimezone(timezone: string): boolean {
   try {
-    return timezone !== '' && dayjs(0).tz(timezone).isValid();
+    return (timezone === 'UTC' || timezone.includes('/')) && dayjs(0).tz(timezone).isValid();
   } catch {
     return false;
   }
 }
 
 export function getLocalDate(instant: string, timezone: string): string {
-  return getWallClock(instant, timezone).format(DATE_FORMAT);
+  // Lists call this for each row, and `format` takes several times as long.
+  return getWallClock(instant, timezone).toISOString().slice(0, DATE_FORMAT.length);
 }
 
 /** Returns the wall-clock time as `HH:mm`. */

@@ -60,7 +60,11 @@ test('the day on which daylight saving time ends has 25 hours', () => {
 
 test.each([
   [CHICAGO, true],
+  ['UTC', true],
   ['Chicago', false],
+  ['America/Austin', false],
+  ['CST', false],
+  ['+05:00', false],
   ['', false],
 ])('isValidTimezone(%j) is %s', (timezone, isValid) => {
   expect(isValidTimezone(timezone)).toBe(isValid);
