@@ -8,7 +8,7 @@ import {
 } from '@car-wash/domain';
 import type { DeviceServices } from '../device/services';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 export interface CallOptions {
   idempotencyKey?: string;

@@ -5,7 +5,7 @@ import { createJsonStore } from './json-store';
 /** Increment it when a response changes shape. The stored cache is then discarded. */
 const CACHE_VERSION = 1;
 export const MAX_CACHED_QUERY_COUNT = 300;
-export const MAX_PERSISTED_QUERY_LENGTH = 300_000;
+const MAX_PERSISTED_QUERY_LENGTH = 300_000;
 
 interface PersistedQuery {
   version: number;

@@ -5,7 +5,7 @@ import { createTextSchema, emailSchema, idSchema, languageSchema, nameSchema, ph
 import { teamMemberSchema } from '../workspace';
 
 export const MAX_WORKSPACE_SITE_COUNT = 1000;
-export const MAX_MEMBER_SEARCH_LENGTH = 120;
+const MAX_MEMBER_SEARCH_LENGTH = 120;
 
 export const memberStatusSchema = z.enum(['active', 'invited', 'deactivated']);
 export type MemberStatus = z.infer<typeof memberStatusSchema>;

@@ -35,7 +35,7 @@ function convertAngleToDegrees([sign, degrees, minutes, seconds, hemisphere]: (s
 }
 
 /** Parses a latitude and a longitude as map apps copy them. Returns null for any other text. */
-export function parseSitePosition(input: string): Coordinates | null {
+function parseSitePosition(input: string): Coordinates | null {
   const text = input
     .toUpperCase()
     .replace(/[()]/g, '')

@@ -3,7 +3,7 @@ import { createPageSchema, defineCommand, defineQuery, pageInputShape } from '..
 import { createRequiredTextSchema, emptyInputSchema, idSchema, instantSchema } from '../input';
 import { memberSummarySchema } from '../workspace';
 
-export const MAX_ANNOUNCEMENT_BODY_LENGTH = 4000;
+const MAX_ANNOUNCEMENT_BODY_LENGTH = 4000;
 const MAX_AUDIENCE_SITE_COUNT = 300;
 /** Holds `MAX_AUDIENCE_SITE_COUNT` ids with their commas. */
 const MAX_ID_LIST_LENGTH = 12_000;

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 const EARTH_RADIUS_METERS = 6_371_000;
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+const latitudeSchema = z.number().min(-90).max(90);
+const longitudeSchema = z.number().min(-180).max(180);
 export const coordinatesSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 

@@ -4,7 +4,7 @@ import { createRequiredTextSchema, createTextSchema, idSchema, instantSchema, na
 import { photoKeysSchema, photoSchema } from '../media';
 import { memberSummarySchema } from '../workspace';
 
-export const MAX_INCIDENT_PEOPLE_COUNT = 30;
+const MAX_INCIDENT_PEOPLE_COUNT = 30;
 
 export const incidentTypeSchema = z.enum(['injury', 'property', 'customer']);
 export type IncidentType = z.infer<typeof incidentTypeSchema>;
@@ -25,7 +25,6 @@ const incidentEventSchema = z.object({
   occurredAt: instantSchema,
   note: z.string(),
 });
-export type IncidentEvent = z.infer<typeof incidentEventSchema>;
 
 export const incidentSchema = z.object({
   id: idSchema,

@@ -4,7 +4,7 @@ import { BYTES_PER_MEGABYTE } from './photo';
 export const MAX_VIDEO_MEGABYTES = 500;
 
 /** The containers that both iOS and Android play, by file extension. */
-export const VIDEO_MIME_TYPES = { mp4: 'video/mp4', mov: 'video/quicktime' } as const;
+const VIDEO_MIME_TYPES = { mp4: 'video/mp4', mov: 'video/quicktime' } as const;
 export type VideoExtension = keyof typeof VIDEO_MIME_TYPES;
 
 /** `ws/{workspaceId}/course/{nanoid}.{mp4|mov}`. */

@@ -1,12 +1,18 @@
 import { describe, expect, test } from 'vitest';
-import { EMPTY_SITE_FIGURES, getSiteSeverity, getTrainingPercent, listSiteAlerts, sortSitesByAttention } from './rules';
+import {
+  EMPTY_SITE_FIGURES,
+  getSiteSeverity,
+  getTrainingPercent,
+  listSiteAlerts,
+  sortSitesByAlertCount,
+} from './rules';
 
 const URGENT_WORK_ORDER = { workOrders: { openCount: 1, urgentCount: 1, overdueCount: 0 } };
 const NEW_CLAIM = { claims: { openCount: 1, newCount: 1 } };
 const OVERDUE_TRAINING = { training: { assignedCount: 9, passedCount: 0, overdueCount: 9 } };
 
 const buildSite = (values = {}) => ({ id: 'site', name: 'Riverside', ...EMPTY_SITE_FIGURES, ...values });
-const listSortedNames = (sites) => sortSitesByAttention(sites.map(buildSite)).map(({ name }) => name);
+const listSortedNames = (sites) => sortSitesByAlertCount(sites.map(buildSite)).map(({ name }) => name);
 
 describe('listSiteAlerts', () => {
   test('ignores a claim that is under review', () => {
@@ -32,7 +38,7 @@ test('getSiteSeverity returns the highest severity', () => {
   expect(getSiteSeverity(buildSite({ ...NEW_CLAIM, ...URGENT_WORK_ORDER }))).toBe('critical');
 });
 
-describe('sortSitesByAttention', () => {
+describe('sortSitesByAlertCount', () => {
   test('puts one critical alert before several warnings', () => {
     const sites = [
       { name: 'A', ...NEW_CLAIM, ...OVERDUE_TRAINING },

@@ -60,7 +60,7 @@ export function getSiteSeverity(site: SiteOverview): AlertSeverity | null {
 }
 
 /** Orders by the number of critical alerts, then by the number of all alerts, then by name. */
-export function sortSitesByAttention(sites: SiteOverview[]): SiteOverview[] {
+export function sortSitesByAlertCount(sites: SiteOverview[]): SiteOverview[] {
   return sites
     .map((site) => {
       const alerts = listSiteAlerts(site);

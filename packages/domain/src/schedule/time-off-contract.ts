@@ -5,7 +5,7 @@ import { getDaysBetween } from '../time';
 import { memberSummarySchema } from '../workspace';
 import { shiftSchema, timeOffRequestSchema, timeOffTypeSchema } from './schemas';
 
-export const MAX_TIME_OFF_DAY_COUNT = 366;
+const MAX_TIME_OFF_DAY_COUNT = 366;
 
 export const timeOffDetailSchema = timeOffRequestSchema.extend({
   member: memberSummarySchema,

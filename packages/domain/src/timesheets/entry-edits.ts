@@ -107,7 +107,7 @@ function findInstant({ dates, time, timezone, originalInstant, notBefore = '' }:
     const secondOccurrence = addMinutes(firstOccurrence, MINUTES_PER_HOUR);
     return isMatch(secondOccurrence) ? [firstOccurrence, secondOccurrence] : [firstOccurrence];
   });
-  return candidates.reduce((chosen, candidate) => (chosen >= notBefore ? chosen : candidate));
+  return candidates.reduce((selected, candidate) => (selected >= notBefore ? selected : candidate));
 }
 
 /** Converts the form's values to instants. An unchanged value keeps its instant in `original`, seconds included. */

@@ -79,8 +79,8 @@ export function getPayPeriodOfInstant(calendar: PayCalendar, instant: string): P
   const { timezone } = calendar.snapshots.find(({ endAt }) => instant < endAt) ?? calendar.currentRules;
   const previousSnapshot = calendar.snapshots.filter(({ endAt }) => endAt <= instant).at(-1);
   const localDate = getLocalDate(instant, timezone);
-  const isDateTaken = previousSnapshot !== undefined && localDate <= previousSnapshot.endDate;
-  return getPayPeriod(calendar, isDateTaken ? addDays(previousSnapshot.endDate, 1) : localDate);
+  const isDateLocked = previousSnapshot !== undefined && localDate <= previousSnapshot.endDate;
+  return getPayPeriod(calendar, isDateLocked ? addDays(previousSnapshot.endDate, 1) : localDate);
 }
 
 /** Returns the snapshot that locks `period` and every earlier period, or null when it is locked already. */

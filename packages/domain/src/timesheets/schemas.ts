@@ -9,7 +9,7 @@ import {
 } from '../time-clock';
 import { memberSummarySchema } from '../workspace';
 
-export const MAX_PAID_BREAK_LIMIT_MINUTES = 120;
+const MAX_PAID_BREAK_LIMIT_MINUTES = 120;
 
 export const overtimeRuleSchema = z.enum(['weekly', 'california', 'none']);
 export type OvertimeRule = z.infer<typeof overtimeRuleSchema>;

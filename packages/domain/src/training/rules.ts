@@ -92,7 +92,7 @@ export function getEnrollmentStatus(enrollment: Enrollment, today: string): Enro
 }
 
 /** Returns an error code by field path for what keeps a lesson from being published. */
-export function getLessonProblems(lesson: AuthoredLesson): Record<string, string> {
+function getLessonProblems(lesson: AuthoredLesson): Record<string, string> {
   const problems: Record<string, string> = {};
   if (lesson.title.trim() === '') problems.title = 'required';
   if (lesson.kind === 'text' && lesson.content.trim() === '') problems.content = 'required';
@@ -101,7 +101,7 @@ export function getLessonProblems(lesson: AuthoredLesson): Record<string, string
 }
 
 /** Returns an error code by field path for what keeps a question from being published. */
-export function getQuestionProblems(question: AuthoredQuestion): Record<string, string> {
+function getQuestionProblems(question: AuthoredQuestion): Record<string, string> {
   const { options, correctOptionIndex } = question;
   const problems: Record<string, string> = {};
   if (question.question.trim() === '') problems.question = 'required';

@@ -14,7 +14,7 @@ export function hasSequence(message: ChatMessage): boolean {
   return message.sequence !== UNASSIGNED_SEQUENCE;
 }
 
-export function getLatestSequence(messages: ChatMessage[]): number {
+function getLatestSequence(messages: ChatMessage[]): number {
   return messages.find(hasSequence)?.sequence ?? 0;
 }
 

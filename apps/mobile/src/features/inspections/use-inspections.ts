@@ -4,9 +4,8 @@ import {
   type Inspection,
   type SiteInspections,
 } from '@car-wash/domain';
-import { useStore } from 'zustand';
 import type { QueryState } from '../../ui';
-import { useCurrentSite, useEndpointQuery, useRuntime } from '../session';
+import { useCurrentSite, useEndpointQuery, useIsItemSending } from '../session';
 
 export function useSiteInspections(): QueryState<SiteInspections> {
   return useEndpointQuery(getSiteInspectionsEndpoint, { siteId: useCurrentSite().site.id });
@@ -21,7 +20,5 @@ export function useInspection(inspectionId: string): QueryState<Inspection> {
 }
 
 export function useIsInspectionSending(inspectionId: string): boolean {
-  return useStore(useRuntime().outbox.store, ({ commands }) =>
-    commands.some(({ input, failure }) => input.inspectionId === inspectionId && !failure),
-  );
+  return useIsItemSending('inspectionId', inspectionId);
 }

@@ -23,6 +23,13 @@ export function useIsSending(partitionKey: string): boolean {
   );
 }
 
+/** Returns whether a command of any partition, whose input has `id` in `idField`, is waiting to be sent. */
+export function useIsItemSending(idField: string, id: string): boolean {
+  return useStore(useRuntime().outbox.store, ({ commands }) =>
+    commands.some(({ input, failure }) => input[idField] === id && !failure),
+  );
+}
+
 /** Reads the cached responses of `endpoint` for every input, without subscribing to them. */
 export function useCachedResponses<Definition extends Endpoint>(endpoint: Definition): EndpointResponse<Definition>[] {
   return useRuntime()

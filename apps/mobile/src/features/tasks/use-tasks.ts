@@ -8,10 +8,9 @@ import {
   type Task,
   type TaskFilter,
 } from '@car-wash/domain';
-import { useStore } from 'zustand';
 import { useLocale } from '../../i18n';
 import { useNow, type QueryState } from '../../ui';
-import { useCurrentSite, useEndpointQuery, useIsManager, useRuntime, type EndpointQuery } from '../session';
+import { useCurrentSite, useEndpointQuery, useIsManager, useIsItemSending, type EndpointQuery } from '../session';
 
 export type TaskScope = 'own' | 'site';
 
@@ -71,7 +70,5 @@ export function useTask(taskId: string): QueryState<Task> {
 }
 
 export function useIsTaskSending(taskId: string): boolean {
-  return useStore(useRuntime().outbox.store, ({ commands }) =>
-    commands.some(({ input, failure }) => input.taskId === taskId && !failure),
-  );
+  return useIsItemSending('taskId', taskId);
 }

@@ -30,7 +30,7 @@ export interface TimeClock {
   weekMinutes: number | null;
 }
 
-export function filterEntriesByClockIn(entries: TimeEntry[], dates: DateRange, timezone: string): TimeEntry[] {
+function filterEntriesByClockIn(entries: TimeEntry[], dates: DateRange, timezone: string): TimeEntry[] {
   const { start, end } = getInstantRange(dates, timezone);
   return entries.filter(({ clockIn }) => clockIn >= start && clockIn < end);
 }

@@ -1,8 +1,8 @@
 import type { ParsedEndpointInput, requestPasswordResetEndpoint, resetPasswordEndpoint } from '@car-wash/domain';
 import { runInTransaction, type PublicContext } from '../../context';
 import { InvalidInputError } from '../../http/errors';
-import { enqueueJob } from '../../jobs/job';
 import { recordAttempt } from '../../security/attempt-limits';
+import { requestMailedCode } from '../../security/mailed-codes';
 import { hashPassword } from '../../security/passwords';
 import { hashWithSecret } from '../../security/tokens';
 import { sendResetCodeJob } from './jobs';
@@ -12,10 +12,7 @@ export async function requestPasswordReset(
   context: PublicContext,
   { email, language }: ParsedEndpointInput<typeof requestPasswordResetEndpoint>,
 ): Promise<void> {
-  await recordAttempt(context, { action: 'request_reset', email, clientAddress: context.clientAddress });
-  const user = await context.database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
-  // An unknown address enqueues a job too, so the response time does not reveal whether an account exists.
-  await enqueueJob(context, sendResetCodeJob, { userId: user?.id ?? null, language });
+  await requestMailedCode(context, sendResetCodeJob, { action: 'request_reset', email, language });
 }
 
 export async function resetPassword(

@@ -1,4 +1,4 @@
-import { EMPTY_SITE_FIGURES, sortSitesByAttention, type SiteOverview } from '@car-wash/domain';
+import { EMPTY_SITE_FIGURES, sortSitesByAlertCount, type SiteOverview } from '@car-wash/domain';
 import type { RequestContext } from '../../context';
 import { listSites } from '../workspace/queries';
 import {
@@ -34,7 +34,7 @@ export async function listSiteOverviews(context: RequestContext): Promise<SiteOv
     ]);
 
   const activeSites = sites.filter((site) => !site.isArchived);
-  return sortSitesByAttention(
+  return sortSitesByAlertCount(
     activeSites.map(({ id, name }) => ({
       id,
       name,

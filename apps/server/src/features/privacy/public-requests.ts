@@ -1,7 +1,7 @@
 import type { Language } from '@car-wash/domain';
 import { runInTransaction, type PublicContext } from '../../context';
-import { enqueueJob } from '../../jobs/job';
 import { recordAttempt } from '../../security/attempt-limits';
+import { requestMailedCode } from '../../security/mailed-codes';
 import { hashWithSecret } from '../../security/tokens';
 import { getWorkspace } from '../workspace/queries';
 import { deleteUnusedAccounts } from './accounts';
@@ -29,10 +29,7 @@ type ConfirmationResult =
   | { status: 'requested'; requests: RequestReceipt[] };
 
 export async function requestDeletionCode(context: PublicContext, email: string, language: Language): Promise<void> {
-  await recordAttempt(context, { action: 'request_deletion_code', email, clientAddress: context.clientAddress });
-  const user = await context.database.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
-  // An unknown address enqueues a job too, so the response time does not reveal whether an account exists.
-  await enqueueJob(context, sendDeletionCodeJob, { userId: user?.id ?? null, language });
+  await requestMailedCode(context, sendDeletionCodeJob, { action: 'request_deletion_code', email, language });
 }
 
 /** Returns the due date, which is that of the member's earlier request if there is one. */
