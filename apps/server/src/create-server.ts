@@ -1,6 +1,6 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { createDatabase } from './database/connection';
 import type { ServerDependencies, ServerServices } from './dependencies';
 import { FEATURES, JOBS, ROUTES } from './features';
@@ -37,7 +37,9 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   });
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
-  await app.register(helmet);
+  // @fastify/helmet would build this middleware again for every request.
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   await app.register(rateLimit, { max: dependencies.config.requestsPerMinute, timeWindow: '1 minute' });
   const waitForActiveRequests = trackActiveRequests(app);
 

@@ -10,6 +10,16 @@ const CONNECTION_TIMEOUT_MS = 5000;
 /** Releases the locks of a server whose machine vanished in a transaction. The retries of its commands wait on them. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
+/** A connection keeps its prepared statements, which a new one must plan again. */
+const IDLE_CONNECTION_TIMEOUT_MS = 600_000;
+
+const PLANNER_SETTINGS = [
+  // The default of 4 describes a rotating disk, and makes a join with 50 rows scan every member.
+  'random_page_cost=1.1',
+  // No statement runs long enough to repay its compilation.
+  'jit=off',
+];
+
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, TIMESTAMPTZ, INT8 } = pg.types.builtins;
   const typeParsers = new pg.TypeOverrides();
@@ -26,6 +36,8 @@ export function createPool(databaseUrl: string, logger: Logger, poolSize?: numbe
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
+    options: PLANNER_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     types: createTypeParsers(),
   });
   // Without these listeners, a dropped connection terminates the process.

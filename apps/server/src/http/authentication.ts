@@ -1,6 +1,13 @@
-import { addMinutes, DEACTIVATION_GRACE_DAYS, MINUTES_PER_DAY, type Workspace } from '@car-wash/domain';
+import {
+  addMinutes,
+  DEACTIVATION_GRACE_DAYS,
+  getMinutesBetween,
+  MINUTES_PER_DAY,
+  type Workspace,
+} from '@car-wash/domain';
 import { sql } from 'kysely';
 import type { AuthenticatedMember, OperationContext } from '../context';
+import { compileStatement, type Placeholders } from '../database/compiled-statement';
 import { MEMBER_SITE_IDS } from '../features/workspace/members';
 import { hashToken } from '../security/tokens';
 import { UnauthorizedError } from './errors';
@@ -21,16 +28,27 @@ interface SessionRow extends AuthenticatedMember, Omit<Workspace, 'id' | 'name'>
   workspaceName: string;
 }
 
+const selectSession = compileStatement(
+  ({ tokenHash, now }: Placeholders<{ tokenHash: string; now: string }>) => sql<SessionRow>`
+    select sessions.id as session_id, expires_at,
+      members.id, members.name, role, is_technician, language, deactivated_at, ${MEMBER_SITE_IDS},
+      workspace_id, workspaces.name as workspace_name, timezone, pay_period_start_day, is_setup_complete
+    from sessions
+    join members on members.id = member_id
+    join workspaces on workspaces.id = workspace_id
+    where token_hash = ${tokenHash} and expires_at > ${now}`,
+);
+
 export function getSessionExpiry(now: string): string {
   return addMinutes(now, SESSION_LIFETIME_DAYS * MINUTES_PER_DAY);
 }
 
 async function renewSession(context: OperationContext, sessionId: string, expiresAt: string): Promise<void> {
-  const renewedExpiry = getSessionExpiry(context.now);
-  if (addMinutes(expiresAt, SESSION_RENEWAL_INTERVAL_DAYS * MINUTES_PER_DAY) > renewedExpiry) return;
+  const remainingDayCount = getMinutesBetween(context.now, expiresAt) / MINUTES_PER_DAY;
+  if (remainingDayCount > SESSION_LIFETIME_DAYS - SESSION_RENEWAL_INTERVAL_DAYS) return;
   await context.database
     .updateTable('sessions')
-    .set({ expiresAt: renewedExpiry })
+    .set({ expiresAt: getSessionExpiry(context.now) })
     .where('id', '=', sessionId)
     .execute();
 }
@@ -45,16 +63,7 @@ export async function authenticateSession(
   sessionToken: string,
   options: { allowsDeactivatedMember?: boolean } = {},
 ): Promise<AuthenticatedSession> {
-  // Every request runs this query, and a template compiles several times faster than the query builder.
-  const { rows } = await sql<SessionRow>`
-    select sessions.id as session_id, expires_at,
-      members.id, members.name, role, is_technician, language, deactivated_at, ${MEMBER_SITE_IDS},
-      workspace_id, workspaces.name as workspace_name, timezone, pay_period_start_day, is_setup_complete
-    from sessions
-    join members on members.id = member_id
-    join workspaces on workspaces.id = workspace_id
-    where token_hash = ${hashToken(sessionToken)} and expires_at > ${context.now}
-  `.execute(context.database);
+  const { rows } = await selectSession(context.database, { tokenHash: hashToken(sessionToken), now: context.now });
   const [row] = rows;
   if (!row) throw new UnauthorizedError('session_expired', 'The session token is unknown or expired');
 

@@ -85,6 +85,7 @@ export function registerEndpoint(app: FastifyInstance, services: ServerServices,
     );
   }
 
+  const responseSchema = z.compile(endpoint.response);
   app.route({
     method: endpoint.method,
     url: endpoint.path,
@@ -93,7 +94,7 @@ export function registerEndpoint(app: FastifyInstance, services: ServerServices,
         ? runPublicRoute(services, route, request)
         : runMemberRoute(services, route, request));
       // Parsing removes every field that the contract does not declare.
-      const response = endpoint.response.parse(result);
+      const response = responseSchema.parse(result);
       return reply
         .header('cache-control', 'no-store')
         .status(response === undefined ? 204 : 200)

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 import pg from 'pg';
 import type { ServerDependencies } from '../dependencies';
 import type { ServerEvent } from './events';
@@ -8,6 +9,7 @@ export const EVENT_BUS_APPLICATION_NAME = 'car-wash-event-bus';
 
 const NOTIFICATION_CHANNEL = 'server_events';
 const RECONNECT_DELAY_MS = 500;
+const MIN_SEND_INTERVAL_MS = 25;
 const CONNECTION_CHECK_MS = 10_000;
 
 export interface EventBus {
@@ -38,12 +40,13 @@ export async function createEventBus({ pool, logger }: ServerDependencies): Prom
     }
   }
 
-  /** Events that are published during one `NOTIFY` share the next, so a busy process sends few statements. */
+  /** Each `NOTIFY` wakes every server process, so the events that follow one within `MIN_SEND_INTERVAL_MS` share the next. */
   async function sendUnsentEvents(client: pg.Client): Promise<void> {
     try {
       while (unsentEvents.length > 0) {
         const payloads = encodePayloads(senderId, unsentEvents.splice(0));
         await client.query('select pg_notify($1, unnest($2::text[]))', [NOTIFICATION_CHANNEL, payloads]);
+        await delay(MIN_SEND_INTERVAL_MS);
       }
     } catch (error) {
       handleConnectionLoss(client, error);

@@ -65,6 +65,7 @@ export function createSocketHub(services: ServerServices, roomHandlers: RoomHand
   }
 
   function broadcastFrame(subscribers: Subscriber<SocketConnection>[], frame: ServerFrame): void {
+    if (subscribers.length === 0) return;
     const encodedFrame = encodeFrame(frame);
     for (const { connection } of subscribers) connection.send(encodedFrame);
   }

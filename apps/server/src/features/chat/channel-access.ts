@@ -1,6 +1,7 @@
 import { listSiteChannelKinds, type ChannelKind } from '@car-wash/domain';
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import type { OperationContext, RequestContext } from '../../context';
+import type { Placeholders } from '../../database/compiled-statement';
 import { NotFoundError } from '../../http/errors';
 import type { Audience } from '../../realtime/events';
 
@@ -24,14 +25,26 @@ export const CHANNEL_SCOPE_COLUMNS = [
   'channels.recipientId',
 ] as const;
 
+/** The values that decide which channels a member belongs to. */
+export interface ChannelCaller {
+  memberId: string;
+  siteIds: string[];
+  channelKinds: ChannelKind[];
+}
+
+export function getChannelCaller({ member }: CallerContext): ChannelCaller {
+  return { memberId: member.id, siteIds: member.siteIds, channelKinds: listSiteChannelKinds(member) };
+}
+
 /** Matches a `channels` row that the caller belongs to. */
-export function matchCallerChannels({ member }: CallerContext): RawBuilder<SqlBool> {
-  return sql`(channels.site_id = any(${member.siteIds}) and channels.kind = any(${listSiteChannelKinds(member)})
-    or channels.creator_id = ${member.id} or channels.recipient_id = ${member.id})`;
+export function matchCallerChannels(caller: ChannelCaller | Placeholders<ChannelCaller>): RawBuilder<SqlBool> {
+  const { memberId, siteIds, channelKinds } = caller;
+  return sql`(channels.site_id = any(${siteIds}) and channels.kind = any(${channelKinds})
+    or channels.creator_id = ${memberId} or channels.recipient_id = ${memberId})`;
 }
 
 /** Matches a direct `channels` row whose other participant is deactivated or blocks `memberId`. */
-export function matchUnavailablePeer(memberId: string): RawBuilder<boolean> {
+export function matchUnavailablePeer(memberId: string | Expression<string>): RawBuilder<boolean> {
   return sql`(channels.kind = 'direct' and (
     select peer.deactivated_at is not null or coalesce(peer_state.is_blocked, false)
     from members as peer
@@ -40,16 +53,16 @@ export function matchUnavailablePeer(memberId: string): RawBuilder<boolean> {
 }
 
 /** Matches a `channels` row that the caller belongs to and may write in. */
-export function matchWritableChannels(context: CallerContext): RawBuilder<SqlBool> {
-  const memberId = context.member.id;
-  return sql`${matchCallerChannels(context)} and case channels.kind
+export function matchWritableChannels(caller: ChannelCaller | Placeholders<ChannelCaller>): RawBuilder<SqlBool> {
+  const { memberId } = caller;
+  return sql`${matchCallerChannels(caller)} and case channels.kind
     when 'direct' then not ${matchUnavailablePeer(memberId)}
       and not exists (select from channel_states where channel_id = channels.id and member_id = ${memberId} and is_blocked)
     else (select archived_at is null from sites where id = channels.site_id) end`;
 }
 
 /** Selects the other participant of a direct `channels` row. */
-export function selectPeerId(memberId: string): RawBuilder<string> {
+export function selectPeerId(memberId: string | Expression<string>): RawBuilder<string> {
   return sql`case channels.creator_id when ${memberId} then channels.recipient_id else channels.creator_id end`;
 }
 
@@ -68,7 +81,7 @@ export function getChannelScope(context: CallerContext, channelId: string): Prom
     .selectFrom('channels')
     .select(CHANNEL_SCOPE_COLUMNS)
     .where('id', '=', channelId)
-    .where(matchCallerChannels(context))
+    .where(matchCallerChannels(getChannelCaller(context)))
     .executeTakeFirstOrThrow(() => new NotFoundError('channelId', channelId));
 }
 

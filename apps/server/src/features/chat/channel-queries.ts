@@ -5,6 +5,7 @@ import { NotFoundError } from '../../http/errors';
 import { createMemberSummary, IS_ACTIVE_MEMBER } from '../workspace/members';
 import {
   CHANNEL_CANDIDATE_IDS,
+  getChannelCaller,
   matchCallerChannels,
   matchUnavailablePeer,
   selectPeerId,
@@ -51,7 +52,7 @@ async function listMatchingChannels(context: CallerContext, condition: RawBuilde
       selectUnreadCount(memberId).as('unreadCount'),
       sql<boolean>`sites.archived_at is not null or ${matchUnavailablePeer(memberId)}`.as('isClosed'),
     ])
-    .where(matchCallerChannels(context))
+    .where(matchCallerChannels(getChannelCaller(context)))
     .where(condition)
     .execute();
 

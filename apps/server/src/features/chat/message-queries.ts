@@ -2,32 +2,50 @@ import { messageSequenceSchema, type ChatMessage, type MemberSummary, type Page 
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { OperationContext } from '../../context';
+import { compileStatement, type Placeholders } from '../../database/compiled-statement';
 import { selectIsoInstant } from '../../database/iso-instant';
 import { createPage, PAGE_QUERY_LIMIT, parseCursor } from '../../database/pagination';
 import { signPhotos } from '../../media/signed-urls';
 import { createMemberSummary } from '../workspace/members';
-import { getChannelScope, matchCallerChannels, type CallerContext } from './channel-access';
+import {
+  getChannelCaller,
+  getChannelScope,
+  matchCallerChannels,
+  type CallerContext,
+  type ChannelCaller,
+} from './channel-access';
 
 const sequenceCursorSchema = z.tuple([z.coerce.number().pipe(messageSequenceSchema)]);
+const MAX_SEQUENCE = 2 ** 31 - 1;
 
-/** Lists at most one page, newest first. */
-async function listMatchingMessages(context: OperationContext, condition: RawBuilder<SqlBool>): Promise<ChatMessage[]> {
-  const rows = await context.database
-    .selectFrom((query) =>
-      query
-        .selectFrom('messages')
-        .selectAll()
-        .where(condition)
-        .orderBy('sequence', 'desc')
-        .limit(PAGE_QUERY_LIMIT)
-        .as('messages'),
-    )
-    .innerJoin('members', 'members.id', 'messages.authorId')
-    .select(['messages.id', 'sequence', 'text', 'photoKeys', 'deletedBy', 'authorId', 'name', 'photoKey'])
-    .select([selectIsoInstant('sentAt').as('sentAt'), selectIsoInstant('receivedAt').as('receivedAt')])
-    .orderBy('sequence', 'desc')
-    .execute();
+interface MessageRow extends Omit<ChatMessage, 'author' | 'photos'> {
+  photoKeys: string[];
+  authorId: string;
+  name: string;
+  photoKey: string | null;
+}
 
+/** Selects at most one page, newest first. */
+function selectMessages(condition: RawBuilder<SqlBool>): RawBuilder<MessageRow> {
+  return sql`
+    select messages.id, sequence, text, photo_keys, deleted_by, author_id, name, photo_key,
+      ${selectIsoInstant('sentAt')} as sent_at, ${selectIsoInstant('receivedAt')} as received_at
+    from (select * from messages where ${condition} order by sequence desc limit ${sql.lit(PAGE_QUERY_LIMIT)}) as messages
+    join members on members.id = author_id
+    order by sequence desc`;
+}
+
+const selectMessagePage = compileStatement(
+  (values: Placeholders<ChannelCaller & { channelId: string; beforeSequence: number }>) =>
+    selectMessages(sql`channel_id = ${values.channelId} and sequence < ${values.beforeSequence}
+      and exists (select from channels where id = ${values.channelId} and ${matchCallerChannels(values)})`),
+);
+
+const selectMessage = compileStatement(({ messageId }: Placeholders<{ messageId: string }>) =>
+  selectMessages(sql`id = ${messageId}`),
+);
+
+function createMessages(context: OperationContext, rows: MessageRow[]): ChatMessage[] {
   // Signing a profile photo's URLs is the main cost of a row, so it happens once per author.
   const authorsById = new Map<string, MemberSummary>();
   return rows.map(({ id, sequence, text, photoKeys, sentAt, receivedAt, deletedBy, authorId, name, photoKey }) => {
@@ -42,20 +60,21 @@ export async function listMessages(
   channelId: string,
   cursor: string | undefined,
 ): Promise<Page<ChatMessage>> {
-  const isBeforeCursor = cursor ? sql`sequence < ${parseCursor(cursor, sequenceCursorSchema)[0]}` : sql`true`;
-  const isCallerChannel = sql`exists (select from channels where id = ${channelId} and ${matchCallerChannels(context)})`;
-  const messages = await listMatchingMessages(
-    context,
-    sql`channel_id = ${channelId} and ${isBeforeCursor} and ${isCallerChannel}`,
-  );
+  const [beforeSequence] = cursor ? parseCursor(cursor, sequenceCursorSchema) : [MAX_SEQUENCE];
+  const { rows } = await selectMessagePage(context.database, {
+    ...getChannelCaller(context),
+    channelId,
+    beforeSequence,
+  });
   // The query checks access itself. Only an empty result needs a second one, to tell an empty channel from a 404.
-  if (messages.length === 0) await getChannelScope(context, channelId);
-  return createPage(messages, (message) => [message.sequence]);
+  if (rows.length === 0) await getChannelScope(context, channelId);
+  return createPage(createMessages(context, rows), (message) => [message.sequence]);
 }
 
 /** Returns any message. The caller checks access. */
 export async function getMessage(context: OperationContext, messageId: string): Promise<ChatMessage> {
-  const [message] = await listMatchingMessages(context, sql`id = ${messageId}`);
+  const { rows } = await selectMessage(context.database, { messageId });
+  const [message] = createMessages(context, rows);
   if (!message) throw new Error(`messageId=${messageId} does not exist`);
   return message;
 }

@@ -4,6 +4,7 @@ import type { RoomEvent, RoomEventPayload } from '../../realtime/events';
 import {
   CHANNEL_SCOPE_COLUMNS,
   getChannelAudience,
+  getChannelCaller,
   matchWritableChannels,
   type CallerContext,
   type ChannelScope,
@@ -28,7 +29,7 @@ export async function publishTyping(context: CallerContext, channelId: string): 
     .selectFrom('channels')
     .select(CHANNEL_SCOPE_COLUMNS)
     .where('id', '=', channelId)
-    .where(matchWritableChannels(context))
+    .where(matchWritableChannels(getChannelCaller(context)))
     .executeTakeFirst();
   if (!channel) return;
   publishRoomEvent(context, channel, { type: 'typing', memberId: context.member.id });

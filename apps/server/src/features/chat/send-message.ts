@@ -7,9 +7,16 @@ import {
 import { sql } from 'kysely';
 import { getActionTime } from '../../action-time';
 import type { RequestContext } from '../../context';
+import { compileStatement, type Placeholders } from '../../database/compiled-statement';
 import { ConflictError, ForbiddenError } from '../../http/errors';
 import { attachMediaFiles } from '../../media/attachments';
-import { CHANNEL_CANDIDATE_IDS, matchWritableChannels, type ChannelScope } from './channel-access';
+import {
+  CHANNEL_CANDIDATE_IDS,
+  getChannelCaller,
+  matchWritableChannels,
+  type ChannelCaller,
+  type ChannelScope,
+} from './channel-access';
 import { getChannel } from './channel-queries';
 import { notifyNewMessage } from './message-notifications';
 import { publishRoomEvent } from './room-events';
@@ -23,21 +30,20 @@ interface TargetChannel extends ChannelScope {
 
 /**
  * Checks access, takes the next sequence, inserts the message and reads its recipients in one round trip. The update
- * locks the channel until the commit, so messages become visible in sequence order. Returns undefined when the
+ * locks the channel until the commit, so messages become visible in sequence order. Returns no row when the
  * channel is not writable or `clientId` exists.
  */
-async function insertMessage(context: RequestContext, message: NewMessage): Promise<TargetChannel | undefined> {
-  const { channelId, clientId, text, photoKeys } = message;
-  const sentAt = getActionTime(context);
-  const { rows } = await sql<TargetChannel>`
+const insertMessage = compileStatement(
+  (values: Placeholders<NewMessage & ChannelCaller & { sentAt: string; receivedAt: string }>) => sql<TargetChannel>`
     with updated_channel as (
       update channels set last_sequence = last_sequence + 1
-      where id = ${channelId} and ${matchWritableChannels(context)}
-        and not exists (select from messages where id = ${clientId})
+      where id = ${values.channelId} and ${matchWritableChannels(values)}
+        and not exists (select from messages where id = ${values.clientId})
       returning *
     ), inserted_message as (
       insert into messages (id, workspace_id, channel_id, sequence, author_id, text, photo_keys, sent_at, received_at)
-      select ${clientId}, workspace_id, id, last_sequence, ${context.member.id}, ${text}, ${photoKeys}, ${sentAt}, ${context.now}
+      select ${values.clientId}, workspace_id, id, last_sequence, ${values.memberId},
+        ${values.text}, ${values.photoKeys}, ${values.sentAt}, ${values.receivedAt}
       from updated_channel
     )
     select id, kind, site_id, creator_id, recipient_id,
@@ -47,10 +53,8 @@ async function insertMessage(context: RequestContext, message: NewMessage): Prom
         where id = any(${CHANNEL_CANDIDATE_IDS})
           and id <> all(array(select member_id from channel_states where channel_id = channels.id and is_muted))
       ) as unmuted_candidates
-    from updated_channel as channels
-  `.execute(context.database);
-  return rows[0];
-}
+    from updated_channel as channels`,
+);
 
 /** Returns when the caller has already sent this message. Otherwise throws the reason why it was not inserted. */
 async function assertAlreadySent(context: RequestContext, { channelId, clientId }: NewMessage): Promise<void> {
@@ -69,7 +73,13 @@ async function assertAlreadySent(context: RequestContext, { channelId, clientId 
 }
 
 export async function sendMessage(context: RequestContext, message: NewMessage): Promise<void> {
-  const channel = await insertMessage(context, message);
+  const { rows } = await insertMessage(context.database, {
+    ...message,
+    ...getChannelCaller(context),
+    sentAt: getActionTime(context),
+    receivedAt: context.now,
+  });
+  const [channel] = rows;
   if (!channel) return assertAlreadySent(context, message);
 
   await attachMediaFiles(context, message.photoKeys, message.clientId);

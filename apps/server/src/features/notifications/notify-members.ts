@@ -1,6 +1,7 @@
 import type { LocalizedText, NotificationKind } from '@car-wash/domain';
 import { sql } from 'kysely';
 import type { WorkspaceContext } from '../../context';
+import { compileStatement, type Placeholders } from '../../database/compiled-statement';
 import { PUSH_BATCH_SIZE } from '../../push/push-sender';
 import { IS_ACTIVE_MEMBER } from '../workspace/members';
 import { sendPushesJob } from './push-jobs';
@@ -21,23 +22,21 @@ export interface NewNotification {
   groupKey?: string;
 }
 
-/**
- * Creates a notification for each active recipient in their language, except for the member who caused it. The same
- * statement enqueues one push job per `PUSH_BATCH_SIZE` tokens whose members have not muted the kind.
- */
-export async function notifyMembers(context: WorkspaceContext, notification: NewNotification): Promise<void> {
-  const { kind, refType, refId, title, groupKey = null } = notification;
-  const recipientIds = notification.recipientIds.filter((recipientId) => recipientId !== context.member?.id);
-  if (recipientIds.length === 0) return;
+interface NotificationValues extends Omit<NewNotification, 'title' | 'groupKey'>, LocalizedText {
+  groupKey: string | null;
+  workspaceId: string;
+  now: string;
+}
 
-  await sql`
+const insertNotifications = compileStatement(
+  (values: Placeholders<NotificationValues>) => sql`
     with created as (
       insert into notifications (workspace_id, member_id, kind, ref_type, ref_id, title, group_key, created_at)
-      select workspace_id, id, ${kind}, ${refType}, ${refId},
-        left(case language when 'es' then ${title.es} else ${title.en} end, ${MAX_TITLE_LENGTH}),
-        ${groupKey}, ${context.now}
+      select workspace_id, id, ${values.kind}, ${values.refType}, ${values.refId},
+        left(case language when 'es' then ${values.es} else ${values.en} end, ${sql.lit(MAX_TITLE_LENGTH)}),
+        ${values.groupKey}, ${values.now}
       from members
-      where workspace_id = ${context.workspace.id} and id = any(${recipientIds}) and ${IS_ACTIVE_MEMBER}
+      where workspace_id = ${values.workspaceId} and id = any(${values.recipientIds}) and ${IS_ACTIVE_MEMBER}
       order by id
       on conflict (member_id, group_key) do update
         set kind = excluded.kind, ref_type = excluded.ref_type, ref_id = excluded.ref_id, title = excluded.title,
@@ -45,7 +44,7 @@ export async function notifyMembers(context: WorkspaceContext, notification: New
       returning id, member_id, kind
     ), deliveries as (
       select json_build_object('notificationId', created.id, 'pushTokenId', push_tokens.id) as delivery,
-        (row_number() over () - 1) / ${PUSH_BATCH_SIZE} as batch_index
+        (row_number() over () - 1) / ${sql.lit(PUSH_BATCH_SIZE)} as batch_index
       from created
       join push_tokens using (member_id)
       where not exists (
@@ -54,10 +53,27 @@ export async function notifyMembers(context: WorkspaceContext, notification: New
       )
     )
     select graphile_worker.add_job(
-      ${sendPushesJob.name}, json_build_object('createdAt', ${context.now}::text, 'deliveries', json_agg(delivery))
+      ${sendPushesJob.name}, json_build_object('createdAt', ${values.now}::text, 'deliveries', json_agg(delivery))
     ) is not null
     from deliveries
-    group by batch_index
-  `.execute(context.database);
+    group by batch_index`,
+);
+
+/**
+ * Creates a notification for each active recipient in their language, except for the member who caused it. The same
+ * statement enqueues one push job per `PUSH_BATCH_SIZE` tokens whose members have not muted the kind.
+ */
+export async function notifyMembers(context: WorkspaceContext, notification: NewNotification): Promise<void> {
+  const recipientIds = notification.recipientIds.filter((recipientId) => recipientId !== context.member?.id);
+  if (recipientIds.length === 0) return;
+
+  await insertNotifications(context.database, {
+    ...notification,
+    ...notification.title,
+    recipientIds,
+    groupKey: notification.groupKey ?? null,
+    workspaceId: context.workspace.id,
+    now: context.now,
+  });
   publishNotificationChange(context, recipientIds);
 }

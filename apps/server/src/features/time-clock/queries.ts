@@ -10,7 +10,7 @@ import type {
 } from '@car-wash/domain';
 import { sql } from 'kysely';
 import type { RequestContext } from '../../context';
-import { encodeJson } from '../../database/json';
+import { compileStatement, type Placeholders } from '../../database/compiled-statement';
 
 export const TIME_ENTRY_COLUMNS = [
   'timeEntries.id',
@@ -56,54 +56,89 @@ export function listOwnConflicts(context: RequestContext, start: string): Promis
     .execute();
 }
 
-export function lockOwnEntry(context: RequestContext, entryId: string): Promise<TimeEntry | undefined> {
-  return context.database
-    .selectFrom('timeEntries')
-    .select(TIME_ENTRY_COLUMNS)
-    .where('id', '=', entryId)
-    .where('memberId', '=', context.member.id)
-    .forUpdate()
-    .executeTakeFirst();
+const selectEntryForUpdate = compileStatement(
+  ({ entryId, memberId }: Placeholders<{ entryId: string; memberId: string }>, compiler) =>
+    compiler
+      .selectFrom('timeEntries')
+      .select(TIME_ENTRY_COLUMNS)
+      .where('id', '=', entryId)
+      .where('memberId', '=', memberId)
+      .forUpdate(),
+);
+
+export async function lockOwnEntry(context: RequestContext, entryId: string): Promise<TimeEntry | undefined> {
+  const { rows } = await selectEntryForUpdate(context.database, { entryId, memberId: context.member.id });
+  return rows[0];
 }
+
+/** An entry after a punch, with that punch's location and time of receipt. */
+interface PunchedEntry extends Omit<TimeEntry, 'breaks'> {
+  breaksJson: string;
+  workspaceId: string;
+  memberId: string;
+  lat: number | null;
+  lng: number | null;
+  receivedAt: string;
+}
+
+function createPunchedEntry(context: RequestContext, entry: TimeEntry, { location }: Punch): PunchedEntry {
+  return {
+    ...entry,
+    breaksJson: JSON.stringify(entry.breaks),
+    workspaceId: context.workspace.id,
+    memberId: context.member.id,
+    lat: location?.lat ?? null,
+    lng: location?.lng ?? null,
+    receivedAt: context.now,
+  };
+}
+
+const insertEntry = compileStatement((entry: Placeholders<PunchedEntry>, compiler) =>
+  compiler
+    .insertInto('timeEntries')
+    .values({
+      id: entry.id,
+      workspaceId: entry.workspaceId,
+      memberId: entry.memberId,
+      siteId: entry.siteId,
+      status: entry.status,
+      flags: entry.flags,
+      offSite: entry.offSite,
+      clockIn: entry.clockIn,
+      clockInDistanceM: entry.clockInDistanceM,
+      clockInLat: entry.lat,
+      clockInLng: entry.lng,
+      clockInReceivedAt: entry.receivedAt,
+    })
+    .onConflict((conflict) => conflict.doNothing()),
+);
 
 /** Returns false, and inserts nothing, when the entry would overlap another entry of the caller. */
 export async function insertOpenEntry(context: RequestContext, entry: TimeEntry, punch: Punch): Promise<boolean> {
-  const result = await context.database
-    .insertInto('timeEntries')
-    .values({
-      ...entry,
-      workspaceId: context.workspace.id,
-      memberId: context.member.id,
-      breaks: encodeJson(entry.breaks),
-      clockInLat: punch.location?.lat,
-      clockInLng: punch.location?.lng,
-      clockInReceivedAt: context.now,
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return result.numInsertedOrUpdatedRows === 1n;
+  const { numAffectedRows } = await insertEntry(context.database, createPunchedEntry(context, entry, punch));
+  return numAffectedRows === 1n;
 }
 
-export async function updateOpenEntry(context: RequestContext, entry: TimeEntry, punch: Punch): Promise<void> {
-  const { status, clockOut, clockOutDistanceM, flags, offSite } = entry;
-  await context.database
+const updateEntry = compileStatement((entry: Placeholders<PunchedEntry>, compiler) =>
+  compiler
     .updateTable('timeEntries')
     .set({
-      status,
-      clockOut,
-      clockOutDistanceM,
-      flags,
-      offSite,
-      breaks: encodeJson(entry.breaks),
+      status: entry.status,
+      flags: entry.flags,
+      offSite: entry.offSite,
+      breaks: entry.breaksJson,
+      clockOut: entry.clockOut,
+      clockOutDistanceM: entry.clockOutDistanceM,
+      clockOutLat: entry.lat,
+      clockOutLng: entry.lng,
+      clockOutReceivedAt: sql`case when ${entry.clockOut}::timestamptz is not null then ${entry.receivedAt}::timestamptz end`,
       version: sql`version + 1`,
     })
-    .set({
-      clockOutLat: punch.location?.lat,
-      clockOutLng: punch.location?.lng,
-      clockOutReceivedAt: clockOut && context.now,
-    })
-    .where('id', '=', entry.id)
-    .execute();
+    .where('id', '=', entry.id),
+);
+
+export async function updateOpenEntry(context: RequestContext, entry: TimeEntry, punch: Punch): Promise<void> {
+  await updateEntry(context.database, createPunchedEntry(context, entry, punch));
 }
 
 export async function insertPunchConflict(

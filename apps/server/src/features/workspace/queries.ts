@@ -1,6 +1,7 @@
 import type { Membership, Site, Workspace } from '@car-wash/domain';
 import { sql } from 'kysely';
 import type { OperationContext, WorkspaceContext } from '../../context';
+import { compileStatement, type Placeholders } from '../../database/compiled-statement';
 import type { Database } from '../../database/connection';
 import { NotFoundError } from '../../http/errors';
 import { createMemberSummary, MEMBER_SITE_IDS } from './members';
@@ -27,14 +28,16 @@ export function getWorkspace(database: Database, workspaceId: string): Promise<W
     .executeTakeFirstOrThrow();
 }
 
+const selectSite = compileStatement(
+  ({ workspaceId, siteId }: Placeholders<{ workspaceId: string; siteId: string }>, compiler) =>
+    compiler.selectFrom('sites').select(SITE_COLUMNS).where('workspaceId', '=', workspaceId).where('id', '=', siteId),
+);
+
 /** Returns any site of the workspace. The caller checks site access where it applies. */
-export function getSite(context: WorkspaceContext, siteId: string): Promise<Site> {
-  return context.database
-    .selectFrom('sites')
-    .select(SITE_COLUMNS)
-    .where('workspaceId', '=', context.workspace.id)
-    .where('id', '=', siteId)
-    .executeTakeFirstOrThrow(() => new NotFoundError('siteId', siteId));
+export async function getSite({ database, workspace }: WorkspaceContext, siteId: string): Promise<Site> {
+  const [site] = (await selectSite(database, { workspaceId: workspace.id, siteId })).rows;
+  if (!site) throw new NotFoundError('siteId', siteId);
+  return site;
 }
 
 export function listSites(context: OperationContext, siteIds: string[]): Promise<Site[]> {
