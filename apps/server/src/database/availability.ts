@@ -16,8 +16,10 @@ export function throwConnectError(error: unknown): never {
   throw new DatabaseUnavailableError(error);
 }
 
-/** A statement's error that PostgreSQL did not send comes from the connection. */
-export function throwStatementError(error: unknown): never {
+/** A statement's error that PostgreSQL did not send comes from the connection, which is then closed. */
+export function throwStatementError(error: unknown, client: pg.Client): never {
   const isRefusedStatement = error instanceof pg.DatabaseError && !UNAVAILABLE_STATE_PATTERN.test(error.code ?? '');
-  throw isRefusedStatement ? error : new DatabaseUnavailableError(error);
+  if (isRefusedStatement) throw error;
+  void client.end();
+  throw new DatabaseUnavailableError(error);
 }

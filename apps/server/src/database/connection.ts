@@ -29,11 +29,18 @@ function createTypeParsers(): pg.CustomTypesConfig {
   return typeParsers;
 }
 
+export interface PoolOptions {
+  poolSize?: number;
+  /** Ends the wait on a connection whose packets are dropped, which reports no error for many minutes. */
+  statementTimeoutMs?: number;
+}
+
 /** Creates a pool that returns `date` and `timestamptz` as ISO strings, and `bigint` as a number. */
-export function createPool(databaseUrl: string, logger: Logger, poolSize?: number): pg.Pool {
+export function createPool(databaseUrl: string, logger: Logger, options: PoolOptions = {}): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: poolSize,
+    max: options.poolSize,
+    query_timeout: options.statementTimeoutMs,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,

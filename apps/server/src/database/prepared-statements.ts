@@ -23,7 +23,7 @@ export function createPreparingPool(pool: pg.Pool): PostgresPool {
       const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
         client
           .query({ text, values, name: values.length > 0 ? getStatementName(text) : undefined })
-          .catch(throwStatementError);
+          .catch((error: unknown) => throwStatementError(error, client));
       return { query, release: client.release } as unknown as PostgresPoolClient;
     },
     end: () => pool.end(),

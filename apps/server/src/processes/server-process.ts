@@ -8,10 +8,15 @@ import { createDiskFileStore } from '../media/disk-file-store';
 import { createExpoPushSender } from '../push/expo-push-sender';
 import { waitForShutdownSignal } from '../shutdown-signal';
 
+const STATEMENT_TIMEOUT_MS = 60_000;
+
 /** Serves requests, sockets and jobs with the real adapters until a shutdown signal. */
 export async function runServerProcess(environment: Environment, logger: Logger): Promise<void> {
   const shutdownSignal = waitForShutdownSignal();
-  const pool = createPool(environment.DATABASE_URL, logger, environment.DATABASE_POOL_SIZE);
+  const pool = createPool(environment.DATABASE_URL, logger, {
+    poolSize: environment.DATABASE_POOL_SIZE,
+    statementTimeoutMs: STATEMENT_TIMEOUT_MS,
+  });
   const server = await createServer({
     config: createServerConfig(environment),
     pool,

@@ -80,6 +80,30 @@ describe('while PostgreSQL is unreachable', () => {
   });
 });
 
+describe('when a connection stalls for longer than statementTimeoutMs', () => {
+  async function callOnStalledConnection() {
+    const options = { databaseUrl: proxy.url, mediaDirectory, logger: createLogger('silent') };
+    const timeoutServer = await startLocalServer({ ...options, statementTimeoutMs: 2000 });
+    onTestFinished(() => timeoutServer.stop());
+    const getMembership = () => createEndpointCaller(timeoutServer.app, staff.sessionToken)(getMembershipEndpoint, {});
+    await getMembership();
+    proxy.stall();
+    return { error: await getMembership().catch((error) => error), pool: timeoutServer.services.pool };
+  }
+
+  test('the request answers 503', async () => {
+    const { error } = await callOnStalledConnection();
+
+    expect(error).toMatchObject(UNAVAILABLE_ERROR);
+  });
+
+  test('the connection leaves the pool', async () => {
+    const { pool } = await callOnStalledConnection();
+
+    expect(pool.totalCount).toBe(0);
+  });
+});
+
 describe('once PostgreSQL is reachable again', () => {
   test('the retry of an interrupted command is stored once', async () => {
     await interruptClockIn();

@@ -25,6 +25,7 @@ export interface LocalServerOptions {
   publicHost?: string;
   appUrl?: string;
   requestsPerMinute?: number;
+  statementTimeoutMs?: number;
   registerRoutes?: (app: FastifyInstance, standIns: { inbox: LoopbackInbox; pushSender: FakePushSender }) => void;
 }
 
@@ -48,7 +49,7 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
   const clock = createFakeClock();
   const inbox = await startLoopbackInbox();
   const pushSender = createFakePushSender();
-  const pool = createPool(databaseUrl, logger);
+  const pool = createPool(databaseUrl, logger, { statementTimeoutMs: options.statementTimeoutMs });
   const config = {
     publicUrl: '',
     appUrl: options.appUrl ?? 'carwashstaff://',

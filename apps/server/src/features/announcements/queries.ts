@@ -26,7 +26,9 @@ async function listVisibleAnnouncements(
   condition: RawBuilder<SqlBool>,
   limit: number,
 ): Promise<Announcement[]> {
-  const { member } = context;
+  const { member, workspace } = context;
+  const isAtOwnSite: RawBuilder<SqlBool> =
+    member.role === 'owner' ? sql`announcements.workspace_id = ${workspace.id}` : sql`site_ids && ${member.siteIds}`;
   const rows = await context.database
     .selectFrom('announcements')
     .innerJoin('members', (join) => join.on('members.id', '=', member.id))
@@ -38,8 +40,7 @@ async function listVisibleAnnouncements(
     .select(['authorId', 'authors.name', 'authors.photoKey', 'authors.role as authorRole', 'acknowledgedAt'])
     .select(['roles', IS_ARCHIVED.as('isArchived'), IS_RECIPIENT.as('isRecipient')])
     .$narrowType<{ roles: AnnouncementRole[] }>()
-    .where('announcements.workspaceId', '=', context.workspace.id)
-    .$if(member.role !== 'owner', (query) => query.where('siteIds', '&&', sql<string[]>`${member.siteIds}`))
+    .where(isAtOwnSite)
     .$if(member.role === 'staff', (query) => query.where(matchAudienceRoles(sql.ref('announcements.roles'))))
     .where(condition)
     .orderBy('isPinned', 'desc')

@@ -1,10 +1,13 @@
 import { canAccessSite, getHomeEndpoint } from '@car-wash/domain';
+import { z } from 'zod';
 import { canCallEndpoint } from '../../http/register-endpoint';
 import { createRoute, type MemberRoute, type Route } from '../../http/route';
 
 /** Creates the route that runs the Home section queries among `routes`. */
 export function createHomeRoute(routes: Route[]): Route {
-  const sectionRoutes = routes.filter((route): route is MemberRoute => route.endpoint.isHomeSection === true);
+  const sectionRoutes = routes
+    .filter((route): route is MemberRoute => route.endpoint.isHomeSection === true)
+    .map((route) => ({ ...route, responseSchema: z.compile(route.endpoint.response) }));
 
   return createRoute(getHomeEndpoint, async (context, { sections, siteId }) => {
     const sectionNames = sections.split(',');
@@ -13,9 +16,9 @@ export function createHomeRoute(routes: Route[]): Route {
     const responses = sectionRoutes
       .filter(({ endpoint }) => sectionNames.includes(endpoint.name) && canCallEndpoint(context, endpoint))
       .filter(({ endpoint }) => hasSiteAccess || !('siteId' in endpoint.input.shape))
-      .map(async ({ endpoint, handler }) => [
+      .map(async ({ endpoint, handler, responseSchema }) => [
         endpoint.name,
-        endpoint.response.parse(await handler(context, { siteId })),
+        responseSchema.parse(await handler(context, { siteId })),
       ]);
     return Object.fromEntries(await Promise.all(responses));
   });

@@ -7,7 +7,7 @@ import { encodeJson } from '../../database/json';
 import { instantCursorSchema, parseCursor } from '../../database/pagination';
 import { InvalidInputError } from '../../http/errors';
 import { publishInvalidation } from '../../realtime/publish';
-import { assertSiteAccess } from '../workspace/access';
+import { assertSiteAccess, matchCallerSites } from '../workspace/access';
 import { loadMemberSummaries } from '../workspace/members';
 
 // Claims and incidents are both reports: a member files one at a site, and its managers add to its timeline.
@@ -30,10 +30,9 @@ interface ReportMembers<Kind> {
 }
 
 /** Matches the reports that the caller may read: those of their sites, and for staff only their own. */
-export function matchReadableReports({ workspace, member }: RequestContext): RawBuilder<SqlBool> {
-  const isInWorkspace = sql<SqlBool>`workspace_id = ${workspace.id}`;
-  if (member.role === 'owner') return isInWorkspace;
-  const isAtOwnSite = sql<SqlBool>`${isInWorkspace} and site_id = any(${member.siteIds})`;
+export function matchReadableReports(context: RequestContext): RawBuilder<SqlBool> {
+  const { member } = context;
+  const isAtOwnSite = matchCallerSites(context);
   return hasMinimumRole(member, 'manager') ? isAtOwnSite : sql`${isAtOwnSite} and reporter_id = ${member.id}`;
 }
 

@@ -1,6 +1,7 @@
 import { canApproveFor, MAX_PENDING_TIMESHEETS, type PendingTimesheet } from '@car-wash/domain';
 import { sql } from 'kysely';
 import type { RequestContext } from '../../context';
+import { matchCallerSites } from '../workspace/access';
 import { createMemberSummary } from '../workspace/members';
 
 /** The members come from this many of the oldest unapproved entries, which bounds the work in a large workspace. */
@@ -9,16 +10,16 @@ const SCANNED_ENTRY_LIMIT = 2000;
 type PendingRow = Omit<PendingTimesheet, 'member'> & { id: string; name: string; photoKey: string | null };
 
 export async function listPendingTimesheets(context: RequestContext): Promise<PendingTimesheet[]> {
-  const { member, workspace } = context;
+  const { member } = context;
   const excludedMemberIds = canApproveFor(member, member.id) ? [] : [member.id];
-  const isVisible = sql`site_id = any(${member.siteIds}) and member_id <> all(${excludedMemberIds})`;
+  const isVisible = sql`${matchCallerSites(context)} and member_id <> all(${excludedMemberIds})`;
 
   const { rows } = await sql<PendingRow>`
     with conflicts as (
       select member_id, site_id, entry_id, occurred_at from punch_conflicts where resolved_at is null and ${isVisible}
     ), oldest_entries as (
       select member_id, clock_in from time_entries
-      where workspace_id = ${workspace.id} and status = 'closed' and ${isVisible}
+      where status = 'closed' and ${isVisible}
       order by clock_in limit ${SCANNED_ENTRY_LIMIT}
     ), pending_members as (
       select member_id, row_number() over (order by bool_or(is_conflict) desc, min(pending_at), member_id) as position
@@ -39,7 +40,8 @@ export async function listPendingTimesheets(context: RequestContext): Promise<Pe
         select site_id, occurred_at as pending_at, entry_id as conflict_entry_id from conflicts
         where member_id = members.id
         union all
-        select site_id, clock_in, null from time_entries where member_id = members.id and status = 'closed' and ${isVisible}
+        select site_id, clock_in, null from time_entries
+        where member_id = members.id and status = 'closed' and site_id = any(${member.siteIds})
       ) as items
     ) as totals
     order by position

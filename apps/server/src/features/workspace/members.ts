@@ -4,20 +4,20 @@ import type { OperationContext, WorkspaceContext } from '../../context';
 import { NotFoundError } from '../../http/errors';
 import { signOptionalPhoto } from '../../media/signed-urls';
 
-/** Selects the sites that a `members` row reaches: all of the workspace for an owner. */
-export const MEMBER_SITE_IDS = sql<string[]>`case when members.role = 'owner'
+/** Selects the sites that a `members` row reaches: all of the workspace for an owner. JSON parses faster than an array. */
+export const MEMBER_SITE_IDS = sql<string[]>`to_json(case when members.role = 'owner'
   then array(select sites.id from sites where sites.workspace_id = members.workspace_id)
-  else array(select site_id from member_sites where member_sites.member_id = members.id) end`.as('siteIds');
+  else array(select site_id from member_sites where member_sites.member_id = members.id) end)`.as('siteIds');
 
 /** Matches a `members` row that has accepted its invite and is not deactivated. */
 export const IS_ACTIVE_MEMBER = sql<SqlBool>`(members.joined_at is not null and members.deactivated_at is null)`;
 
 /** Matches a `members` row that reaches one of `siteIds`, which includes the owners. */
 export function matchSiteMembers(context: WorkspaceContext, siteIds: string[]): RawBuilder<SqlBool> {
-  return sql`members.id in (
+  return sql`members.id = any(array(
     select member_id from member_sites where site_id = any(${siteIds}) and workspace_id = ${context.workspace.id}
     union all
-    select id from members as owners where role = 'owner' and workspace_id = ${context.workspace.id})`;
+    select id from members as owners where role = 'owner' and workspace_id = ${context.workspace.id}))`;
 }
 
 export function createMemberSummary(
