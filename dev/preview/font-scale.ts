@@ -61,6 +61,10 @@ export function installFontScale(): void {
   style.textContent = `[${SCALED_ATTRIBUTE}] {
     font-size: var(--font-size) !important;
     line-height: var(--line-height) !important;
+  }
+  [${SCALED_ATTRIBUTE}] * {
+    font-size: inherit !important;
+    line-height: inherit !important;
   }`;
   document.head.append(style);
   Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale: currentFontScale }));

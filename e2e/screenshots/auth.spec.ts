@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { extractInviteToken } from '@car-wash/domain';
 import { createOperationContext } from '../../apps/server/src/context';
 import { createWorkspace } from '../../apps/server/src/features/workspace/create-workspace';
@@ -13,8 +14,14 @@ function signInAs(email, password = DEMO_PASSWORD) {
   };
 }
 
+async function signInInSpanish(phone) {
+  await phone.fillField('Correo', 'maria@example.com');
+  await phone.fillField('Contraseña', DEMO_PASSWORD);
+  await phone.press('Iniciar sesión');
+}
+
 async function createInviteUrl({ server }) {
-  const email = 'new.owner@example.com';
+  const email = `owner.${randomUUID().slice(0, 4)}@example.com`;
   await createWorkspace(createOperationContext(server.services), {
     name: 'Shine Detailing',
     timezone: 'America/Chicago',
@@ -61,17 +68,21 @@ defineScreenshots('auth', [
   { name: 'sign-in-wrong-password', route: '/sign-in', act: signInAs('ana@example.com', 'wrong') },
   { name: 'sign-in-no-access', route: '/sign-in', act: signInAs(NO_MEMBERSHIP_EMAIL) },
   { name: 'sign-in-offline', route: '/sign-in', state: 'offline', act: signInAs('ana@example.com') },
-  { name: 'sign-in-workspaces', route: '/sign-in', act: signInWithTwoMemberships },
+  { name: 'sign-in-workspaces', hasLargeText: true, route: '/sign-in', act: signInWithTwoMemberships },
   { name: 'reset-password', route: '/reset-password' },
-  { name: 'reset-password-code', route: '/reset-password', act: requestResetCode },
+  { name: 'reset-password-code', hasLargeText: true, route: '/reset-password', act: requestResetCode },
   { name: 'invite-paste', route: '/invite' },
-  { name: 'invite', route: '/invite', url: createInviteUrl },
+  { name: 'invite', hasLargeText: true, route: '/invite', url: createInviteUrl },
+  { name: 'invite-long', route: '/invite', url: createInviteUrl, hasLongText: true },
+  { name: 'invite-offline', route: '/invite', settings: { isOnline: false } },
   { name: 'invite-used', route: '/invite', url: `/invite#${'a'.repeat(43)}` },
-  { name: 'lock-setup', route: '/sign-in', act: signInAs('luis@example.com') },
-  { name: 'lock', ...lockedPhone, act: (phone) => phone.enterPin('24') },
+  { name: 'lock-setup', hasLargeText: true, route: '/sign-in', act: signInAs('luis@example.com') },
+  { name: 'lock-setup-spanish', route: '/sign-in', language: 'es', act: signInInSpanish },
+  { name: 'lock', hasLargeText: true, ...lockedPhone, act: (phone) => phone.enterPin('24') },
+  { name: 'lock-long', ...lockedPhone, hasLongText: true },
   { name: 'lock-wrong-pin-spanish', ...lockedPhone, language: 'es', act: (phone) => phone.enterPin('0000') },
   { name: 'not-found', route: '/+not-found', url: '/unknown' },
   { name: 'outbox-empty', route: '/outbox', member: 'ana' },
   { name: 'outbox-pending', route: '/outbox', url: '/', member: 'ana', state: 'offline', act: openPendingWrites },
-  { name: 'outbox-refused', route: '/outbox', url: '/', member: 'ana', act: refuseBreak },
+  { name: 'outbox-refused', hasLargeText: true, route: '/outbox', url: '/', member: 'ana', act: refuseBreak },
 ]);

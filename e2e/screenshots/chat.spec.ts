@@ -55,11 +55,12 @@ defineScreenshots('chat', [
       await phone.fillField('Message', 'Rinse the wheels first. '.repeat(200).slice(0, MAX_MESSAGE_LENGTH + 12));
     },
   },
-  { ...thread, name: 'message-actions', act: (phone) => longPress(phone, 'Kim and I have it') },
-  { ...thread, name: 'message-readers', act: (phone) => phone.press('Read by') },
+  { ...thread, name: 'message-actions', hasLargeText: true, act: (phone) => longPress(phone, 'Kim and I have it') },
+  { ...thread, name: 'message-readers', hasLargeText: true, act: (phone) => phone.press('Read by') },
   {
     ...thread,
     name: 'message-report',
+    hasLargeText: true,
     async act(phone) {
       await longPress(phone, 'On my way. Keep it retracted.');
       await phone.press('Report message');
@@ -69,6 +70,7 @@ defineScreenshots('chat', [
   {
     ...thread,
     name: 'thread-refused',
+    hasLargeText: true,
     member: 'sam',
     async url({ members }) {
       const channelId = await openTestDirectChannel(members.sam, members.devon);
@@ -103,6 +105,7 @@ defineScreenshots('chat', [
   {
     ...details,
     name: 'details-direct',
+    hasLargeText: true,
     url: async ({ members }) => `${await getDirectUrl(members.ana, members.maria)}/details`,
   },
   { name: 'reports', route: '/chat/reports', member: 'dana' },

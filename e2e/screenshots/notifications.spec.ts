@@ -14,6 +14,7 @@ defineScreenshots('notifications', [
   { ...list, name: 'list-error', state: 'error' },
   {
     name: 'permission-explanation',
+    hasLargeText: true,
     hasVariants: false,
     route: '/',
     member: 'ana',

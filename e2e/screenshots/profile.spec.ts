@@ -4,7 +4,7 @@ defineScreenshots('more', [
   { name: 'staff', route: '/more', member: 'ana', hasDark: true },
   { name: 'staff-spanish', route: '/more', member: 'maria', language: 'es' },
   { name: 'owner', route: '/more', member: 'olivia', height: 1700 },
-  { name: 'sign-out', route: '/more', member: 'ana', act: (phone) => phone.press('Sign out') },
+  { name: 'sign-out', hasLargeText: true, route: '/more', member: 'ana', act: (phone) => phone.press('Sign out') },
 ]);
 
 defineScreenshots('profile', [
@@ -17,7 +17,8 @@ defineScreenshots('profile', [
     state: 'offline',
     act: (phone) => phone.press('Take photo'),
   },
-  { name: 'phone', route: '/profile', member: 'ana', act: (phone) => phone.press(/^Phone/) },
+  { name: 'phone', hasLargeText: true, route: '/profile', member: 'ana', act: (phone) => phone.press(/^Phone/) },
+  { name: 'password', route: '/profile/password', member: 'ana' },
   {
     name: 'password-invalid',
     route: '/profile/password',

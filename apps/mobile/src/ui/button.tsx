@@ -50,7 +50,8 @@ export function Button({
   const isBusy = press.isBusy || props.isBusy === true;
   const { background, foreground } = VARIANT_COLORS[variant];
   const hasLargeText = useHasLargeText();
-  const hasRoomForIcon = !useIsSmallScreen() || !fills;
+  const isSmallScreen = useIsSmallScreen();
+  const hasRoomForIcon = !hasLargeText && !(isSmallScreen && fills);
   return (
     <Touchable
       aria-label={props.accessibilityLabel ?? label}

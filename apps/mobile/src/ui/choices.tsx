@@ -28,7 +28,7 @@ function getMinSegmentWidth(segmentCount: number, hasLargeText: boolean, isSmall
   return isSmallScreen && segmentCount > 4 ? '33%' : SIZE.minTouchTarget;
 }
 
-/** Switches between views of a screen. Labels that do not fit on one line continue on a second. */
+/** Switches between a few fixed views of a screen. Labels that do not fit on one line continue on a second. */
 export function Segments<Value extends string>({ choices, value, onChange }: SingleChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
@@ -172,7 +172,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.tile,
   },
-  selectedSegmentLabel: { backgroundColor: colors.surface, boxShadow: `0 1px 3px -1px ${colors.scrim}` },
+  selectedSegmentLabel: { backgroundColor: colors.surfaceSelected, boxShadow: `0 1px 3px -1px ${colors.scrim}` },
   chip: {
     minHeight: SIZE.minTouchTarget,
     maxWidth: '100%',

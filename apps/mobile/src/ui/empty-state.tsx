@@ -20,8 +20,8 @@ export function EmptyState({ icon, tone, title, message, action, children }: Emp
   return (
     <VStack gap="xl" align="center" justify="center" style={styles.container}>
       <BubbleIllustration icon={icon} tone={tone} />
-      <VStack gap="xs">
-        <Text variant="heading" isCentered>
+      <VStack gap="xs" style={styles.text}>
+        <Text variant="heading" role="heading" isCentered>
           {title}
         </Text>
         {message ? (
@@ -41,6 +41,7 @@ export function EmptyState({ icon, tone, title, message, action, children }: Emp
 }
 
 const styles = StyleSheet.create({
+  text: { width: '100%', maxWidth: 300 },
   action: { minWidth: 150 },
   container: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xxxl },
 });

@@ -19,6 +19,7 @@ export * from './icon';
 export * from './introduction';
 export * from './layout';
 export * from './line-chart';
+export * from './linked-text';
 export * from './multiple-select-field';
 export * from './navigation';
 export * from './notice';

@@ -24,11 +24,11 @@ export function Introduction({
           {title}
         </Text>
       ) : null}
-      <Text color="textMuted" isCentered>
+      <Text color="textMuted" isCentered style={styles.message}>
         {message}
       </Text>
     </VStack>
   );
 }
 
-const styles = StyleSheet.create({ introduction: { padding: SPACING.md } });
+const styles = StyleSheet.create({ introduction: { padding: SPACING.md }, message: { width: '100%', maxWidth: 300 } });

@@ -6,6 +6,7 @@ import { RowGroupItem, SectionHeader } from './card';
 import { VStack } from './layout';
 import { QueryContent, RefreshErrorNotice, type QueryState } from './query-content';
 import { ScrollContent, useRefreshControl } from './scroll-content';
+import { CardListSkeleton, Skeleton } from './skeleton';
 import { SIZE, SPACING, useColors } from './theme';
 
 interface QueryListProps<Data, Item> {
@@ -34,7 +35,7 @@ export function QueryList<Data, Item extends { id: string }>(props: QueryListPro
     return (
       <ScrollContent onRefresh={query.refetch}>
         {header}
-        <QueryContent query={query} skeleton={skeleton}>
+        <QueryContent query={query} skeleton={skeleton ?? (layout === 'cards' ? <CardListSkeleton /> : <Skeleton />)}>
           {() => empty}
         </QueryContent>
       </ScrollContent>

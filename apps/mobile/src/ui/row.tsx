@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, Switch, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, Switch, View } from 'react-native';
 import { useAsyncPress, type PressHandler } from './feedback';
 import { Icon, IconTile, type IconComponent } from './icon';
 import { HStack } from './layout';
@@ -17,6 +17,7 @@ interface RowContentProps {
   captionColor?: ColorName;
   /** Truncates the caption, for previews of long text. */
   captionLineCount?: number;
+  /** Omitted with large text, which needs the width. */
   icon?: IconComponent;
   iconTone?: Tone;
   /** An avatar or a photo, in place of `icon`. */
@@ -38,10 +39,11 @@ function RowContent({
   trailing,
   children,
 }: RowContentProps & { trailing?: ReactNode }): ReactElement {
-  const minTextWidth = useHasLargeText() ? '70%' : '42%';
+  const hasLargeText = useHasLargeText();
+  const minTextWidth = hasLargeText ? '70%' : '42%';
   return (
     <>
-      {icon ? <IconTile icon={icon} tone={iconTone} /> : leading}
+      {icon ? !hasLargeText && <IconTile icon={icon} tone={iconTone} /> : leading}
       <View style={styles.body}>
         <View style={[styles.text, { flexBasis: minTextWidth }]}>
           <Text variant="bodyStrong" color={titleColor}>
@@ -109,7 +111,10 @@ export function SwitchRow({
   const colors = useColors();
   return (
     <View style={styles.row}>
-      <RowContent {...content} />
+      {/* The text extends the switch's touch target. A screen reader operates the switch itself. */}
+      <Pressable accessible={false} focusable={false} onPress={() => onChange(!value)} style={styles.switchLabel}>
+        <RowContent {...content} />
+      </Pressable>
       <Switch
         accessibilityLabel={content.title}
         value={value}
@@ -167,6 +172,7 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   text: { flexGrow: 1, gap: 1 },
+  switchLabel: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   details: { paddingTop: SPACING.xs },
   trailing: { maxWidth: '100%' },
   checkMark: {

@@ -57,7 +57,7 @@ export function Screen({
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: hasFooter ? 0 : bottomInset }]}>
       {header ?? (isTab ? <TabHeader {...headerProps} /> : <StackHeader {...headerProps} />)}
-      <SyncBanner />
+      <SyncBanner needsConnection={needsConnection} />
       {toolbar && !isBlocked ? <View style={styles.toolbar}>{toolbar}</View> : null}
       {renderContent()}
       {hasFooter && (

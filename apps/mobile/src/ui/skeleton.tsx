@@ -45,6 +45,25 @@ export function Skeleton({ rowCount = 5, hasSummary }: { rowCount?: number; hasS
   );
 }
 
+/** Placeholder cards, each with a byline and two lines of text. */
+export function CardListSkeleton(): ReactElement {
+  const t = useStrings(commonStrings);
+  return (
+    <VStack gap="md" accessible role="progressbar" aria-label={t('loading')}>
+      {Array.from({ length: 3 }, (_, index) => (
+        <Card key={index}>
+          <HStack gap="md">
+            <SkeletonBlock width={SIZE.leading} height={SIZE.leading} />
+            <SkeletonBlock width="45%" height={14} />
+          </HStack>
+          <SkeletonBlock width="80%" height={18} />
+          <SkeletonBlock height={36} />
+        </Card>
+      ))}
+    </VStack>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -14,7 +14,7 @@ import { Touchable } from './touchable';
 export const OutboxCountsContext = createContext<{ pendingCount: number; failedCount: number } | null>(null);
 
 /** The slim banner for refused writes and for being offline. It opens the outbox. */
-export function SyncBanner(): ReactNode {
+export function SyncBanner({ needsConnection }: { needsConnection?: boolean }): ReactNode {
   const t = useStrings(commonStrings);
   const colors = useColors();
   const isOnline = useIsOnline();
@@ -22,7 +22,8 @@ export function SyncBanner(): ReactNode {
   if (!counts || (isOnline && counts.failedCount === 0)) return null;
 
   const hasFailures = counts.failedCount > 0;
-  const offlineText = counts.pendingCount > 0 ? t('offlinePending', { count: counts.pendingCount }) : t('offline');
+  const idleText = t(needsConnection ? 'offlineBlocked' : 'offline');
+  const offlineText = counts.pendingCount > 0 ? t('offlinePending', { count: counts.pendingCount }) : idleText;
   const { foreground, background } = TONE_COLORS[hasFailures ? 'danger' : 'warning'];
   return (
     <Touchable

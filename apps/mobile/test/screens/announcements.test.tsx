@@ -83,3 +83,12 @@ test('a draft that names a lost site posts to the remaining one', async () => {
 
   expect(await screen.findByText('Announcement posted')).toBeOnTheScreen();
 });
+
+test('a link in an announcement opens on a tap', async () => {
+  const announcementId = await createTestAnnouncement(manager, site, { body: 'Read https://example.com/safety first' });
+  const device = await launchAppAs(staff, `/announcements/${announcementId}`);
+
+  await press('https://example.com/safety', 'link');
+
+  expect(device.openedUrls).toEqual(['https://example.com/safety']);
+});

@@ -60,6 +60,35 @@ describe('sign-in', () => {
     expect(await screen.findByText('Choose a PIN')).toBeOnTheScreen();
   });
 
+  test('the lock setup lets the member sign out', async () => {
+    launchApp(createDevice());
+    await signIn(staff.email);
+
+    await press('Sign out');
+    await screen.findByText('Sign out?');
+    await press('Sign out');
+
+    expect(await screen.findByText('Forgot password?')).toBeOnTheScreen();
+  });
+
+  test('the password reset starts with the e-mail typed at sign-in', async () => {
+    launchApp(createDevice());
+    await fillField('E-mail', 'ana+work@example.com');
+
+    await press('Forgot password?');
+    await press('Send code');
+
+    expect(await screen.findByText(/^If ana\+work@example.com has an account/)).toBeOnTheScreen();
+  });
+
+  test('the password reset says that it needs a connection', async () => {
+    launchApp(createDevice({ isOnline: false }));
+
+    await press('Forgot password?');
+
+    expect(await screen.findByText('This needs a connection')).toBeOnTheScreen();
+  });
+
   test('a mailed code resets the password', async () => {
     launchApp(createDevice());
 

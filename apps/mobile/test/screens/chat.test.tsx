@@ -150,3 +150,14 @@ test('a photo from the camera is sent without text', async () => {
 
   expect(await listMessages()).toMatchObject([{ text: '', photos: [{ url: expect.any(String) }] }]);
 });
+
+test('an owner starts a direct chat with a member of another site', async () => {
+  const { owner } = await backend.createWorkspaceFixture(server);
+  await launchAppAs(owner, '/chat/new');
+
+  await press(/^Site:/);
+  await press('Riverside', 'radio');
+  await press(/^Luis Ortega/);
+
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+});

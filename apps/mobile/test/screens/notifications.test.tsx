@@ -110,6 +110,15 @@ describe('with a registered token', () => {
     expect(device.push.dismissalCount).toBe(1);
   });
 
+  test('a tap on the text of a kind toggles its switch', async () => {
+    await press('Notification settings');
+
+    fireEvent.press(await screen.findByText('New messages'));
+    await waitUntilOutboxIsEmpty(device);
+
+    expect(await staff.call(getPushSettingsEndpoint, {})).toEqual({ mutedKinds: ['chat'] });
+  });
+
   test('switching a kind off mutes it on the server', async () => {
     await press('Notification settings');
 

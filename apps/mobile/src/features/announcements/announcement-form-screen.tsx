@@ -44,11 +44,19 @@ function FormFields({ form, bodyHint }: FormFieldsProps): ReactElement {
     <>
       <FormField form={form} name="title">
         {(field) => (
-          <TextField {...field} label={t('title')} returnKeyType="next" onSubmitEditing={() => form.setFocus('body')} />
+          <TextField
+            {...field}
+            label={t('title')}
+            placeholder={t('titlePlaceholder')}
+            returnKeyType="next"
+            onSubmitEditing={() => form.setFocus('body')}
+          />
         )}
       </FormField>
       <FormField form={form} name="body">
-        {(field) => <TextField {...field} label={t('body')} hint={bodyHint} multiline />}
+        {(field) => (
+          <TextField {...field} label={t('body')} placeholder={t('bodyPlaceholder')} hint={bodyHint} multiline />
+        )}
       </FormField>
       <FormField form={form} name="siteIds">
         {(field) => <AudienceSitesField {...field} />}

@@ -15,6 +15,7 @@ import { commonStrings, useFormat, useStrings } from '../../i18n';
 import {
   Button,
   Card,
+  LinkedText,
   Notice,
   QueryContent,
   Row,
@@ -110,7 +111,7 @@ function AnnouncementContent({ announcement }: AnnouncementProps): ReactElement 
         <Text variant="title" role="heading">
           {announcement.title}
         </Text>
-        <Text selectable>{announcement.body}</Text>
+        <LinkedText isSelectable text={announcement.body} />
       </Card>
       {announcement.acknowledgedAt !== null && (
         <RowGroup>

@@ -2,11 +2,12 @@ import { countAnnouncementAudienceEndpoint, type AnnouncementFields } from '@car
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useStrings } from '../../i18n';
-import { MultipleSelectField, Notice, type BoundField } from '../../ui';
+import { MultipleSelectField, Notice, SkeletonBlock, type BoundField } from '../../ui';
 import { useCurrentSite, useEndpointQuery, useSiteName } from '../session';
 import { announcementStrings } from './strings';
 
 const MAX_NAMED_SITE_COUNT = 3;
+const NOTICE_HEIGHT = 44;
 
 /** Returns the names of a few sites, or the count of many. */
 export function useSitesText(siteIds: string[]): string {
@@ -38,8 +39,8 @@ export function AudienceCount({ siteIds, roles }: Pick<AnnouncementFields, 'site
   const t = useStrings(announcementStrings);
   const isEmpty = siteIds.length === 0 || roles.length === 0;
   const input = { siteIds: siteIds.join(), roles: roles.join() };
-  const { data } = useEndpointQuery(countAnnouncementAudienceEndpoint, input, { isEnabled: !isEmpty });
+  const { data, error } = useEndpointQuery(countAnnouncementAudienceEndpoint, input, { isEnabled: !isEmpty });
   const count = isEmpty ? 0 : data?.memberCount;
-  const message = count === undefined ? '…' : t('audienceCount', { count });
-  return <Notice icon={Users} tone={count === 0 ? 'warning' : 'primary'} message={message} />;
+  if (count === undefined) return error ? null : <SkeletonBlock height={NOTICE_HEIGHT} />;
+  return <Notice icon={Users} tone={count === 0 ? 'warning' : 'primary'} message={t('audienceCount', { count })} />;
 }

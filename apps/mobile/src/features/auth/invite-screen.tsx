@@ -38,6 +38,7 @@ function PasteLinkForm({ onSubmit }: { onSubmit: (link: string) => void }): Reac
 
   return (
     <FormScreen
+      needsConnection
       title={t('inviteTitle')}
       form={form}
       submitLabel={tCommon('continue')}

@@ -4,6 +4,7 @@ import {
   RESET_CODE_LIFETIME_MINUTES,
   resetPasswordEndpoint,
 } from '@car-wash/domain';
+import { useLocalSearchParams } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState, type ReactElement } from 'react';
@@ -23,14 +24,21 @@ import {
 import { authStrings } from './strings';
 import { usePublicApi } from './use-public-api';
 
-function CodeRequestForm({ onSent }: { onSent: (email: string) => void }): ReactElement {
+function CodeRequestForm({
+  initialEmail,
+  onSent,
+}: {
+  initialEmail: string;
+  onSent: (email: string) => void;
+}): ReactElement {
   const t = useStrings(authStrings);
   const api = usePublicApi();
   const { language } = useLocale();
-  const form = useZodForm(requestPasswordResetEndpoint.input, { email: '', language });
+  const form = useZodForm(requestPasswordResetEndpoint.input, { email: initialEmail, language });
 
   return (
     <FormScreen
+      needsConnection
       title={t('resetTitle')}
       form={form}
       submitLabel={t('sendCode')}
@@ -92,10 +100,18 @@ function NewPasswordForm({ email, onBack }: { email: string; onBack: () => void 
 }
 
 export function ResetPasswordScreen(): ReactElement {
-  const [email, setEmail] = useState<string | null>(null);
-  return email === null ? (
-    <CodeRequestForm onSent={setEmail} />
+  const signInEmail = useLocalSearchParams<{ email?: string }>().email ?? '';
+  const [email, setEmail] = useState(signInEmail);
+  const [isCodeSent, setIsCodeSent] = useState(false);
+
+  function showCodeForm(recipientEmail: string): void {
+    setEmail(recipientEmail);
+    setIsCodeSent(true);
+  }
+
+  return isCodeSent ? (
+    <NewPasswordForm email={email} onBack={() => setIsCodeSent(false)} />
   ) : (
-    <NewPasswordForm email={email} onBack={() => setEmail(null)} />
+    <CodeRequestForm initialEmail={email} onSent={showCodeForm} />
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../../i18n';
-import { BrandMark, createThemedStyles, HeroBubbles, RADIUS, SPACING, Text, VStack } from '../../ui';
+import { BrandMark, createThemedStyles, HeroBubbles, RADIUS, SPACING, Text, useIsSmallScreen, VStack } from '../../ui';
 import { authStrings } from './strings';
 
 /** Keeps the Sign in button above the keyboard while the password field is focused. */
@@ -15,6 +15,7 @@ export function SignInLayout({ children }: { children: ReactNode }): ReactElemen
   const t = useStrings(authStrings);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isSmallScreen = useIsSmallScreen();
   const isFocused = useIsFocused();
   return (
     <KeyboardAwareScrollView
@@ -26,7 +27,7 @@ export function SignInLayout({ children }: { children: ReactNode }): ReactElemen
     >
       {isFocused && <StatusBar style="light" />}
       <View style={[styles.hero, { paddingTop: insets.top + SPACING.xxl }]}>
-        <HeroBubbles size={300} />
+        <HeroBubbles size={isSmallScreen ? 150 : 300} />
         <BrandMark />
         <VStack gap="xs">
           <Text variant="title" color="onHero" role="heading" style={styles.name}>

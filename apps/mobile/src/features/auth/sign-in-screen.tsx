@@ -92,7 +92,10 @@ export function SignInScreen(): ReactElement {
         )}
       </FormField>
       <HStack justify="flex-end">
-        <TextButton label={t('forgotPassword')} onPress={() => router.push('/reset-password')} />
+        <TextButton
+          label={t('forgotPassword')}
+          onPress={() => router.push({ pathname: '/reset-password', params: { email: form.getValues('email') } })}
+        />
       </HStack>
       <SubmitButton form={form} submitLabel={t('signIn')} onSubmit={() => signIn()} />
       <Button variant="secondary" label={t('haveInvite')} onPress={() => router.push('/invite')} />

@@ -60,7 +60,7 @@ export const authStrings = defineStrings(
     member_deactivated: 'Tu empleador desactivó tu acceso.',
     too_many_pin_attempts: 'El PIN fue incorrecto 5 veces. Inicia sesión para elegir otro.',
     chooseWorkspace: 'Elige un lugar de trabajo',
-    resetTitle: 'Cambiar contraseña',
+    resetTitle: 'Recuperar acceso',
     resetIntroduction: 'Escribe tu correo y te enviaremos un código.',
     sendCode: 'Enviar código',
     codeSent: 'Si {{email}} tiene una cuenta, el código va en camino. Funciona durante {{minutes}} minutos.',

@@ -47,7 +47,7 @@ export function ChannelRow({ channel, draft }: { channel: Channel; draft: Messag
             {getChannelName(channel, language)}
           </Text>
           {lastMessage && (
-            <Text variant="label" color={isHighlighted ? 'primary' : 'textMuted'} isTabular>
+            <Text variant="label" color={isHighlighted ? 'primary' : 'textMuted'} isTabular maxFontSizeMultiplier={1.3}>
               {formatArrival(lastMessage.receivedAt)}
             </Text>
           )}

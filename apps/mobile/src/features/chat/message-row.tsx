@@ -4,8 +4,19 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDevice } from '../../device/context';
 import { getFirstName, useFormat, useStrings } from '../../i18n';
-import { Avatar, createThemedStyles, HStack, Icon, RADIUS, SIZE, SPACING, Text, Touchable, VStack } from '../../ui';
-import { LinkedText } from './linked-text';
+import {
+  Avatar,
+  createThemedStyles,
+  HStack,
+  Icon,
+  LinkedText,
+  RADIUS,
+  SIZE,
+  SPACING,
+  Text,
+  Touchable,
+  VStack,
+} from '../../ui';
 import { MessagePhotos } from './message-photos';
 import { chatStrings } from './strings';
 import type { ThreadRow } from './thread-rows';

@@ -4,8 +4,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../i18n';
-import { Avatar, EmptyState, QueryList, Row, Screen, SearchField, Segments } from '../../ui';
-import { useCurrentSite, useEndpointQuery, useRoleName, useRuntime } from '../session';
+import { Avatar, EmptyState, QueryList, Row, Screen, SearchField } from '../../ui';
+import { SiteField, useCurrentSite, useEndpointQuery, useRoleName, useRuntime } from '../session';
 import { chatStrings } from './strings';
 
 export function NewChatScreen(): ReactElement {
@@ -13,25 +13,20 @@ export function NewChatScreen(): ReactElement {
   const tCommon = useStrings(commonStrings);
   const getRoleName = useRoleName();
   const { memberId } = useRuntime();
-  const { site, activeSites } = useCurrentSite();
+  const { site } = useCurrentSite();
   const [siteId, setSiteId] = useState(site.id);
   const [searchText, setSearchText] = useState('');
   const query = useEndpointQuery(listSiteMembersEndpoint, { siteId });
-  const siteChoices = activeSites.map(({ id, name }) => ({ value: id, label: name }));
 
   return (
     <Screen
       title={t('newMessage')}
       isScrollable={false}
-      toolbar={
-        <>
-          <SearchField value={searchText} onChange={setSearchText} placeholder={t('searchPeople')} />
-          {siteChoices.length > 1 && <Segments choices={siteChoices} value={siteId} onChange={setSiteId} />}
-        </>
-      }
+      toolbar={<SearchField value={searchText} onChange={setSearchText} placeholder={t('searchPeople')} />}
     >
       <QueryList
         query={query}
+        header={<SiteField value={siteId} onChange={setSiteId} />}
         getItems={({ members }) =>
           members.filter((member) => member.id !== memberId && matchesSearchText(searchText, member.name))
         }

@@ -46,7 +46,7 @@ function ReportActions({ report }: { report: MessageReport }): ReactElement {
 
   const isDeleted = report.message.deletedBy !== null;
   return (
-    <HStack>
+    <HStack wraps>
       <Button
         {...buttonProps}
         variant="neutral"

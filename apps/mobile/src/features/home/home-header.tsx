@@ -2,7 +2,7 @@ import { getLocalTime } from '@car-wash/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getFirstName, useStrings } from '../../i18n';
 import { HStack, Icon, SIZE, SPACING, Text, Touchable, useNow } from '../../ui';
 import { NotificationBell } from '../notifications/notification-bell';
@@ -23,26 +23,36 @@ export function HomeHeader(): ReactElement {
   const partOfDay = getPartOfDay(getLocalTime(useNow(), workspace.timezone));
   const canSwitchSite = activeSites.length > 1;
 
+  const titles = (
+    <>
+      <HStack gap="xs">
+        <Icon icon={MapPin} size={14} color="textMuted" />
+        <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {site.name}
+        </Text>
+        {canSwitchSite && <Icon icon={ChevronDown} size={16} color="textMuted" />}
+      </HStack>
+      <Text variant="title" numberOfLines={2}>
+        {t(partOfDay, { name: getFirstName(member.name) })}
+      </Text>
+    </>
+  );
+
   return (
     <HStack style={styles.header}>
-      <Touchable
-        role={canSwitchSite ? 'button' : 'heading'}
-        accessibilityHint={canSwitchSite ? tSession('switchSite') : undefined}
-        disabled={!canSwitchSite}
-        onPress={() => setIsSheetOpen(true)}
-        style={styles.titles}
-      >
-        <HStack gap="xs">
-          <Icon icon={MapPin} size={14} color="textMuted" />
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {site.name}
-          </Text>
-          {canSwitchSite && <Icon icon={ChevronDown} size={16} color="textMuted" />}
-        </HStack>
-        <Text variant="title" numberOfLines={2}>
-          {t(partOfDay, { name: getFirstName(member.name) })}
-        </Text>
-      </Touchable>
+      {canSwitchSite ? (
+        <Touchable
+          accessibilityHint={tSession('switchSite')}
+          onPress={() => setIsSheetOpen(true)}
+          style={styles.titles}
+        >
+          {titles}
+        </Touchable>
+      ) : (
+        <View accessible role="heading" style={styles.titles}>
+          {titles}
+        </View>
+      )}
       <NotificationBell />
       {isSheetOpen && <SwitchSiteSheet onClose={() => setIsSheetOpen(false)} />}
     </HStack>

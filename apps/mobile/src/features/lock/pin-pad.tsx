@@ -87,7 +87,7 @@ export function PinPad({
       ]}
     >
       <StatusBar style="light" />
-      <HeroBubbles size={220} />
+      <HeroBubbles size={isCompact ? 110 : 220} />
       <VStack gap="md" align="center" justify="center" style={styles.prompt}>
         {!isCompact && <BrandMark />}
         <Text variant="title" color="onHero" role="heading" isCentered>

@@ -2,7 +2,8 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useDevice } from '../../device/context';
 import { commonStrings, useStrings } from '../../i18n';
-import { Button, useFeedback } from '../../ui';
+import { Button, TextButton, useFeedback } from '../../ui';
+import { sessionStrings, useSignOut } from '../session';
 import { MAX_PIN_LENGTH, MIN_PIN_LENGTH, type LockMethod } from './app-lock';
 import { PinPad } from './pin-pad';
 import { lockStrings } from './strings';
@@ -86,6 +87,8 @@ export function useBiometricPrompt(): () => Promise<boolean> {
 /** The first-time setup: a PIN, then the offer of biometrics where the phone has them. */
 export function LockSetup({ onComplete }: { onComplete: (pin: string, lockMethod: LockMethod) => void }): ReactElement {
   const t = useStrings(lockStrings);
+  const tSession = useStrings(sessionStrings);
+  const signOut = useSignOut();
   const { biometrics } = useDevice();
   const { confirm } = useFeedback();
   const authenticate = useBiometricPrompt();
@@ -102,5 +105,10 @@ export function LockSetup({ onComplete }: { onComplete: (pin: string, lockMethod
     onComplete(pin, usesBiometrics ? 'biometric' : 'pin');
   }
 
-  return <PinSetup onComplete={(pin) => void completeSetup(pin)} />;
+  return (
+    <PinSetup
+      onComplete={(pin) => void completeSetup(pin)}
+      footer={<TextButton label={tSession('signOut')} color="onHeroMuted" onPress={signOut} />}
+    />
+  );
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactElement } from 'react';
 import { useLocale, useStrings } from '../../i18n';
-import { Row, RowGroup, Screen, Section } from '../../ui';
+import { Row, RowGroup, Screen, Section, useHasLargeText } from '../../ui';
 import {
   sessionStrings,
   sortByOrder,
@@ -42,6 +42,7 @@ export function MoreScreen(): ReactElement {
   const tSession = useStrings(sessionStrings);
   const membership = useMembership();
   const signOut = useSignOut();
+  const hasLargeText = useHasLargeText();
   const allItems = sortByOrder(useFeatures().flatMap((feature) => feature.menuItems ?? []));
   const visibleItems = allItems.filter(({ isVisible }) => isVisible?.(membership) ?? true);
 
@@ -53,7 +54,7 @@ export function MoreScreen(): ReactElement {
         if (items.length === 0 || !hasMinimumRole(membership.member, minimumRole)) return null;
         return (
           <Section key={group} title={t(group)}>
-            {layout === 'grid' ? <MenuGrid items={items} /> : <MenuRows items={items} />}
+            {layout === 'grid' && !hasLargeText ? <MenuGrid items={items} /> : <MenuRows items={items} />}
           </Section>
         );
       })}

@@ -35,13 +35,13 @@ export function ProfileCard(): ReactElement {
       <Touchable accessibilityHint={t('profileHint')} onPress={() => router.push('/profile')} style={styles.profile}>
         <Avatar member={member} size={56} />
         <VStack fills gap="none">
-          <Text variant="heading" color="onHero">
+          <Text variant="heading" color="onHero" numberOfLines={3}>
             {member.name}
           </Text>
           <Text variant="caption" color="onHeroMuted">
             {getRoleName(member)}
           </Text>
-          <Text variant="caption" color="onHeroMuted" numberOfLines={1}>
+          <Text variant="caption" color="onHeroMuted" numberOfLines={2}>
             {workspace.name}
           </Text>
         </VStack>
@@ -50,10 +50,16 @@ export function ProfileCard(): ReactElement {
       {siteSwitcher.action && (
         <Touchable onPress={siteSwitcher.action.onPress} style={styles.site}>
           <Icon icon={MapPin} size={18} color="onHero" />
-          <Text variant="captionStrong" color="onHero" style={styles.siteName}>
+          <Text
+            variant="captionStrong"
+            color="onHero"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            style={styles.siteName}
+          >
             {site.name}
           </Text>
-          <Text variant="captionStrong" color="accent">
+          <Text variant="captionStrong" color="accent" maxFontSizeMultiplier={1.4} style={styles.siteAction}>
             {siteSwitcher.action.label}
           </Text>
         </Touchable>
@@ -74,8 +80,10 @@ const useStyles = createThemedStyles((colors) => ({
     marginHorizontal: SPACING.lg,
     marginBottom: SPACING.lg,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
     backgroundColor: colors.heroRaised,
   },
-  siteName: { flexGrow: 1 },
+  siteName: { flex: 1 },
+  siteAction: { maxWidth: '50%', flexShrink: 0, textAlign: 'right' },
 }));

@@ -11,6 +11,7 @@ import {
   EmptyState,
   HStack,
   Notice,
+  OutboxCountsContext,
   QueryList,
   Row,
   Screen,
@@ -78,24 +79,29 @@ export function OutboxScreen(): ReactElement {
   const { commands } = useStore(outbox.store);
   const pendingCommands = commands.filter(({ failure }) => !failure);
 
+  // The banner's count of refused writes is a link to this screen, so it is hidden here.
+  const bannerCounts = { pendingCount: pendingCommands.length, failedCount: 0 };
+
   return (
-    <Screen
-      title={t('title')}
-      isScrollable={false}
-      footer={
-        pendingCommands.length > 0 && (
-          <Button variant="secondary" icon={CloudUpload} label={t('sendNow')} onPress={synchronize} />
-        )
-      }
-    >
-      <QueryList
-        query={{ data: commands, error: null, refetch: synchronize }}
-        getItems={() => [...commands.filter(({ failure }) => failure), ...pendingCommands]}
-        getSectionTitle={({ failure }) => t(failure ? 'failed' : 'waiting')}
-        renderItem={(command) => <CommandRow command={command} />}
-        empty={<EmptyState icon={CloudCheck} tone="success" title={t('empty')} message={t('emptyDetail')} />}
-      />
-    </Screen>
+    <OutboxCountsContext value={bannerCounts}>
+      <Screen
+        title={t('title')}
+        isScrollable={false}
+        footer={
+          pendingCommands.length > 0 && (
+            <Button variant="secondary" icon={CloudUpload} label={t('sendNow')} onPress={synchronize} />
+          )
+        }
+      >
+        <QueryList
+          query={{ data: commands, error: null, refetch: synchronize }}
+          getItems={() => [...commands.filter(({ failure }) => failure), ...pendingCommands]}
+          getSectionTitle={({ failure }) => t(failure ? 'failed' : 'waiting')}
+          renderItem={(command) => <CommandRow command={command} />}
+          empty={<EmptyState icon={CloudCheck} tone="success" title={t('empty')} message={t('emptyDetail')} />}
+        />
+      </Screen>
+    </OutboxCountsContext>
   );
 }
 

@@ -9,7 +9,7 @@ import {
   listUpcomingShiftsEndpoint,
 } from '@car-wash/domain';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import Inbox from 'lucide-react-native/icons/inbox';
 import type { Feature } from '../session';
 import { ApprovalsSection } from './approvals/approvals-section';
 import { AttendanceSection } from './attendance/attendance-section';
@@ -41,7 +41,7 @@ export const scheduleFeature: Feature = {
       group: 'manage',
       order: 10,
       label: scheduleStrings.getLocalizedText('approvals'),
-      icon: ClipboardCheck,
+      icon: Inbox,
       href: '/approvals',
     },
     {
