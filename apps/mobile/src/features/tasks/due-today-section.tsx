@@ -38,7 +38,7 @@ export function DueTodaySection(): ReactNode {
           <CurrentRunRow key={run.templateId} run={run} now={now} />
         ))}
         {tasks.slice(0, MAX_TASK_ROW_COUNT).map((task) => (
-          <TaskRow key={task.id} task={task} now={now} />
+          <TaskRow key={task.id} task={task} />
         ))}
         {hiddenTaskCount > 0 && (
           <Row

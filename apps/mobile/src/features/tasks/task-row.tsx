@@ -2,10 +2,10 @@ import { isTaskEvidenceMissing, isTaskOverdue, type Task } from '@car-wash/domai
 import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { joinCaption, useFormat, useStrings } from '../../i18n';
-import { Avatar, CheckMark, HStack, Icon, SendingPill, SIZE, SPACING, Text, Touchable, VStack } from '../../ui';
+import { Avatar, CheckMark, HStack, Icon, SendingPill, SIZE, SPACING, Text, Touchable, useNow, VStack } from '../../ui';
 import { PhotoThumbnail } from '../photos';
 import { useCurrentSite, useRuntime, useSiteName } from '../session';
 import { taskStrings } from './strings';
@@ -14,12 +14,11 @@ import { useIsTaskSending } from './use-tasks';
 
 interface TaskRowProps {
   task: Task;
-  now: string;
   /** Shows who has the task, in place of the button that completes it. */
   showsAssignee?: boolean;
 }
 
-function useTaskCaption({ task, now, showsAssignee }: TaskRowProps): string {
+function useTaskCaption({ task, showsAssignee }: TaskRowProps, now: string): string {
   const t = useStrings(taskStrings);
   const format = useFormat();
   const getSiteName = useSiteName();
@@ -36,10 +35,12 @@ function useTaskCaption({ task, now, showsAssignee }: TaskRowProps): string {
   );
 }
 
-export function TaskRow(props: TaskRowProps): ReactElement {
-  const { task, now, showsAssignee } = props;
+/** It reads the time itself, so that a write to another row leaves its props unchanged. */
+export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement {
+  const { task, showsAssignee } = props;
+  const now = useNow();
   const t = useStrings(taskStrings);
-  const caption = useTaskCaption(props);
+  const caption = useTaskCaption(props, now);
   const isSending = useIsTaskSending(task.id);
   const { completeTask } = useTaskActions(task);
   const { drafts } = useRuntime();
@@ -89,7 +90,7 @@ export function TaskRow(props: TaskRowProps): ReactElement {
       </Touchable>
     </HStack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   leading: {

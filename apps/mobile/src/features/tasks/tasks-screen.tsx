@@ -58,7 +58,7 @@ export function TasksScreen(): ReactElement {
         query={{ ...query, refetch: synchronize }}
         getItems={(tasks: Task[]) => tasks}
         getSectionTitle={showsRuns ? () => t('title') : undefined}
-        renderItem={(task) => <TaskRow task={task} now={now} showsAssignee={scope === 'site'} />}
+        renderItem={(task) => <TaskRow task={task} showsAssignee={scope === 'site'} />}
         header={
           <>
             {isManager && (
