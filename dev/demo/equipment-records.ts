@@ -67,6 +67,26 @@ export interface DemoWorkOrder {
 export const DEMO_WORK_ORDERS: DemoWorkOrder[] = [
   {
     assetKey: 'conveyor',
+    reporterKey: 'kim',
+    hoursAgo: 1580,
+    priority: 'urgent',
+    title: 'Chain came off the sprocket',
+    description: 'The tunnel is stopped. No car was inside.',
+    steps: [
+      { actorKey: 'theo', status: 'done', note: 'Took out two links and reset the take-up. Down for 50 minutes.' },
+    ],
+  },
+  {
+    assetKey: 'conveyor',
+    reporterKey: 'ana',
+    hoursAgo: 1105,
+    priority: 'low',
+    title: 'Correlator squeals',
+    description: 'It is loudest when the rollers are dry.',
+    steps: [{ actorKey: 'theo', status: 'done', note: 'Cleaned out the sand and greased the slides.' }],
+  },
+  {
+    assetKey: 'conveyor',
     reporterKey: 'luis',
     hoursAgo: 620,
     priority: 'high',

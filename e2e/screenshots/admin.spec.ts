@@ -39,14 +39,20 @@ const site = {
 };
 
 defineScreenshots('setup', [
-  { name: 'welcome', route: '/setup', url: '/', member: createNewOwner, hasDark: true },
+  { name: 'welcome', route: '/setup', member: createNewOwner, hasDark: true },
   { name: 'welcome-spanish', route: '/setup', member: createNewOwner, language: 'es' },
   { ...step, name: 'business', url: '/setup/business' },
   { ...step, name: 'timezone', url: '/setup/business', act: (phone) => phone.press(/^Time zone:/) },
   { ...step, name: 'site', url: '/setup/site', hasLargeText: true },
   { ...step, name: 'pay', url: '/setup/pay' },
   { ...step, name: 'team', url: '/setup/team', member: createOwnerWithFailedInvite },
-  { name: 'home-reminder', route: '/', member: createNewOwner, act: (phone) => phone.press('Back') },
+  {
+    name: 'home-reminder',
+    route: '/',
+    member: createNewOwner,
+    hasVariants: false,
+    act: (phone) => phone.press('Back'),
+  },
 ]);
 
 defineScreenshots('admin', [
@@ -71,6 +77,7 @@ defineScreenshots('admin', [
   { name: 'sites', route: '/admin/sites', member: 'olivia' },
   { ...site, name: 'site' },
   { ...site, name: 'site-archive', act: (phone) => phone.press('Archive site') },
+  { name: 'site-new', route: '/admin/sites/new', member: 'olivia' },
   {
     name: 'site-location-blocked',
     route: '/admin/sites/new',

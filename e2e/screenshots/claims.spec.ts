@@ -138,7 +138,7 @@ defineScreenshots('claims', [
   { name: 'list-error', route: '/claims', member: 'dana', state: 'error' },
   { name: 'submitted', ...CLAIM, url: getClaimUrl('submitted'), height: 1400, hasDark: true },
   { name: 'under-review-spanish', ...CLAIM, url: getClaimUrl('under_review'), language: 'es', height: 1200 },
-  { name: 'accepted', ...CLAIM, url: getClaimUrl('accepted'), height: 1700 },
+  { name: 'accepted', ...CLAIM, url: getClaimUrl('accepted'), height: 1700, hasLargeText: true },
   {
     name: 'erase-confirmation',
     ...CLAIM,

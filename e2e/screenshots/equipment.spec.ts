@@ -45,6 +45,7 @@ defineScreenshots('equipment', [
     hasLargeText: true,
   },
   { name: 'asset-history', ...getAssetLocation('/history'), member: 'theo' },
+  { name: 'asset-new', route: '/equipment/new', member: 'dana' },
   { name: 'asset-new-invalid', route: '/equipment/new', member: 'dana', act: (phone) => phone.press('Save') },
   { name: 'asset-edit', ...getAssetLocation('/edit'), member: 'dana' },
   { name: 'scan', route: '/equipment/scan', member: 'ana', settings: { scannedText: '' } },
@@ -60,7 +61,7 @@ defineScreenshots('equipment', [
 ]);
 
 defineScreenshots('work-orders', [
-  { name: 'home-technician', route: '/', member: 'theo', height: 1300 },
+  { name: 'home-technician', route: '/', member: 'theo', height: 1600, hasVariants: false },
   { name: 'list', route: '/work-orders', member: 'dana' },
   { name: 'list-empty', route: '/work-orders', member: 'dana', act: (phone) => phone.press('Mine', 'tab') },
   { name: 'new', ...newWorkOrderLocation, member: 'ana', height: 1000 },

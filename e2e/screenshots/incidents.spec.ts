@@ -20,6 +20,7 @@ async function fillInjury(phone) {
 }
 
 defineScreenshots('incidents', [
+  { name: 'new', ...NEW_INCIDENT },
   { name: 'new-injury', ...NEW_INCIDENT, act: fillInjury, height: 1180, hasDark: true },
   {
     name: 'new-spanish',

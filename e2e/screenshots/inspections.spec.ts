@@ -42,8 +42,9 @@ defineScreenshots('inspections', [
   { name: 'report-spanish', route: INSPECTION_ROUTE, url: getReportUrl, member: 'dana', language: 'es' },
   { ...unfinishedInspection, name: 'unfinished-long', hasLongText: true },
   { name: 'template', route: '/inspections/templates/[templateId]', url: getTemplateUrl, member: 'dana' },
+  { name: 'template-new', route: '/inspections/templates/new', member: 'dana' },
   {
-    name: 'template-new',
+    name: 'template-item',
     route: '/inspections/templates/new',
     member: 'dana',
     act: (phone) => phone.press('Add item'),

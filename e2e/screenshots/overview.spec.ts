@@ -25,7 +25,7 @@ defineScreenshots('overview', [
   { ...overview, name: 'new-sites', member: createOwnerOfNewSites },
   { ...overview, name: 'loading', state: 'loading' },
   { ...overview, name: 'error', state: 'error' },
-  { name: 'home', route: '/', member: 'olivia' },
+  { name: 'home', route: '/', member: 'olivia', hasVariants: false },
   { name: 'training', route: '/overview/training', member: 'dana' },
   { name: 'training-empty', route: '/overview/training', member: createOwnerOfNewSites },
 ]);

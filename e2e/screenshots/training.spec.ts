@@ -3,7 +3,7 @@ import { CHEMICAL_COURSE, HEAT_COURSE, LOADING_COURSE } from '../../dev/demo/tra
 import { defineScreenshots } from '../support/screenshot-test';
 
 const createNewMember = ({ server, workspace, sites }) =>
-  createTestMember(server, workspace.id, { name: 'Noor Haddad', sites: [sites.riverside] });
+  createTestMember(server, workspace.id, { name: 'Noor Haddad', sites: [sites.oakStreet] });
 const createEmptyWorkspaceManager = async ({ server }) => (await createWorkspaceFixture(server)).manager;
 
 /** Returns the `route` and `url` of a shot. */
@@ -77,6 +77,8 @@ defineScreenshots('courses', [
   { name: 'draft', ...showCourse('/courses/[courseId]', HEAT_COURSE), member: 'dana' },
   { name: 'assign', ...assignShot },
   { name: 'assign-spanish', ...assignShot, language: 'es' },
+  { name: 'assign-people', ...assignShot, member: 'olivia', act: (phone) => phone.press('People', 'radio') },
+  { name: 'new', route: '/courses/new', member: 'dana' },
   { name: 'new-invalid', route: '/courses/new', member: 'dana', act: (phone) => phone.press(/^Publish$/) },
   { name: 'new-spanish', route: '/courses/new', member: 'dana', language: 'es', height: 800 },
   { name: 'new-video-uploading', route: '/courses/new', member: 'dana', act: startStalledVideoUpload },
@@ -85,6 +87,7 @@ defineScreenshots('courses', [
   { name: 'edit-video', ...editorShot, act: (phone) => phone.press(/^The four signals/) },
   {
     name: 'edit-question-invalid',
+    hasLargeText: true,
     ...showCourse('/courses/[courseId]/edit', HEAT_COURSE),
     member: 'dana',
     act: (phone) => phone.press(/^Publish$/),

@@ -26,7 +26,10 @@ const useStyles = createThemedStyles((colors) => ({
     flexShrink: 1,
     alignSelf: 'stretch',
     gap: 2,
-    padding: SPACING.md,
+    paddingVertical: SPACING.md,
+    paddingLeft: SPACING.md,
+    // A date fits a third of a 320 pt screen only without padding at its end.
+    paddingRight: 0,
     borderRadius: RADIUS.control,
     backgroundColor: colors.background,
   },

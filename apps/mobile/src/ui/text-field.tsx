@@ -10,6 +10,7 @@ import { Field, useFieldStyles, type FieldProps } from './field';
 import { Icon } from './icon';
 import { Text } from './text';
 import { createThemedStyles, FONTS, RADIUS, SIZE, SPACING, TYPOGRAPHY, useColors } from './theme';
+import { useHasLargeText } from './use-screen-space';
 
 /** A text input in the app's font and colours, with no frame. */
 export function BareTextInput({ style, ...props }: TextInputProps & { ref?: Ref<TextInput> }): ReactElement {
@@ -117,12 +118,13 @@ export function SearchField({
   const styles = useStyles();
   const t = useStrings(commonStrings);
   const label = placeholder ?? t('search');
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.searchBox}>
       <Icon icon={Search} color="textMuted" />
       <BareTextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={hasLargeText ? t('search') : label}
         value={value}
         onChangeText={onChange}
         maxLength={100}

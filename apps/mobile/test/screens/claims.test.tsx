@@ -158,6 +158,13 @@ describe('managing', () => {
     expect(await screen.findByText('$1,200.00')).toBeOnTheScreen();
   });
 
+  test('the decision form of a missing claim shows the error and no fields', async () => {
+    await launchAppAs(manager, `/claims/${crypto.randomUUID()}/decision`);
+
+    expect(await screen.findByRole('button', { name: 'Go back' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Decision note')).toBeNull();
+  });
+
   test('a manager shares the PDF', async () => {
     const device = await launchAppAs(manager, `/claims/${claimId}`);
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   BYTES_PER_MEGABYTE,
   getManagedCourseEndpoint,
+  listCourseLearnersEndpoint,
   listCoursesEndpoint,
   listManagedCoursesEndpoint,
   requestUploadUrlEndpoint,
@@ -100,6 +101,33 @@ describe('learner', () => {
 });
 
 describe('editor', () => {
+  test('an owner assigns a course to a member of another site', async () => {
+    const { courseId } = await createTestCourse(manager);
+    await launchAppAs(owner, `/courses/${courseId}/assign`);
+    await press('People', 'radio');
+    await press(/^Site:/);
+    await press('Oak Street', 'radio');
+    await press(/^People at Oak Street/);
+    await press(/Priya Shah/, 'checkbox');
+    await press('Done');
+
+    await press('Assign course');
+
+    await screen.findByText('Course assigned');
+    expect((await owner.call(listCourseLearnersEndpoint, { courseId })).items).toMatchObject([
+      { member: { name: 'Priya Shah' } },
+    ]);
+  });
+
+  test('a manager opens a published course as a learner', async () => {
+    const { courseId } = await createTestCourse(manager);
+    await launchAppAs(manager, `/courses/${courseId}`);
+
+    await press('View as a learner');
+
+    expect(await screen.findByRole('button', { name: 'Start course' })).toBeOnTheScreen();
+  });
+
   test('a question with no correct option blocks publishing', async () => {
     const quiz = [buildQuestion({ correctOptionIndex: null })];
     const course = await createTestCourse(manager, { status: 'draft', quiz });

@@ -38,7 +38,7 @@ defineErrorStrings(
     payroll_id_taken: 'Otra persona tiene este ID de nómina',
     email_of_active_member: 'Esta persona ya está en tu equipo',
     email_of_invited_member: 'Ya invitaste a esta persona. Reenvía la invitación desde Personal.',
-    email_of_deactivated_member: 'Esta persona está desactivada. Reactívala desde Personal.',
+    email_of_deactivated_member: 'Esta persona está de baja. Reactívala desde Personal.',
     invite_accepted: 'Esta persona ya se unió.',
     member_not_joined: 'Esta persona aún no se une. Mejor cancela la invitación.',
     member_erased: 'La cuenta de esta persona se eliminó. Envía una invitación nueva.',

@@ -4,29 +4,14 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useDevice } from '../../device/context';
 import { commonStrings, useStrings } from '../../i18n';
-import { FormScreen, Notice, QueryContent, Screen, useCloseScreen, type QueryState, type ZodForm } from '../../ui';
-import { checklistStrings } from './strings';
+import { FormScreen, QueryContent, Screen, useCloseScreen, type QueryState, type ZodForm } from '../../ui';
+import { RestoredDraftNotice } from '../session';
 
 // The frame of the checklist and the inspection template editors.
 
 interface Draft {
   isRestored: boolean;
   discardDraft(): void;
-}
-
-function RestoredDraftNotice({ form }: { form: Draft }): ReactNode {
-  const t = useStrings(checklistStrings);
-  const [isDiscarded, setIsDiscarded] = useState(false);
-
-  function discardDraft(): void {
-    form.discardDraft();
-    setIsDiscarded(true);
-  }
-
-  if (!form.isRestored || isDiscarded) return null;
-  return (
-    <Notice tone="neutral" message={t('draftRestored')} action={{ label: t('discardDraft'), onPress: discardDraft }} />
-  );
 }
 
 interface TemplateFormScreenProps<Values extends FieldValues, Fields> {
@@ -57,7 +42,7 @@ export function TemplateFormScreen<Values extends FieldValues, Fields>({
 
   return (
     <FormScreen hasDraft needsConnection form={form} title={title} submitLabel={t('save')} onSubmit={saveTemplate}>
-      <RestoredDraftNotice form={form} />
+      <RestoredDraftNotice isRestored={form.isRestored} onDiscard={form.discardDraft} />
       {children}
     </FormScreen>
   );

@@ -65,7 +65,7 @@ export function DecidedClaimActions({ claim }: { claim: Claim }): ReactElement {
 
   async function eraseCustomer(): Promise<void> {
     const confirmation = { title: t('eraseTitle'), message: t('eraseMessage'), confirmLabel: t('eraseConfirm') };
-    if (!(await confirm({ ...confirmation, isDestructive: true }))) return;
+    if (!(await confirm({ ...confirmation, icon: Eraser, isDestructive: true }))) return;
     await writeOnline(eraseClaimCustomerEndpoint, { claimId: claim.id }, CLAIM_QUERIES);
     showSuccess(t('customerErased'));
   }

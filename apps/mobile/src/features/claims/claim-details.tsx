@@ -21,6 +21,7 @@ import Send from 'lucide-react-native/icons/send';
 import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useFormat, useLocale, useStrings } from '../../i18n';
 import {
   Card,
@@ -31,10 +32,10 @@ import {
   Row,
   RowGroup,
   Section,
+  SPACING,
   SUMMARY_PICTURE_SIZE,
   SummaryHeading,
   Text,
-  VStack,
   type TimelineItem,
 } from '../../ui';
 import { PhotoGallery } from '../photos';
@@ -78,28 +79,26 @@ export function VehicleCard({ claim }: { claim: Claim }): ReactElement {
 export function DecisionSection({ claim }: { claim: Claim }): ReactElement {
   const t = useStrings(claimStrings);
   const { language } = useLocale();
+  const { icon, tone = 'neutral' } = EVENT_APPEARANCES[claim.status];
   const amount = claim.amountCents !== null && formatClaimAmount(claim.amountCents);
   return (
     <Section title={t('decision')}>
-      <Card>
-        <HStack gap="md">
-          <IconTile tone="neutral" {...EVENT_APPEARANCES[claim.status]} />
-          <VStack fills gap="none">
-            <Text variant="bodyStrong">{CLAIM_EVENT_LABELS[claim.status][language]}</Text>
-            {claim.cause && (
-              <Text variant="caption" color="textMuted">
-                {`${t('cause')}: ${CLAIM_CAUSE_LABELS[claim.cause][language]}`}
+      <RowGroup>
+        <Row
+          icon={icon}
+          iconTone={tone}
+          title={CLAIM_EVENT_LABELS[claim.status][language]}
+          caption={claim.cause ? `${t('cause')}: ${CLAIM_CAUSE_LABELS[claim.cause][language]}` : undefined}
+          trailing={
+            amount && (
+              <Text variant="heading" isTabular>
+                {amount}
               </Text>
-            )}
-          </VStack>
-          {amount && (
-            <Text variant="heading" isTabular>
-              {amount}
-            </Text>
-          )}
-        </HStack>
-        <Text>{claim.decisionNote}</Text>
-      </Card>
+            )
+          }
+        />
+        <Text style={styles.decisionNote}>{claim.decisionNote}</Text>
+      </RowGroup>
     </Section>
   );
 }
@@ -158,7 +157,9 @@ export function DamageSections({ claim }: { claim: Claim }): ReactElement {
     <>
       <Section title={t('damage')}>
         <Card>
-          <CarDiagram areas={claim.areas} />
+          <View style={styles.diagram}>
+            <CarDiagram areas={claim.areas} />
+          </View>
           <HStack wraps gap="xs">
             {claim.areas.map((area) => (
               <Pill key={area} tone="danger" label={DAMAGE_AREA_LABELS[area][language]} />
@@ -190,3 +191,9 @@ export function ClaimTimeline({ claim }: { claim: Claim }): ReactElement {
   }));
   return <ReportTimeline events={events} />;
 }
+
+const styles = StyleSheet.create({
+  decisionNote: { padding: SPACING.lg },
+  // The diagram has margins of its own.
+  diagram: { margin: -SPACING.md },
+});

@@ -29,7 +29,7 @@ export function ClaimRow({ claim }: { claim: Claim }): ReactElement {
     <Row
       leading={firstPhoto && <PhotoThumbnail photo={firstPhoto} size={THUMBNAIL_SIZE} />}
       title={formatVehicleName(claim) || claim.vin}
-      caption={[claim.customerName, claim.plate].filter(Boolean).join(' · ')}
+      caption={[claim.plate, claim.customerName].filter(Boolean).join(' · ')}
       trailing={null}
       onPress={() => router.push(`/claims/${claim.id}`)}
     >

@@ -20,7 +20,13 @@ export function StepBar({ step, onSelect }: { step: ClaimStep; onSelect: (step: 
           style={styles.step}
         >
           <View style={[styles.track, index <= CLAIM_STEPS.indexOf(step) && styles.reachedTrack]} />
-          <Text variant="label" color={otherStep === step ? 'primary' : 'textMuted'} isCentered numberOfLines={1}>
+          <Text
+            variant="label"
+            color={otherStep === step ? 'primary' : 'textMuted'}
+            isCentered
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+          >
             {t(otherStep)}
           </Text>
         </Touchable>

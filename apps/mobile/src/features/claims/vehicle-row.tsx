@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 import { useStrings } from '../../i18n';
-import { Pill, Row } from '../../ui';
+import { Pill, Row, useHasLargeText } from '../../ui';
 import { claimStrings } from './strings';
 import type { ClaimForm } from './use-claim-form';
 
@@ -26,6 +26,8 @@ export function VinPill({ vin }: { vin: string }): ReactNode {
 export function VehicleRow({ form }: { form: ClaimForm }): ReactElement {
   const t = useStrings(claimStrings);
   const { width, fontScale } = useWindowDimensions();
+  // With large text, an icon would split the VIN across lines.
+  const icon = useHasLargeText() ? undefined : CarFront;
   const [typedVin, year, make, model] = useWatch({
     control: form.control,
     name: ['vin', 'modelYear', 'make', 'model'],
@@ -35,7 +37,7 @@ export function VehicleRow({ form }: { form: ClaimForm }): ReactElement {
   const isPillTrailing = status === 'valid' && width / fontScale >= MIN_WIDTH_FOR_TRAILING_PILL;
   return (
     <Row
-      icon={CarFront}
+      icon={icon}
       title={formatVehicleName({ modelYear: Number(year), make, model }) || t('vehicle')}
       caption={vin || t('vinMissing')}
       captionColor={vin === '' ? 'warning' : undefined}

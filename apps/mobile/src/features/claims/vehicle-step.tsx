@@ -30,6 +30,8 @@ import type { ClaimForm } from './use-claim-form';
 import type { VinScan } from './use-vin-scan';
 
 const SCAN_ICON_SIZE = 28;
+/** The largest scale at which 17 characters fit the field. */
+const MAX_VIN_FONT_SCALE = 1.3;
 
 function ScanButton({ icon, label, onPress }: Required<Action>): ReactElement {
   const styles = useStyles();
@@ -58,7 +60,7 @@ function VinField(field: BoundField<string>): ReactElement {
         <Icon icon={CircleCheck} color="success" />
       </View>
     ) : (
-      <Text variant="caption" color="textMuted" isTabular>
+      <Text variant="caption" color="textMuted" isTabular maxFontSizeMultiplier={MAX_VIN_FONT_SCALE}>
         {`${normalizeVin(field.value).length}/${VIN_LENGTH}`}
       </Text>
     );
@@ -68,6 +70,7 @@ function VinField(field: BoundField<string>): ReactElement {
         {...field}
         label={t('vin')}
         hint={status === 'invalid' ? t('vinHint') : undefined}
+        maxFontSizeMultiplier={MAX_VIN_FONT_SCALE}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -7,12 +7,12 @@ import {
   type AssetFields,
 } from '@car-wash/domain';
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState, type ReactElement } from 'react';
 import { useDevice } from '../../device/context';
 import { commonStrings, useStrings } from '../../i18n';
 import {
+  ArchiveRow,
   Chip,
   FormField,
   FormScreen,
@@ -41,7 +41,7 @@ function TypeField({ siteId, ...field }: BoundField<string> & { siteId: string }
   const usedTypes = [...new Set(useSiteEquipment(siteId).data?.assets.map(({ type }) => type))];
   return (
     <VStack>
-      <TextField {...field} label={t('type')} hint={t('typeHint')} />
+      <TextField {...field} label={t('type')} placeholder={t('typeExample')} hint={t('typeHint')} />
       {usedTypes.length > 0 && (
         <HStack wraps>
           {usedTypes.slice(0, MAX_SUGGESTED_TYPE_COUNT).map((type) => (
@@ -53,30 +53,29 @@ function TypeField({ siteId, ...field }: BoundField<string> & { siteId: string }
   );
 }
 
-function ArchiveRow({ asset: { id, isArchived } }: { asset: Asset }): ReactElement {
+function ArchiveSection({ asset }: { asset: Asset }): ReactElement {
   const t = useStrings(equipmentStrings);
   const tCommon = useStrings(commonStrings);
   const { writeOnline } = useRuntime();
-  const { confirm } = useFeedback();
   const closeScreen = useCloseScreen();
 
-  async function toggleArchived(): Promise<void> {
-    const confirmation = { title: t('archiveTitle'), message: t('archiveMessage'), confirmLabel: t('archive') };
-    if (!isArchived && !(await confirm({ ...confirmation, icon: Archive, isDestructive: true }))) return;
-    await writeOnline(setAssetArchivedEndpoint, { assetId: id, isArchived: !isArchived }, EQUIPMENT_QUERIES);
+  async function setArchived(isArchived: boolean): Promise<void> {
+    await writeOnline(setAssetArchivedEndpoint, { assetId: asset.id, isArchived }, EQUIPMENT_QUERIES);
     closeScreen(tCommon('saved'));
   }
 
   return (
     <RowGroup>
-      <Row
-        icon={isArchived ? ArchiveRestore : Archive}
-        iconTone={isArchived ? 'primary' : 'danger'}
-        title={t(isArchived ? 'restore' : 'archive')}
-        titleColor={isArchived ? 'text' : 'danger'}
-        trailing={null}
-        onPress={toggleArchived}
-      />
+      {asset.isArchived ? (
+        <Row icon={ArchiveRestore} title={t('restore')} trailing={null} onPress={() => setArchived(false)} />
+      ) : (
+        <ArchiveRow
+          label={t('archive')}
+          question={t('archiveTitle')}
+          message={t('archiveMessage')}
+          onArchive={() => setArchived(true)}
+        />
+      )}
     </RowGroup>
   );
 }
@@ -116,7 +115,13 @@ function AssetForm({ siteId, asset }: { siteId: string; asset?: Asset }): ReactE
     >
       <FormField form={form} name="name">
         {(field) => (
-          <TextField {...field} label={t('name')} returnKeyType="next" onSubmitEditing={() => form.setFocus('type')} />
+          <TextField
+            {...field}
+            label={t('name')}
+            placeholder={t('nameExample')}
+            returnKeyType="next"
+            onSubmitEditing={() => form.setFocus('type')}
+          />
         )}
       </FormField>
       <FormField form={form} name="type">
@@ -143,7 +148,7 @@ function AssetForm({ siteId, asset }: { siteId: string; asset?: Asset }): ReactE
           />
         )}
       </FormField>
-      {asset && <ArchiveRow asset={asset} />}
+      {asset && <ArchiveSection asset={asset} />}
     </FormScreen>
   );
 }

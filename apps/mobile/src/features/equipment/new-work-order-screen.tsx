@@ -6,7 +6,6 @@ import {
   type WorkOrder,
 } from '@car-wash/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import FilePen from 'lucide-react-native/icons/file-pen';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -15,7 +14,6 @@ import {
   Field,
   FormField,
   FormScreen,
-  Notice,
   QueryGate,
   RowGroup,
   Screen,
@@ -24,7 +22,7 @@ import {
   useFeedback,
 } from '../../ui';
 import { PhotoField } from '../photos';
-import { useCurrentSite, useDraftForm, useRuntime } from '../session';
+import { RestoredDraftNotice, useCurrentSite, useDraftForm, useRuntime } from '../session';
 import { AssetPicture, NoAssetsState } from './asset-parts';
 import { createWorkOrderCommand } from './commands';
 import { LabelScanner } from './scan-label-screen';
@@ -62,7 +60,7 @@ function NewWorkOrderForm({ equipment, assetId }: { equipment: Equipment; assetI
   const draftKey = `work-order:new:${assetId ?? site.id}`;
   const defaultValues = { assetId: assetId ?? '', title: '', description: '', priority: 'normal' as const };
   const form = useDraftForm(draftKey, formSchema, { ...defaultValues, photoKeys: [] });
-  const [showsRestoredNotice, setShowsRestoredNotice] = useState(form.isRestored);
+
   const selectedAssetId = useWatch({ control: form.control, name: 'assetId' });
   const assets = equipment.assets.filter(({ id, isArchived }) => !isArchived || id === selectedAssetId);
   const [isScanning, setIsScanning] = useState(false);
@@ -77,11 +75,6 @@ function NewWorkOrderForm({ equipment, assetId }: { equipment: Equipment; assetI
       // An asset of another site has its own form. This one stays below it, with its input.
       router.push(`/work-orders/new?assetId=${scannedAssetId}`);
     }
-  }
-
-  function discardDraft(): void {
-    form.discardDraft();
-    setShowsRestoredNotice(false);
   }
 
   function submitWorkOrder({ photoKeys, ...fields }: FormValues): void {
@@ -120,14 +113,7 @@ function NewWorkOrderForm({ equipment, assetId }: { equipment: Equipment; assetI
       submitLabel={t('send')}
       onSubmit={submitWorkOrder}
     >
-      {showsRestoredNotice && (
-        <Notice
-          tone="neutral"
-          icon={FilePen}
-          message={t('draftRestored')}
-          action={{ label: t('discardDraft'), onPress: discardDraft }}
-        />
-      )}
+      <RestoredDraftNotice isRestored={form.isRestored} onDiscard={form.discardDraft} />
       <FormField form={form} name="assetId">
         {(field) => <SelectField {...field} label={t('asset')} options={assetOptions} />}
       </FormField>

@@ -61,6 +61,7 @@ function PmPlanForm({ asset, plan }: { asset: Asset; plan?: PmPlan }): ReactElem
           <TextField
             {...field}
             label={t('planTitle')}
+            placeholder={t('planTitleExample')}
             returnKeyType="next"
             onSubmitEditing={() => form.setFocus('instructions')}
           />
@@ -75,7 +76,7 @@ function PmPlanForm({ asset, plan }: { asset: Asset; plan?: PmPlan }): ReactElem
         )}
       </FormField>
       <FormField form={form} name="nextDue">
-        {(field) => <DateField {...field} label={t('nextDue')} />}
+        {(field) => <DateField {...field} label={t('nextDue')} hint={t('nextDueHint')} />}
       </FormField>
       <FormField form={form} name="defaultAssigneeId">
         {(field) => (

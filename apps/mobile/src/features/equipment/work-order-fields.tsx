@@ -15,7 +15,7 @@ export function WorkOrderFormFields<Values extends WorkOrderFields>(props: {
   return (
     <>
       <FormField form={form} name="title">
-        {(field) => <TextField {...field} label={t('title')} returnKeyType="done" />}
+        {(field) => <TextField {...field} label={t('title')} placeholder={t('titleExample')} returnKeyType="done" />}
       </FormField>
       <FormField form={form} name="priority">
         {(field) => (

@@ -6,9 +6,9 @@ import {
   type WorkOrder,
 } from '@car-wash/domain';
 import { router, useLocalSearchParams } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Plus from 'lucide-react-native/icons/plus';
-import Repeat from 'lucide-react-native/icons/repeat';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactElement } from 'react';
 import { useStrings } from '../../i18n';
@@ -59,7 +59,7 @@ export function WorkOrderListScreen(): ReactElement {
       actions={[
         siteSwitcher.action,
         canWorkOnEquipment(member) && {
-          icon: Repeat,
+          icon: CalendarClock,
           label: tEquipment('maintenance'),
           onPress: () => router.push('/equipment/maintenance'),
         },

@@ -11,11 +11,12 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pause from 'lucide-react-native/icons/pause';
 import type { ReactElement } from 'react';
 import { useStrings } from '../../i18n';
-import { FormField, FormScreen, goBack, QueryGate, TextField } from '../../ui';
+import { FormField, FormScreen, goBack, QueryGate, Row, RowGroup, TextField } from '../../ui';
 import { PhotoField } from '../photos';
 import { useDraftForm } from '../session';
 import { useWorkOrder } from './use-equipment';
 import { EMPTY_NOTE, useWorkOrderActions } from './use-work-order-actions';
+import { WorkOrderPicture } from './work-order-row';
 import { workOrderStrings } from './work-order-strings';
 
 const NOTE_FORMS = {
@@ -43,12 +44,19 @@ function NoteForm({ workOrder, kind }: { workOrder: WorkOrder; kind: NoteKind })
     <FormScreen
       hasDraft
       title={t(actionKey)}
-      subtitle={workOrder.title}
+
       form={form}
       submitLabel={t(actionKey)}
       submitIcon={icon}
       onSubmit={submitNote}
     >
+      <RowGroup>
+        <Row
+          leading={<WorkOrderPicture workOrder={workOrder} />}
+          title={workOrder.title}
+          caption={workOrder.assetName}
+        />
+      </RowGroup>
       <FormField form={form} name="note">
         {(field) => (
           <TextField

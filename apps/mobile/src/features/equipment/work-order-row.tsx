@@ -51,6 +51,11 @@ export function WorkOrderPills({
   );
 }
 
+export function WorkOrderPicture({ workOrder: { photos, pmPlanId } }: { workOrder: WorkOrder }): ReactElement {
+  if (photos[0]) return <PhotoThumbnail photo={photos[0]} size={THUMBNAIL_SIZE} />;
+  return <IconTile icon={pmPlanId ? Repeat : Wrench} tone="neutral" size={THUMBNAIL_SIZE} />;
+}
+
 interface WorkOrderRowProps {
   workOrder: WorkOrder;
   /** For a list of one asset's work orders. */
@@ -63,7 +68,7 @@ export function WorkOrderRow({ workOrder, hidesAsset, hidesAssignee }: WorkOrder
   const format = useFormat();
   const { site } = useCurrentSite();
   const getSiteName = useSiteName();
-  const { id, siteId, title, assetName, assignee, photos, pmPlanId, createdAt, closedAt } = workOrder;
+  const { id, siteId, title, assetName, assignee, createdAt, closedAt } = workOrder;
   const dayText = format.formatDay(format.getDate(closedAt ?? createdAt), 'monthDay');
   const closedText = closedAt === null ? undefined : dayText;
   const assetText = `${assetName} · ${siteId === site.id ? dayText : getSiteName(siteId)}`;
@@ -71,13 +76,7 @@ export function WorkOrderRow({ workOrder, hidesAsset, hidesAssignee }: WorkOrder
     <Row
       title={title}
       caption={hidesAsset ? closedText : assetText}
-      leading={
-        photos[0] ? (
-          <PhotoThumbnail photo={photos[0]} size={THUMBNAIL_SIZE} />
-        ) : (
-          <IconTile icon={pmPlanId ? Repeat : Wrench} tone="neutral" size={THUMBNAIL_SIZE} />
-        )
-      }
+      leading={<WorkOrderPicture workOrder={workOrder} />}
       trailing={
         assignee && !hidesAssignee ? (
           <View role="img" aria-label={t('assignedTo', { name: assignee.name })}>

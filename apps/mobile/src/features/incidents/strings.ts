@@ -67,7 +67,7 @@ export const incidentStrings = defineStrings(
     callEmergency: 'Llamar al {{number}}',
     people: 'Personas involucradas',
     coworker: 'Compañero',
-    someoneElse: 'Otro',
+    someoneElse: 'Otra persona',
     addCoworker: 'Agregar un compañero',
     addSomeoneElse: 'Agregar a otra persona',
     personName: 'Nombre o descripción',

@@ -7,14 +7,17 @@ import {
   Card,
   EmptyState,
   HStack,
+  IconTile,
   LineChart,
   Pill,
+  ProgressRing,
   QueryList,
   Row,
   SelectField,
   SendingPill,
   Skeleton,
   Text,
+  TONE_COLORS,
   VStack,
   type Action,
 } from '../../ui';
@@ -24,6 +27,7 @@ import { inspectionStrings } from './strings';
 import { useIsInspectionSending, useSiteInspections } from './use-inspections';
 
 const TREND_SCORE_COUNT = 12;
+const SCORE_RING_SIZE = 52;
 
 /** `inspections` is latest first. */
 function ScoreTrend({ inspections }: { inspections: InspectionSummary[] }): ReactNode {
@@ -63,6 +67,14 @@ function ScoreTrend({ inspections }: { inspections: InspectionSummary[] }): Reac
   );
 }
 
+function ScoreRing({ score }: { score: number }): ReactElement {
+  return (
+    <ProgressRing size={SCORE_RING_SIZE} fraction={score / 100} color={TONE_COLORS[getScoreTone(score)].foreground}>
+      <Text variant="label" isTabular maxFontSizeMultiplier={1}>{`${score}%`}</Text>
+    </ProgressRing>
+  );
+}
+
 function HistoryRow({ inspection }: { inspection: InspectionSummary }): ReactElement {
   const t = useStrings(inspectionStrings);
   const format = useFormat();
@@ -72,8 +84,19 @@ function HistoryRow({ inspection }: { inspection: InspectionSummary }): ReactEle
   return (
     <Row
       title={title}
-      caption={joinCaption(day, inspectorName, failCount > 0 && t('failCount', { count: failCount }))}
-      trailing={<Pill tone={getScoreTone(score)} label={score === null ? t('noScore') : `${score}%`} />}
+      caption={joinCaption(
+        day,
+        inspectorName,
+        score === null && t('noScore'),
+        failCount > 0 && t('failCount', { count: failCount }),
+      )}
+      leading={
+        score === null ? (
+          <IconTile icon={ClipboardCheck} tone="neutral" size={SCORE_RING_SIZE} />
+        ) : (
+          <ScoreRing score={score} />
+        )
+      }
       onPress={() => router.push(`/inspections/${id}`)}
     >
       {isSending && <SendingPill />}

@@ -70,16 +70,17 @@ function ResultRow({ inspection, item }: { inspection: Inspection; item: Inspect
   const result = getInspectionResult(inspection, item.id);
   const { outcome, note, photos, taskId } = result;
   const { icon, tone } = outcome ? OUTCOME_APPEARANCES[outcome] : { icon: CircleDashed, tone: 'neutral' as const };
-  const hasDetails = photos.length > 0 || outcome === 'fail' || taskId !== null;
+  const hasDetails = note !== '' || photos.length > 0 || outcome === 'fail' || taskId !== null;
   return (
     <View>
       <Row
         title={item.label}
-        caption={note}
+
         trailing={<Pill icon={icon} tone={tone} label={t(outcome ?? 'unmarked')} />}
       />
       {hasDetails && (
         <VStack gap="md" style={styles.details}>
+          {note !== '' && <Text color="textMuted">{note}</Text>}
           {photos.length > 0 && <PhotoGallery photos={photos} />}
           <TaskButton inspection={inspection} item={item} result={result} />
         </VStack>

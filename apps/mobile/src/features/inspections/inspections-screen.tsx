@@ -12,7 +12,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useDevice } from '../../device/context';
 import { useFormat, useStrings } from '../../i18n';
-import { EmptyState, HStack, IconButton, QueryList, Row, Screen, Segments, SendingPill, VStack } from '../../ui';
+import { EmptyState, HStack, IconButton, Pill, QueryList, Row, Screen, Segments, SendingPill, VStack } from '../../ui';
 import { ItemProgress } from '../checklists/item-frame';
 import { checklistStrings } from '../checklists/strings';
 import { useCurrentSite, useIsManager, useMembership, useRuntime } from '../session';
@@ -26,7 +26,6 @@ import { useIsInspectionSending, useSiteInspections } from './use-inspections';
 const VIEWS = ['inspect', 'history'] as const;
 
 function UnfinishedRow({ inspection }: { inspection: Inspection }): ReactElement {
-  const t = useStrings(inspectionStrings);
   const format = useFormat();
   const isSending = useIsInspectionSending(inspection.id);
   const itemCount = inspection.items.length;
@@ -34,7 +33,7 @@ function UnfinishedRow({ inspection }: { inspection: Inspection }): ReactElement
     <Row
       icon={ClipboardPen}
       title={inspection.title}
-      caption={t('startedAt', { time: format.formatDayAndTime(inspection.startedAt) })}
+      caption={format.formatDayAndTime(inspection.startedAt)}
       onPress={() => router.push(`/inspections/${inspection.id}`)}
     >
       <ItemProgress doneCount={itemCount - listUnmarkedInspectionItems(inspection).length} itemCount={itemCount} />
@@ -84,7 +83,7 @@ function TemplateRow({ template }: { template: InspectionTemplate }): ReactEleme
           icon={ClipboardCheck}
           title={title}
           caption={tChecklists('itemCount', { count: items.length })}
-          trailing={isManager ? null : undefined}
+          trailing={<Pill tone="primary" label={t('startShort')} />}
           onPress={startInspection}
         />
       </VStack>

@@ -8,10 +8,11 @@ import {
   type InspectionItem,
   type InspectionTemplate,
 } from '@car-wash/domain';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactElement } from 'react';
 import { useDevice } from '../../device/context';
 import { useStrings } from '../../i18n';
-import { ArchiveRow, FormField, RowGroup, TextField, useCloseScreen, useZodForm } from '../../ui';
+import { ArchiveRow, FormField, Introduction, RowGroup, TextField, useCloseScreen, useZodForm } from '../../ui';
 import { checklistStrings } from '../checklists/strings';
 import { TemplateFormScreen, TemplateLoader } from '../checklists/template-form-screen';
 import { ItemSheet, TemplateItemsField, type ItemSheetProps } from '../checklists/template-items';
@@ -66,8 +67,16 @@ function TemplateForm({ template }: { template: InspectionTemplate | undefined }
       savedTemplateId={template?.id}
       onSave={(input) => writeOnline(saveEndpoint, input, [getSiteInspectionsEndpoint])}
     >
+      {!template && <Introduction icon={ClipboardCheck} message={t('templateIntroduction')} />}
       <FormField form={form} name="title">
-        {(field) => <TextField {...field} label={t('templateTitle')} returnKeyType="done" />}
+        {(field) => (
+          <TextField
+            {...field}
+            label={t('templateTitle')}
+            placeholder={t('templateTitleExample')}
+            returnKeyType="done"
+          />
+        )}
       </FormField>
       <FormField form={form} name="items">
         {(field) => <TemplateItemsField {...field} renderItemSheet={(props) => <InspectionItemSheet {...props} />} />}

@@ -30,7 +30,7 @@ export function SiteCard({ site }: { site: SiteOverview }): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <HStack justify="space-between" style={styles.header}>
+      <HStack wraps justify="space-between" style={styles.header}>
         <Text variant="heading" role="heading">
           {site.name}
         </Text>

@@ -15,9 +15,9 @@ function MemberTrainingRow({ training }: { training: MemberTraining }): ReactEle
     <Row
       leading={<Avatar member={member} />}
       title={member.name}
-      caption={hasPassedAll ? t('allPassed') : unfinishedTitles.join(', ')}
+      caption={hasPassedAll ? t('allPassed') : t('unfinishedCourses', { titles: unfinishedTitles.join(' · ') })}
       captionColor={hasPassedAll ? 'success' : 'textMuted'}
-      captionLineCount={3}
+
       trailing={
         <ProgressRing
           size={SIZE.minTouchTarget}

@@ -10,7 +10,7 @@ export function ReportDateline({ instant, siteId }: { instant: string; siteId: s
   const hasSeveralSites = useMembership().sites.length > 1;
   const day = format.formatDay(format.getDate(instant), 'monthDay');
   return (
-    <Text variant="label" color="textMuted" style={{ paddingHorizontal: SPACING.xs }}>
+    <Text variant="label" color="textMuted" numberOfLines={2} style={{ paddingHorizontal: SPACING.xs }}>
       {hasSeveralSites ? `${day} · ${getSiteName(siteId)}` : day}
     </Text>
   );

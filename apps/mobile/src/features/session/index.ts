@@ -1,6 +1,7 @@
 export * from './contexts';
 export * from './feature';
 export * from './member-picker';
+export * from './restored-draft-notice';
 export * from './role-guard';
 export * from './session-provider';
 export * from './site-picker';

@@ -74,11 +74,6 @@ export function MemberFields<Output>({
         {(field) => <RoleField {...field} />}
       </FormField>
       {isOwnRecord && role !== 'owner' && <Notice message={t('ownRoleWarning')} />}
-      {role !== 'owner' && (
-        <FormField form={form} name="siteIds">
-          {(field) => <SitesField {...field} />}
-        </FormField>
-      )}
       <FormField form={form} name="isTechnician">
         {({ value, onChange }) => (
           <RowGroup>
@@ -92,6 +87,11 @@ export function MemberFields<Output>({
           </RowGroup>
         )}
       </FormField>
+      {role !== 'owner' && (
+        <FormField form={form} name="siteIds">
+          {(field) => <SitesField {...field} />}
+        </FormField>
+      )}
       <FormField form={form} name="phone">
         {(field) => <TextField {...field} label={tProfile('phone')} isOptional inputMode="tel" />}
       </FormField>

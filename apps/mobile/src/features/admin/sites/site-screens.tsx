@@ -2,9 +2,10 @@ import { ApiError, setSiteArchivedEndpoint, type Site } from '@car-wash/domain';
 import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../../i18n';
-import { ArchiveRow, ErrorState, Notice, Row, RowGroup, Screen, useCloseScreen } from '../../../ui';
+import { ArchiveRow, ErrorState, Introduction, Notice, Row, RowGroup, Screen, useCloseScreen } from '../../../ui';
 import { RoleGuard, useMembership, useRuntime } from '../../session';
 import { useSavedExit } from '../use-saved-exit';
 import { SITE_QUERIES, SiteForm } from './site-form';
@@ -67,7 +68,14 @@ function SiteEditor(): ReactElement {
 
 function SiteCreator(): ReactElement {
   const t = useStrings(siteStrings);
-  return <SiteForm title={t('newSite')} submitLabel={t('addSite')} onSaved={useSavedExit()} />;
+  return (
+    <SiteForm
+      title={t('newSite')}
+      introduction={<Introduction icon={MapPin} message={t('introduction')} />}
+      submitLabel={t('addSite')}
+      onSaved={useSavedExit()}
+    />
+  );
 }
 
 export function EditSiteScreen(): ReactElement {

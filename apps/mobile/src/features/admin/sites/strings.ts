@@ -5,6 +5,7 @@ export const siteStrings = defineStrings(
   {
     addSite: 'Add site',
     newSite: 'New site',
+    introduction: 'Each site has its own schedule, chat, checklists and equipment.',
     editSite: 'Edit site',
     archived: 'Archived',
     noPosition: 'No location set',
@@ -22,7 +23,7 @@ export const siteStrings = defineStrings(
     locationBlocked: 'Location is off for this app. Allow it in Settings, or type the coordinates.',
     locationUnavailable: 'Couldn’t get an exact location. Turn on precise location and step outside, or type it.',
     radius: 'Clock radius',
-    radiusHint: 'About {{feet}} ft. Clocking in from further away works, and is flagged for a manager.',
+    radiusHint: 'About {{feet}} ft. Clocking in from farther away works, and is flagged for a manager.',
     radiusRange: 'From {{minimum}} to {{maximum}} m.',
     archive: 'Archive site',
     archiveTitle: 'Archive {{name}}?',
@@ -36,6 +37,7 @@ export const siteStrings = defineStrings(
   {
     addSite: 'Agregar sucursal',
     newSite: 'Nueva sucursal',
+    introduction: 'Cada sucursal tiene su propio horario, chat, listas y equipos.',
     editSite: 'Editar sucursal',
     archived: 'Archivadas',
     noPosition: 'Sin ubicación',

@@ -1,6 +1,6 @@
 import { assignCourseEndpoint, courseAudienceRoleSchema, type ManagedCourse } from '@car-wash/domain';
 import Bell from 'lucide-react-native/icons/bell';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { commonStrings, useFormat, useStrings } from '../../../i18n';
@@ -15,8 +15,9 @@ import {
   TextButton,
   useCloseScreen,
   useZodForm,
+  type BoundField,
 } from '../../../ui';
-import { useCurrentSite, useMemberOptions, useRuntime, useSiteMembers } from '../../session';
+import { SiteField, useCurrentSite, useMemberOptions, useRuntime, useSiteMembers, useSiteName } from '../../session';
 import { COURSE_QUERIES } from './course-queries';
 import { RouteManagedCourse } from './route-managed-course';
 import { courseManagerStrings } from './strings';
@@ -35,6 +36,31 @@ const assignmentFormSchema = assignCourseEndpoint.input
     audience === 'people' ? { ...input, siteIds: [], roles: [] } : { ...input, memberIds: [] },
   );
 
+/** Selects people at one site. A change of the site clears the selection, which the list could no longer show. */
+function PeopleField(field: BoundField<string[]>): ReactElement {
+  const t = useStrings(courseManagerStrings);
+  const getSiteName = useSiteName();
+  const [siteId, setSiteId] = useState(useCurrentSite().site.id);
+  const options = useMemberOptions(useSiteMembers(siteId));
+
+  function changeSite(newSiteId: string): void {
+    if (newSiteId !== siteId) field.onChange([]);
+    setSiteId(newSiteId);
+  }
+
+  return (
+    <>
+      <SiteField value={siteId} onChange={changeSite} />
+      <MultipleSelectField
+        {...field}
+        label={t('peopleAt', { site: getSiteName(siteId) })}
+        options={options}
+        formatCount={(count) => t('selectedCount', { count })}
+      />
+    </>
+  );
+}
+
 function AssignmentForm({ course }: { course: ManagedCourse }): ReactElement {
   const t = useStrings(courseManagerStrings);
   const tCommon = useStrings(commonStrings);
@@ -42,7 +68,7 @@ function AssignmentForm({ course }: { course: ManagedCourse }): ReactElement {
   const { writeOnline } = useRuntime();
   const closeScreen = useCloseScreen();
   const { site, activeSites } = useCurrentSite();
-  const memberOptions = useMemberOptions(useSiteMembers(site.id));
+
   const form = useZodForm(assignmentFormSchema, {
     courseId: course.id,
     audience: 'groups',
@@ -56,6 +82,12 @@ function AssignmentForm({ course }: { course: ManagedCourse }): ReactElement {
   const roleChoices = courseAudienceRoleSchema.options.map((value) => ({ value, label: tCommon(value) }));
   const siteOptions = activeSites.map(({ id, name }) => ({ value: id, label: name }));
   const formatCount = (count: number): string => t('selectedCount', { count });
+
+  // `PeopleField` starts again at the current site, where an earlier selection may not be listed.
+  function changeAudience(newAudience: typeof audience): void {
+    if (newAudience !== audience) form.setValue('memberIds', []);
+    form.setValue('audience', newAudience, { shouldDirty: true });
+  }
 
   async function assignCourse(input: z.output<typeof assignmentFormSchema>): Promise<void> {
     await writeOnline(assignCourseEndpoint, input, COURSE_QUERIES);
@@ -72,7 +104,9 @@ function AssignmentForm({ course }: { course: ManagedCourse }): ReactElement {
       onSubmit={assignCourse}
     >
       <FormField form={form} name="audience">
-        {(field) => <ChoiceField {...field} label={t('assignTo')} choices={audienceChoices} />}
+        {(field) => (
+          <ChoiceField {...field} label={t('assignTo')} choices={audienceChoices} onChange={changeAudience} />
+        )}
       </FormField>
       {audience === 'groups' ? (
         <>
@@ -89,14 +123,7 @@ function AssignmentForm({ course }: { course: ManagedCourse }): ReactElement {
         </>
       ) : (
         <FormField form={form} name="memberIds">
-          {(field) => (
-            <MultipleSelectField
-              {...field}
-              label={t('peopleAt', { site: site.name })}
-              options={memberOptions}
-              formatCount={formatCount}
-            />
-          )}
+          {(field) => <PeopleField {...field} />}
         </FormField>
       )}
       <FormField form={form} name="dueDate">

@@ -1,6 +1,5 @@
 import { getPassingAnswerCount, type ManagedCourse } from '@car-wash/domain';
 import { router } from 'expo-router';
-import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
@@ -19,7 +18,7 @@ import {
   useDiscardConfirmation,
   useFeedback,
 } from '../../../ui';
-import { RoleGuard, useDraftForm, useRuntime } from '../../session';
+import { RestoredDraftNotice, RoleGuard, useDraftForm, useRuntime } from '../../session';
 import { trainingStrings } from '../strings';
 import {
   courseFormSchema,
@@ -114,7 +113,7 @@ function CourseEditor({ course }: { course?: ManagedCourse }): ReactElement {
   const [newCourseId] = useState(() => system.generateUuid());
   const defaultValues = course ? createCourseValues(course) : createBlankCourseValues(newCourseId);
   const form = useDraftForm(`course:${course?.id ?? 'new'}`, courseFormSchema, defaultValues);
-  const [showsRestoredNotice, setShowsRestoredNotice] = useState(form.isRestored);
+
   const expansion = useExpansion(form);
   const videoUploads = useVideoUploads((lessonId, mediaKey) => {
     const lessons = updateItem(form.getValues('lessons'), lessonId, (lesson) => ({ ...lesson, mediaKey }));
@@ -140,7 +139,6 @@ function CourseEditor({ course }: { course?: ManagedCourse }): ReactElement {
   function discardDraft(): void {
     Object.keys(videoUploads.uploadsByLessonId).forEach(videoUploads.cancelUpload);
     form.discardDraft();
-    setShowsRestoredNotice(false);
   }
 
   return (
@@ -156,16 +154,9 @@ function CourseEditor({ course }: { course?: ManagedCourse }): ReactElement {
         />
       }
     >
-      {showsRestoredNotice && (
-        <Notice
-          tone="primary"
-          icon={History}
-          message={t('draftRestored')}
-          action={{ label: tCommon('discard'), onPress: discardDraft }}
-        />
-      )}
+      <RestoredDraftNotice isRestored={form.isRestored} onDiscard={discardDraft} />
       <FormField form={form} name="title">
-        {(field) => <TextField {...field} label={t('courseTitle')} />}
+        {(field) => <TextField {...field} label={t('courseTitle')} placeholder={t('courseTitleExample')} />}
       </FormField>
       <FormField form={form} name="description">
         {(field) => <TextField {...field} multiline isOptional label={t('description')} />}

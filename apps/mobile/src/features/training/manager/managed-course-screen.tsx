@@ -22,7 +22,7 @@ import {
   HStack,
   QueryList,
   Screen,
-  Segments,
+  SelectField,
   StatTile,
   SummaryHeading,
   useFeedback,
@@ -108,14 +108,15 @@ function LearnerReport(response: ManagedCourseResponse): ReactElement {
   const status = filter === 'all' ? undefined : filter;
   const query = useEndpointQuery(listCourseLearnersEndpoint, { courseId: course.id, status });
   const isEditable = course.status !== 'archived';
-  const filterChoices = [
+  const filterOptions = [
     { value: 'all' as const, label: t('all') },
     ...enrollmentStatusSchema.options.map((value) => ({ value, label: tTraining(value) })),
   ];
 
   async function archiveCourse(): Promise<void> {
     const confirmation = { title: t('archiveTitle'), message: t('archiveMessage'), confirmLabel: t('archive') };
-    if (await confirm({ ...confirmation, isDestructive: true })) await changeStatus('archived', t('courseArchived'));
+    if (await confirm({ ...confirmation, icon: Archive, isDestructive: true }))
+      await changeStatus('archived', t('courseArchived'));
   }
 
   return (
@@ -141,7 +142,7 @@ function LearnerReport(response: ManagedCourseResponse): ReactElement {
           <>
             <SummaryCard {...response} />
             {(countLearners(response) > 0 || status) && (
-              <Segments choices={filterChoices} value={filter} onChange={setFilter} />
+              <SelectField label={t('show')} options={filterOptions} value={filter} onChange={setFilter} />
             )}
           </>
         }
