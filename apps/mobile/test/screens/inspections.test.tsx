@@ -39,7 +39,7 @@ test('an inspection started offline resumes after a restart, with the note that 
   changeDeviceSettings(device, { appState: 'active' });
 
   await restartApp(device, '/inspections');
-  await press(/Started Today/);
+  await press(/Today ·/);
 
   expect(await screen.findByDisplayValue('Two drums have no label')).toBeOnTheScreen();
 });
@@ -50,8 +50,8 @@ test('a task spawned and completed offline arrives with the note and the photo',
   await press('Take photo');
   await fillField('Note', 'Two drums have no label');
 
-  await press('Create task');
-  await press('Open task');
+  await press(/^Create task:/);
+  await press(/^Open task:/);
   await press('Complete');
   changeDeviceSettings(device, { isOnline: true });
   await waitUntilOutboxIsEmpty(device);

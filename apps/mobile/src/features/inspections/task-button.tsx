@@ -63,10 +63,20 @@ export function TaskButton({ inspection, item, result, onBeforeCreate }: TaskBut
         variant="neutral"
         icon={SquareCheck}
         label={t('openTask')}
+        accessibilityLabel={`${t('openTask')}: ${item.label}`}
         onPress={() => router.push(`/tasks/${result.taskId}`)}
       />
     );
   }
   if (result.outcome !== 'fail' || !canCreateInspectionTask(member, inspection)) return null;
-  return <Button size="compact" variant="secondary" icon={ListPlus} label={t('createTask')} onPress={createTask} />;
+  return (
+    <Button
+      size="compact"
+      variant="secondary"
+      icon={ListPlus}
+      label={t('createTask')}
+      accessibilityLabel={`${t('createTask')}: ${item.label}`}
+      onPress={createTask}
+    />
+  );
 }

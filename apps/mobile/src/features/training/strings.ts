@@ -6,6 +6,7 @@ export const trainingStrings = defineStrings(
   {
     title: 'Training',
     manageCourses: 'Courses',
+    manageCourse: 'Manage this course',
     assigned: 'Assigned to you',
     available: 'More courses',
     completed: 'Completed',
@@ -60,6 +61,7 @@ export const trainingStrings = defineStrings(
   {
     title: 'Capacitación',
     manageCourses: 'Cursos',
+    manageCourse: 'Administrar este curso',
     assigned: 'Asignados a ti',
     available: 'Más cursos',
     completed: 'Completados',

@@ -87,7 +87,7 @@ function CourseOverview({ course }: { course: Course }): ReactElement {
     <Screen
       title={t('title')}
       actions={[
-        isManager && { label: t('manageCourses'), icon: Users, onPress: () => router.push(`/courses/${course.id}`) },
+        isManager && { label: t('manageCourse'), icon: Users, onPress: () => router.push(`/courses/${course.id}`) },
       ]}
       footer={<NextStepButton course={course} />}
       onRefresh={synchronize}
