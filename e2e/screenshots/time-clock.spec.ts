@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { clockInEndpoint, clockOutEndpoint } from '@car-wash/domain';
-import { createTestMember } from '../../apps/server/test/support/factories';
+import { createTestMember, createWorkspaceFixture } from '../../apps/server/test/support/factories';
 import { defineScreenshots } from '../support/screenshot-test';
 
 const createNewMember = ({ server, workspace, sites }) =>
@@ -26,7 +26,8 @@ const clockIn = (phone) => phone.press(/^Clock in$/);
 defineScreenshots('home', [
   { name: 'staff', route: '/', member: 'ana', hasDark: true },
   { name: 'staff-spanish', route: '/', member: 'ana', language: 'es' },
-  { name: 'manager', route: '/', member: 'dana' },
+  { name: 'manager', route: '/', member: 'dana', hasDark: true, hasLargeText: true },
+  { name: 'empty', route: '/', member: async ({ server }) => (await createWorkspaceFixture(server)).staff },
   { name: 'loading', route: '/', member: 'ana', state: 'loading' },
   { name: 'error', route: '/', member: 'ana', state: 'error' },
   { name: 'on-break-offline', route: '/', member: 'ana', state: 'offline', act: (phone) => phone.press('Start break') },

@@ -60,6 +60,17 @@ describe('sign-in', () => {
     expect(await screen.findByText('Choose a PIN')).toBeOnTheScreen();
   });
 
+  test('the lock setup returns from the repetition to a new PIN', async () => {
+    launchApp(createDevice());
+    await signIn(staff.email);
+    await enterPin('1357');
+    await press('Continue');
+
+    await press('Start over');
+
+    expect(await screen.findByText('Choose a PIN')).toBeOnTheScreen();
+  });
+
   test('the lock setup lets the member sign out', async () => {
     launchApp(createDevice());
     await signIn(staff.email);

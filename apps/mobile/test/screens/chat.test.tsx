@@ -161,3 +161,16 @@ test('an owner starts a direct chat with a member of another site', async () => 
 
   expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
 });
+
+test('an owner with no team is led from a new chat to the invite form', async () => {
+  const workspace = await backend.createTestWorkspace(server);
+  await backend.createTestSite(server, workspace.id, { name: 'Main Street' });
+  await launchAppAs(
+    await backend.createTestMember(server, workspace.id, { name: 'Renee Diaz', role: 'owner' }),
+    '/chat/new',
+  );
+
+  await press('Invite someone');
+
+  expect(await screen.findByLabelText('Full name')).toBeOnTheScreen();
+});

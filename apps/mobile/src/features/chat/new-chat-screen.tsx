@@ -1,22 +1,30 @@
 import { listSiteMembersEndpoint, matchesSearchText } from '@car-wash/domain';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { commonStrings, useStrings } from '../../i18n';
 import { Avatar, EmptyState, QueryList, Row, Screen, SearchField } from '../../ui';
-import { SiteField, useCurrentSite, useEndpointQuery, useRoleName, useRuntime } from '../session';
+import { memberStrings } from '../admin/members/strings';
+import { SiteField, useCurrentSite, useEndpointQuery, useMembership, useRoleName } from '../session';
 import { chatStrings } from './strings';
 
 export function NewChatScreen(): ReactElement {
   const t = useStrings(chatStrings);
   const tCommon = useStrings(commonStrings);
   const getRoleName = useRoleName();
-  const { memberId } = useRuntime();
+  const tMembers = useStrings(memberStrings);
+  const { id: memberId, role } = useMembership().member;
   const { site } = useCurrentSite();
   const [siteId, setSiteId] = useState(site.id);
   const [searchText, setSearchText] = useState('');
   const query = useEndpointQuery(listSiteMembersEndpoint, { siteId });
+  const inviteAction = {
+    label: tMembers('invite'),
+    icon: UserPlus,
+    onPress: () => router.push('/admin/members/invite'),
+  };
 
   return (
     <Screen
@@ -42,6 +50,7 @@ export function NewChatScreen(): ReactElement {
           <EmptyState
             icon={searchText ? SearchX : Users}
             title={searchText ? tCommon('noMatches') : t('noCoworkers')}
+            action={role === 'owner' && !searchText ? inviteAction : undefined}
           />
         }
       />

@@ -25,6 +25,12 @@ export function PinSetup({
 
   function choosePin(): void {
     setChosenPin(pin);
+    setHasMismatch(false);
+    setPin('');
+  }
+
+  function restartSetup(): void {
+    setChosenPin(null);
     setPin('');
   }
 
@@ -36,8 +42,7 @@ export function PinSetup({
     } else if (repeatedPin.length === chosenPin.length) {
       system.playHaptic('error');
       setHasMismatch(true);
-      setChosenPin(null);
-      setPin('');
+      restartSetup();
     }
   }
 
@@ -49,7 +54,12 @@ export function PinSetup({
         pin={pin}
         dotCount={chosenPin.length}
         onChange={changeRepeatedPin}
-        footer={footer}
+        footer={
+          <>
+            <Button variant="onHero" label={t('startOver')} onPress={restartSetup} />
+            {footer}
+          </>
+        }
       />
     );
   }

@@ -5,6 +5,7 @@ export const lockStrings = defineStrings(
   {
     choosePin: 'Choose a PIN',
     choosePinDetail: '4 to 6 digits. It keeps your hours and messages private.',
+    startOver: 'Start over',
     repeatPin: 'Enter it again',
     repeatPinDetail: 'So we know it’s right.',
     pinMismatch: 'The PINs didn’t match. Start again.',
@@ -26,6 +27,7 @@ export const lockStrings = defineStrings(
   {
     choosePin: 'Elige un PIN',
     choosePinDetail: 'De 4 a 6 dígitos. Protege tus horas y mensajes.',
+    startOver: 'Empezar de nuevo',
     repeatPin: 'Escríbelo otra vez',
     repeatPinDetail: 'Para confirmar que es correcto.',
     pinMismatch: 'Los PIN no coinciden. Empieza de nuevo.',

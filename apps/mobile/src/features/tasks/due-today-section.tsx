@@ -1,5 +1,6 @@
 import { listChecklistRunsOfDate, listOwnTasksEndpoint } from '@car-wash/domain';
 import { router } from 'expo-router';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import ListTodo from 'lucide-react-native/icons/list-todo';
 import type { ReactNode } from 'react';
 import { commonStrings, useFormat, useStrings } from '../../i18n';
@@ -21,19 +22,21 @@ export function DueTodaySection(): ReactNode {
   const today = format.getDate(now);
   // The prefetch loads this query anyway, so that a run opens offline. Reading it here adds no request.
   const checklists = useSiteChecklists().data;
-  const ownTasks = useEndpointQuery(listOwnTasksEndpoint, {}).data?.tasks ?? [];
+  const ownTasks = useEndpointQuery(listOwnTasksEndpoint, {}).data?.tasks;
 
   const runs = checklists ? listChecklistRunsOfDate(checklists, today) : [];
   const tasks = sortTasksByDueTime(
-    ownTasks.filter((task) => task.status === 'open' && format.getDate(task.dueAt) <= today),
+    (ownTasks ?? []).filter((task) => task.status === 'open' && format.getDate(task.dueAt) <= today),
   );
-  if (runs.length === 0 && tasks.length === 0) return null;
+  const isEmpty = runs.length === 0 && tasks.length === 0;
+  if (isEmpty && (!checklists || !ownTasks)) return null;
 
   const hiddenTaskCount = tasks.length - MAX_TASK_ROW_COUNT;
   const openTasksTab = (): void => router.navigate('/tasks');
   return (
     <Section title={t('dueToday')} action={{ label: tCommon('seeAll'), onPress: openTasksTab }}>
       <RowGroup>
+        {isEmpty && <Row icon={CheckCheck} iconTone="success" title={t('todayEmpty')} />}
         {runs.map((run) => (
           <CurrentRunRow key={run.templateId} run={run} now={now} />
         ))}
