@@ -23,6 +23,7 @@ const todayRun = { route: RUN_ROUTE, url: createRunUrl('opening', 0), member: 'l
 
 defineScreenshots('checklists', [
   { ...todayRun, name: 'run', hasDark: true },
+  { ...todayRun, name: 'run-spanish', language: 'es', height: 1100 },
   { ...todayRun, name: 'run-blocked', act: (phone) => phone.press('Submit checklist') },
   { ...todayRun, name: 'run-blocked-spanish', language: 'es', act: (phone) => phone.press('Enviar lista') },
   {
@@ -43,6 +44,7 @@ defineScreenshots('checklists', [
   { name: 'history-empty', route: '/checklists', member: createNewManager },
   {
     name: 'readings',
+    hasLargeText: true,
     route: '/checklists',
     member: 'dana',
     hasDark: true,
@@ -52,11 +54,13 @@ defineScreenshots('checklists', [
   { name: 'template', route: TEMPLATE_ROUTE, url: getTemplateUrl, member: 'dana', height: 1300 },
   {
     name: 'template-item',
+    hasLargeText: true,
     route: TEMPLATE_ROUTE,
     url: getTemplateUrl,
     member: 'dana',
     act: (phone) => phone.press(/^Air pressure/),
   },
+  { name: 'template-new', route: '/checklists/templates/new', member: 'olivia' },
   {
     name: 'template-invalid-spanish',
     route: '/checklists/templates/new',

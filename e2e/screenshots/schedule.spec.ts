@@ -30,6 +30,7 @@ const timeOff = { ...week, url: '/schedule?tab=timeOff' };
 const availability = { ...week, url: '/schedule?tab=availability' };
 const shift = { route: '/shifts/[shiftId]', member: 'ana' };
 const grid = { route: '/team-schedule', member: 'dana' };
+const home = { route: '/', member: 'dana', hasVariants: false };
 const editor = { route: '/team-schedule/shift', url: '/team-schedule', member: 'dana' };
 
 defineScreenshots('schedule', [
@@ -43,11 +44,11 @@ defineScreenshots('schedule', [
   { ...shift, name: 'shift', url: getShiftUrl(1) },
   { ...shift, name: 'shift-swap-pending', url: getShiftUrl(6), state: 'offline' },
   { ...shift, name: 'shift-removed', url: '/shifts/00000000-0000-4000-8000-000000000000' },
-  { ...swaps, name: 'swaps', height: 1200, hasDark: true },
+  { ...swaps, name: 'swaps', height: 1200, hasDark: true, hasLargeText: true },
   { ...swaps, name: 'swaps-spanish', member: 'maria', language: 'es' },
   { ...swaps, name: 'swaps-empty', member: createNewOwner },
   { name: 'swap-new', route: '/swaps/new', member: 'ana' },
-  { ...timeOff, name: 'time-off' },
+  { ...timeOff, name: 'time-off', hasLargeText: true },
   { ...timeOff, name: 'time-off-empty', member: createNewMember },
   { name: 'time-off-new', route: '/time-off/new', member: 'ana' },
   {
@@ -61,7 +62,7 @@ defineScreenshots('schedule', [
   },
   { name: 'time-off-own', route: '/time-off/[timeOffId]', member: 'ana', url: getOwnTimeOffUrl },
   { name: 'time-off-approval', route: '/time-off/[timeOffId]', member: 'dana', url: getApprovalUrl },
-  { ...availability, name: 'availability' },
+  { ...availability, name: 'availability', hasLargeText: true },
   {
     name: 'availability-editor',
     route: '/availability/[weekday]',
@@ -74,14 +75,13 @@ defineScreenshots('schedule', [
 defineScreenshots('team-schedule', [
   { ...grid, name: 'grid', hasDark: true },
   { ...grid, name: 'grid-spanish', language: 'es' },
-  { ...grid, name: 'grid-empty', member: createNewOwner },
+  { ...grid, name: 'grid-empty', member: createNewOwner, hasLargeText: true },
   { ...grid, name: 'grid-publish', act: (phone) => phone.press(/^Publish/) },
   { ...editor, name: 'shift-warning', act: (phone) => phone.press(/^Kim Walsh.*Draft/) },
   { ...editor, name: 'shift-new-spanish', language: 'es', act: (phone) => phone.press(/^Ana Ruiz.*Agregar/) },
-  { name: 'home-manager', route: '/', member: 'dana', height: 1200 },
-  { name: 'home-on-the-clock', route: '/', member: 'luis' },
-  { name: 'time-clock-shift', route: '/time-clock', member: 'luis' },
-  { name: 'home-manager-spanish', route: '/', member: 'dana', language: 'es', height: 1200 },
+  { ...home, name: 'home-manager', height: 1200, hasLargeText: true },
+  { ...home, name: 'home-manager-spanish', language: 'es', height: 1200 },
+  { ...home, name: 'home-incoming-swap', member: 'maria' },
   { name: 'approvals', route: '/approvals', member: 'dana' },
   { name: 'approvals-empty', route: '/approvals', member: createNewOwner },
   { name: 'attendance', route: '/attendance', member: 'dana' },

@@ -18,10 +18,10 @@ const TASK_ROUTE = '/tasks/[taskId]';
 const photoTaskUrl = createTaskUrl('Empty vacuum separators');
 
 defineScreenshots('tasks', [
-  { name: 'home', route: '/', member: 'ana', height: 1100 },
+  { name: 'home', route: '/', member: 'ana', height: 1100, hasVariants: false },
   { name: 'today', route: '/tasks', member: 'ana', hasDark: true },
   { name: 'today-spanish', route: '/tasks', member: 'ana', language: 'es' },
-  { name: 'today-manager', route: '/tasks', member: 'dana' },
+  { name: 'today-manager', route: '/tasks', member: 'dana', hasLargeText: true },
   { name: 'done', route: '/tasks', member: 'ana', act: (phone) => phone.press('Done', 'tab') },
   { name: 'empty', route: '/tasks', member: createNewManager },
   { name: 'error', route: '/tasks', member: 'ana', state: 'error' },
@@ -46,12 +46,12 @@ defineScreenshots('tasks', [
     url: createTaskUrl('Eyewash station is clear and runs'),
     member: 'dana',
   },
+  { name: 'new', route: '/tasks/new', member: 'olivia' },
   { name: 'new-invalid', route: '/tasks/new', member: 'olivia', act: (phone) => phone.press('Create task') },
   {
-    name: 'edit-spanish',
+    name: 'edit',
     route: '/tasks/[taskId]/edit',
     url: createTaskUrl('Empty vacuum separators', '/edit'),
     member: 'dana',
-    language: 'es',
   },
 ]);

@@ -6,11 +6,12 @@ import { defineScreenshots } from '../support/screenshot-test';
 const createNewMember = ({ server, workspace, sites }) =>
   createTestMember(server, workspace.id, { name: 'Noor Haddad', sites: [sites.riverside] });
 
+/** Uses another workspace, so that the open entry changes no figure of the demo data. */
 async function createForgetfulMember(demo) {
-  const member = await createNewMember(demo);
-  const punch = { entryId: randomUUID(), siteId: demo.sites.riverside.id, location: demo.sites.riverside };
-  await member.call(clockInEndpoint, punch, { occurredAt: demo.getInstant(-1, '08:58') });
-  return member;
+  const { staff, site } = await createWorkspaceFixture(demo.server);
+  const punch = { entryId: randomUUID(), siteId: site.id, location: site };
+  await staff.call(clockInEndpoint, punch, { occurredAt: demo.getInstant(-1, '08:58') });
+  return staff;
 }
 
 async function createMemberWithConflict(demo) {
@@ -59,6 +60,7 @@ defineScreenshots('time-clock', [
     act: clockIn,
   },
   { name: 'conflict', route: '/time-clock', member: createMemberWithConflict, height: 1000 },
+  { name: 'forgotten-clock-out', route: '/time-clock', member: createForgetfulMember },
   { name: 'left-at', route: '/time-clock/left-at', member: createForgetfulMember },
   { name: 'left-at-empty', route: '/time-clock/left-at', member: createNewMember },
   { name: 'loading', route: '/time-clock', member: 'luis', state: 'loading' },

@@ -30,7 +30,7 @@ defineScreenshots('timesheets', [
   { name: 'period-error', route: '/timesheets', member: 'dana', state: 'error' },
   { name: 'member', route: MEMBER_ROUTE, url: createMemberUrl('luis', 0), member: 'dana', hasDark: true },
   { name: 'member-overtime', route: MEMBER_ROUTE, url: createMemberUrl('luis', -7), member: 'dana' },
-  { name: 'member-conflict', route: MEMBER_ROUTE, url: createMemberUrl('jo', -2), member: 'dana' },
+  { name: 'member-conflict', route: MEMBER_ROUTE, url: createMemberUrl('jo', -2), member: 'dana', hasLargeText: true },
   {
     name: 'member-conflict-spanish',
     route: MEMBER_ROUTE,
@@ -110,10 +110,16 @@ defineScreenshots('timesheets', [
   { name: 'export', route: '/timesheets/export', member: 'olivia' },
   { name: 'export-spanish', route: '/timesheets/export', member: 'dana', language: 'es', height: 900 },
   { name: 'export-ready', route: '/timesheets/export', member: 'dana', act: (phone) => phone.press('Previous') },
-  { name: 'settings', route: '/admin/payroll', member: 'olivia', act: (phone) => phone.press('2 weeks', 'radio') },
+  { name: 'settings', route: '/admin/payroll', member: 'olivia' },
+  {
+    name: 'settings-two-weeks',
+    route: '/admin/payroll',
+    member: 'olivia',
+    act: (phone) => phone.press('2 weeks', 'radio'),
+  },
   { name: 'settings-spanish', route: '/admin/payroll', member: 'olivia', language: 'es', height: 900 },
-  { name: 'own-paid-breaks', route: '/time-clock/timesheet', member: 'kim' },
-  { name: 'own-spanish', route: '/time-clock/timesheet', member: 'maria', language: 'es' },
+  { name: 'own-paid-breaks', route: '/time-clock/timesheet', member: 'kim', hasVariants: false },
+  { name: 'own-spanish', route: '/time-clock/timesheet', member: 'maria', language: 'es', hasVariants: false },
   {
     name: 'own-entry',
     route: '/time-clock/entries/[entryId]',

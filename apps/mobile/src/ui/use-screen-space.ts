@@ -11,3 +11,9 @@ export function useHasLargeText(): boolean {
 export function useIsSmallScreen(): boolean {
   return useWindowDimensions().width < MIN_REGULAR_WIDTH;
 }
+
+/** True on a small screen, and when larger text leaves as little room. */
+export function useIsNarrowScreen(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
+}

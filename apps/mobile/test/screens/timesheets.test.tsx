@@ -235,3 +235,31 @@ test('the export becomes the main action once the period is approved', async () 
 
   expect(await screen.findByText('Export payroll')).toBeOnTheScreen();
 });
+
+test('the entry form shows the worked time of the unsaved values', async () => {
+  await launchAppAs(manager, `/timesheets/${staff.id}/edit`);
+
+  await pickValue('Clock in', '06:00');
+  await pickValue('Clock out', '08:30');
+
+  expect(screen.getByText('2 h 30 m')).toBeOnTheScreen();
+});
+
+test('a manager’s own row does not ask them to approve it', async () => {
+  const punch = { entryId: randomUUID(), siteId: site.id, location: site };
+  await manager.call(clockInEndpoint, punch, { occurredAt: backend.getTestInstant('2026-07-13 09:00') });
+  await manager.call(clockOutEndpoint, punch, { occurredAt: backend.getTestInstant('2026-07-13 17:00') });
+
+  await launchAppAs(manager, '/timesheets');
+
+  expect(await screen.findByRole('button', { name: /Dana Moss/ })).toHaveTextContent(/Not approved yet/);
+});
+
+test('the export’s count of unapproved entries leads to the approvals', async () => {
+  await punchDay('2026-07-13', '09:00', '17:00');
+  await launchAppAs(manager, '/timesheets/export');
+
+  await press(/1 entry isn’t approved/);
+
+  expect(await screen.findByText('1 entry to approve')).toBeOnTheScreen();
+});

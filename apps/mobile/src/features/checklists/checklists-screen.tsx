@@ -50,7 +50,11 @@ function RunHistory({ siteId }: { siteId: string }): ReactElement {
         )
       }
       empty={
-        <EmptyState icon={ListChecks} title={t('historyEmpty')} action={isUnused ? newTemplateAction : undefined}>
+        <EmptyState
+          icon={ListChecks}
+          title={t(isUnused ? 'historyUnused' : 'historyEmpty')}
+          action={isUnused ? newTemplateAction : undefined}
+        >
           {isUnused && <StarterContentButton category="checklists" />}
         </EmptyState>
       }

@@ -2,7 +2,16 @@ import { checklistReadingSchema, decimalTextSchema, getInputProblems, getReading
 import { useRef, useState, type ReactElement } from 'react';
 import { Platform, Pressable, View, type KeyboardTypeOptions, type TextInput } from 'react-native';
 import { describeInputProblem, useLocale } from '../../i18n';
-import { BareTextInput, createThemedStyles, FieldError, FONTS, SPACING, Text, useFieldStyles } from '../../ui';
+import {
+  BareTextInput,
+  createThemedStyles,
+  FieldError,
+  FONTS,
+  SPACING,
+  Text,
+  useFieldStyles,
+  useIsNarrowScreen,
+} from '../../ui';
 import { runItemStyles, RunItemText, type RunItemProps } from './run-item-text';
 import type { TypedTexts } from './use-typed-texts';
 
@@ -18,6 +27,7 @@ export function ReadingItem({ typedTexts, ...props }: RunItemProps & { typedText
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const { language } = useLocale();
+  const isStacked = useIsNarrowScreen();
   const inputRef = useRef<TextInput>(null);
   const [typedText, setTypedText] = useState(typedTexts.get(item.id) ?? null);
   const [isEditing, setIsEditing] = useState(false);
@@ -42,7 +52,7 @@ export function ReadingItem({ typedTexts, ...props }: RunItemProps & { typedText
 
   return (
     <>
-      <View style={runItemStyles.row}>
+      <View style={[runItemStyles.row, isStacked && styles.stackedRow]}>
         <RunItemText {...props} isHighlighted={isHighlighted && !error} />
         <Pressable
           accessible={false}
@@ -51,6 +61,7 @@ export function ReadingItem({ typedTexts, ...props }: RunItemProps & { typedText
           style={[
             fieldStyles.box,
             styles.box,
+            isStacked && styles.stackedBox,
             isReadOnly && styles.readOnlyBox,
             getReadingDeviation(item, savedValue) && styles.outOfRangeBox,
             isEditing && fieldStyles.focusedBox,
@@ -90,6 +101,8 @@ export function ReadingItem({ typedTexts, ...props }: RunItemProps & { typedText
 
 const useStyles = createThemedStyles((colors) => ({
   box: { width: 104, gap: SPACING.xs, paddingHorizontal: SPACING.md },
+  stackedRow: { flexWrap: 'wrap' },
+  stackedBox: { width: '100%' },
   readOnlyBox: { borderColor: colors.border, backgroundColor: colors.background },
   outOfRangeBox: { borderColor: colors.warning, boxShadow: `0 0 0 1px ${colors.warning}` },
   input: { paddingHorizontal: 0, fontFamily: FONTS.bold, fontVariant: ['tabular-nums'], textAlign: 'right' },

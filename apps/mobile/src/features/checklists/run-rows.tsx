@@ -11,7 +11,7 @@ import { router } from 'expo-router';
 import MoonStar from 'lucide-react-native/icons/moon-star';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
-import { useFormat, useLocale, useStrings } from '../../i18n';
+import { getFirstName, joinCaption, useFormat, useLocale, useStrings } from '../../i18n';
 import { Pill, Row, SendingPill, type Tone } from '../../ui';
 import { useIsSending } from '../session';
 import { getRunPartitionKey } from './commands';
@@ -49,15 +49,14 @@ export function RunSummaryRow({
   const state = getChecklistRunState(run, now, timezone);
   const { doneCount, itemCount, outOfRangeCount, submittedAt } = run;
   const detail = submittedAt
-    ? `${format.formatTime(submittedAt)} · ${run.submitterName}`
+    ? joinCaption(getFirstName(run.submitterName ?? ''), format.formatTime(submittedAt))
     : t('progress', { doneCount, itemCount });
 
   return (
     <Row
       icon={KIND_ICONS[run.kind]}
       title={getChecklistTitle(run, language)}
-      caption={showsDay ? `${format.formatDay(run.date)} · ${detail}` : detail}
-      captionLineCount={1}
+      caption={joinCaption(showsDay && format.formatDay(run.date), detail)}
       trailing={isSending ? <SendingPill /> : <Pill label={t(state)} tone={STATE_TONES[state]} />}
       onPress={() => openRun(run)}
     >

@@ -7,7 +7,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useDevice } from '../../device/context';
 import { useStrings } from '../../i18n';
-import { ChoiceField, FormField, HStack, RowGroup, SwitchRow, Text, TextField, useZodForm, VStack } from '../../ui';
+import { ChoiceField, Columns, FormField, RowGroup, SwitchRow, Text, TextField, useZodForm } from '../../ui';
 import { readingTextSchema, SIGNED_KEYBOARD_TYPE } from './reading-item';
 import { checklistStrings } from './strings';
 import { ItemSheet, type ItemSheetProps } from './template-items';
@@ -67,17 +67,15 @@ export function ChecklistItemSheet(props: ItemSheetProps<ChecklistItem>): ReactE
               />
             )}
           </FormField>
-          <HStack gap="md" align="flex-start">
+          <Columns>
             {(['min', 'max'] as const).map((name) => (
-              <VStack key={name} fills>
-                <FormField form={form} name={name}>
-                  {(field) => (
-                    <TextField {...field} label={t(name)} keyboardType={SIGNED_KEYBOARD_TYPE} returnKeyType="done" />
-                  )}
-                </FormField>
-              </VStack>
+              <FormField key={name} form={form} name={name}>
+                {(field) => (
+                  <TextField {...field} label={t(name)} keyboardType={SIGNED_KEYBOARD_TYPE} returnKeyType="done" />
+                )}
+              </FormField>
             ))}
-          </HStack>
+          </Columns>
           <Text variant="caption" color="textMuted">
             {t('rangeHint')}
           </Text>

@@ -52,7 +52,7 @@ export function TemplateItemsField<Item extends { id: string; label: string }>({
   }
 
   return (
-    <Field {...field} label={t('items')} hint={t('itemsHint')}>
+    <Field {...field} label={t('items')} hint={items.length > 0 ? t('itemsHint') : undefined}>
       {items.length > 0 && (
         <RowGroup>
           {items.map((item, index) => (

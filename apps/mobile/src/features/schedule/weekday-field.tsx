@@ -10,8 +10,7 @@ import {
   Text,
   toggleValue,
   Touchable,
-  useHasLargeText,
-  useIsSmallScreen,
+  useIsNarrowScreen,
   type FieldProps,
 } from '../../ui';
 import { useWeekdays } from './availability/weekdays';
@@ -34,8 +33,7 @@ export function WeekdayField({
   const format = useFormat();
   const { system } = useDevice();
   const weekdays = useWeekdays().filter((weekday) => weekday !== excludedWeekday);
-  const hasLargeText = useHasLargeText();
-  const hasTwoLines = useIsSmallScreen() || hasLargeText;
+  const hasTwoLines = useIsNarrowScreen();
 
   function toggleWeekday(weekday: number): void {
     system.playHaptic('selection');

@@ -116,7 +116,9 @@ function TaskForm({ task }: { task?: Task }): ReactElement {
       onSubmit={saveTask}
     >
       <FormField form={form} name="title">
-        {(field) => <TextField {...field} label={t('titleLabel')} returnKeyType="done" />}
+        {(field) => (
+          <TextField {...field} label={t('titleLabel')} placeholder={t('titlePlaceholder')} returnKeyType="done" />
+        )}
       </FormField>
       {!task && (
         <FormField form={form} name="siteId">

@@ -39,7 +39,7 @@ export function TasksScreen(): ReactElement {
     : undefined;
   const filterChoices = TASK_FILTERS.map((value) => ({
     value,
-    label: value === 'overdue' && overdueCount > 0 ? `${t(value)} ${overdueCount}` : t(value),
+    label: value === 'overdue' && overdueCount > 0 ? `${t(value)} (${overdueCount})` : t(value),
   }));
 
   return (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { commonStrings, useStrings } from '../../i18n';
+import { commonStrings, joinCaption, useStrings } from '../../i18n';
 import {
   Button,
   createThemedStyles,
@@ -13,11 +13,11 @@ import {
   SPACING,
   Text,
   Touchable,
+  useIsNarrowScreen,
   VStack,
 } from '../../ui';
 import { shiftStrings } from '../schedule/shifts/strings';
 import { getShiftProgress, useClockShift } from '../schedule/shifts/use-clock-shift';
-import { useIsNarrowScreen } from '../schedule/use-is-narrow-screen';
 import { useCurrentSite, useIsSending } from '../session';
 import { TIME_CLOCK_PARTITION_KEY } from './commands';
 import { ForgottenClockOutButtons, useForgottenEntry } from './forgotten-clock-out';
@@ -58,13 +58,8 @@ export function ClockCard(): ReactElement {
         <HStack>
           {isRunning && <View style={styles.statusDot} />}
           <Text variant="label" color={isRunning ? 'accent' : 'onHeroMuted'}>
-            {status}
+            {joinCaption(status, isSending && tCommon('sending'))}
           </Text>
-          {isSending && (
-            <Text variant="label" color="onHeroMuted">
-              {tCommon('sending')}
-            </Text>
-          )}
         </HStack>
         <Text
           variant={isRunning ? 'display' : 'title'}

@@ -2,7 +2,7 @@ import { formatStopwatch, getMinutesBetween, getTotalWorkedMinutes, getWorkedMin
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useFormat, useStrings } from '../../i18n';
-import { Pill, ProgressRing, Text, useNow, VStack } from '../../ui';
+import { Pill, ProgressRing, Text, useHasLargeText, useNow, VStack } from '../../ui';
 import { shiftStrings } from '../schedule/shifts/strings';
 import { getShiftProgress, useClockShift } from '../schedule/shifts/use-clock-shift';
 import { timeClockStrings } from './strings';
@@ -21,12 +21,18 @@ export function ClockDial({
   const t = useStrings(timeClockStrings);
   const tShifts = useStrings(shiftStrings);
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const now = useNow(1000);
   const shift = useClockShift({ now, openEntry, todayEntries });
   const size = Math.min(DIAL_SIZE, useWindowDimensions().height * 0.36);
   const workedMinutes = openEntry ? getWorkedMinutes(openEntry, now) : getTotalWorkedMinutes(todayEntries, now);
   const stopwatchText = formatStopwatch(openBreak ? getMinutesBetween(openBreak.start, now) : workedMinutes);
   const fontSize = (size * 1.3) / stopwatchText.length;
+
+  function renderStatus(): ReactElement {
+    if (openBreak) return <Pill tone="primary" label={t('onBreak')} />;
+    return openEntry ? <Pill tone="success" label={t('onTheClock')} /> : <Pill label={t('offTheClock')} />;
+  }
 
   function getCaption(): string {
     if (openBreak) return t('since', { time: format.formatTime(openBreak.start) });
@@ -48,9 +54,7 @@ export function ClockDial({
         color={openEntry && !openBreak ? 'primary' : 'borderStrong'}
       >
         <VStack gap="xs" align="center">
-          {openBreak && <Pill tone="primary" label={t('onBreak')} />}
-          {openEntry && !openBreak && <Pill tone="success" label={t('onTheClock')} />}
-          {!openEntry && <Pill label={t('offTheClock')} />}
+          {!hasLargeText && renderStatus()}
           <Text variant="display" isTabular allowFontScaling={false} style={{ fontSize }}>
             {stopwatchText}
           </Text>
@@ -59,6 +63,7 @@ export function ClockDial({
           </Text>
         </VStack>
       </ProgressRing>
+      {hasLargeText && renderStatus()}
     </VStack>
   );
 }

@@ -43,7 +43,7 @@ function PunchGroupSummary({ group, icon, tone, title, caption }: PunchGroupSumm
       </HStack>
       <VStack>
         {group.punches.map(({ id, kind, occurredAt }) => (
-          <HStack key={id} accessible justify="space-between">
+          <HStack key={id} accessible wraps gap="xs" justify="space-between">
             <Text variant="caption" color="textMuted">
               {tClock(kind)}
             </Text>

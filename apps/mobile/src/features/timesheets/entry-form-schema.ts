@@ -2,6 +2,7 @@ import {
   convertLocalEntryTimes,
   dateSchema,
   getEntryTimeProblems,
+  getWorkedMinutes,
   idSchema,
   localTimeSchema,
   MAX_BREAKS_PER_ENTRY,
@@ -32,6 +33,15 @@ function getFieldPath(problemPath: string): string[] {
   return problemPath.startsWith('breaks.') ? [...problemPath.split('.'), 'endTime'] : [`${problemPath}Time`];
 }
 
+function convertFormTimes(
+  fields: EntryFormValues,
+  timezone: string,
+  originalValues: TimeEntryValues | undefined,
+): Omit<TimeEntryValues, 'siteId'> {
+  const clockOutTime = fields.isOpen ? null : fields.clockOutTime;
+  return convertLocalEntryTimes({ ...fields, clockOutTime }, timezone, originalValues);
+}
+
 /** `originalValues` are the instants that the form opened with. */
 export function createEntryFormSchema(
   timezone: string,
@@ -39,10 +49,9 @@ export function createEntryFormSchema(
   originalValues: TimeEntryValues | undefined,
 ): z.ZodType<EntryFormOutput, EntryFormValues> {
   return entryFieldsSchema.transform((fields, context) => {
-    const clockOutTime = fields.isOpen ? null : fields.clockOutTime;
-    const times = convertLocalEntryTimes({ ...fields, clockOutTime }, timezone, originalValues);
+    const times = convertFormTimes(fields, timezone, originalValues);
     const problems =
-      !fields.isOpen && clockOutTime === null
+      !fields.isOpen && fields.clockOutTime === null
         ? { clockOut: 'required' }
         : getEntryTimeProblems(times, systemClock.getNow());
     for (const [path, code] of Object.entries(problems)) {
@@ -54,4 +63,17 @@ export function createEntryFormSchema(
     for (const issue of note.error?.issues ?? []) context.addIssue({ ...issue, path: ['note'] });
     return { ...times, siteId: fields.siteId, note: note.data ?? '' };
   });
+}
+
+/** Returns the worked minutes that saving `values` would give, or null while its times are incomplete or invalid. */
+export function getFormWorkedMinutes(
+  values: unknown,
+  timezone: string,
+  now: string,
+  originalValues: TimeEntryValues | undefined,
+): number | null {
+  const fields = entryFieldsSchema.safeParse(values).data;
+  if (!fields || (!fields.isOpen && fields.clockOutTime === null)) return null;
+  const times = convertFormTimes(fields, timezone, originalValues);
+  return Object.keys(getEntryTimeProblems(times, now)).length > 0 ? null : getWorkedMinutes(times, now);
 }

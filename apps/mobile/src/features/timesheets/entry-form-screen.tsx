@@ -31,7 +31,7 @@ import {
 import { RoleGuard, useCurrentSite, useRuntime, useSiteName } from '../session';
 import { MissingEntryState } from './entry-details';
 import { createEntryFormSchema, type EntryFormOutput, type EntryFormValues } from './entry-form-schema';
-import { BreakFields, ClockFields } from './entry-time-fields';
+import { BreakFields, ClockFields, WorkedTimePreview } from './entry-time-fields';
 import { NoteField } from './note-sheet';
 import { PeriodTimezone } from './pay-period';
 import { timesheetStrings } from './strings';
@@ -115,6 +115,7 @@ function EntryForm(props: EntryFormProps): ReactElement {
       onSubmit={saveEntry}
     >
       {punchGroup && <Notice tone="primary" icon={Info} message={t('punchesApplied')} />}
+      <WorkedTimePreview form={form} originalValues={originalValues} />
       {siteOptions.length > 1 && (
         <FormField form={form} name="siteId">
           {(field) => <SelectField {...field} label={tCommon('site')} options={siteOptions} />}

@@ -1,26 +1,50 @@
-import { addDays, getDaysBetween, MAX_BREAKS_PER_ENTRY } from '@car-wash/domain';
+import { addDays, formatDuration, getDaysBetween, MAX_BREAKS_PER_ENTRY, type TimeEntryValues } from '@car-wash/domain';
+import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useDevice } from '../../device/context';
-import { useFormat, useStrings } from '../../i18n';
+import { useFormat, useLocale, useStrings } from '../../i18n';
 import {
   Columns,
   DateField,
   FormField,
   HStack,
+  Row,
   RowGroup,
   Section,
   SwitchRow,
   Text,
   TextButton,
   TimeField,
+  useNow,
   VStack,
   type ZodForm,
 } from '../../ui';
-import type { EntryFormOutput, EntryFormValues } from './entry-form-schema';
+import { getFormWorkedMinutes, type EntryFormOutput, type EntryFormValues } from './entry-form-schema';
 import { timesheetStrings } from './strings';
 
 type EntryForm = ZodForm<EntryFormValues, EntryFormOutput>;
+
+export function WorkedTimePreview({
+  form,
+  originalValues,
+}: {
+  form: EntryForm;
+  originalValues: TimeEntryValues | undefined;
+}): ReactElement {
+  const t = useStrings(timesheetStrings);
+  const values = useWatch({ control: form.control });
+  const minutes = getFormWorkedMinutes(values, useLocale().timezone, useNow(), originalValues);
+  return (
+    <RowGroup>
+      <Row
+        icon={Timer}
+        title={t('worked')}
+        caption={minutes === null ? t('timesIncomplete') : formatDuration(minutes)}
+      />
+    </RowGroup>
+  );
+}
 
 export function ClockFields({ form, canBeOpen }: { form: EntryForm; canBeOpen: boolean }): ReactElement {
   const t = useStrings(timesheetStrings);

@@ -6,7 +6,7 @@ import {
   type PayrollFileKind,
   type PayrollReadiness,
 } from '@car-wash/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -56,7 +56,14 @@ function ReadinessSummary({ readiness }: { readiness: PayrollReadiness }): React
       {!isPeriodOver && <Notice message={t('periodRunning')} />}
       <RowGroup>
         {warnings.map(({ key, count, icon, captionKey }) => (
-          <Row key={key} icon={icon} iconTone="warning" title={t(key, { count })} caption={t(captionKey)} />
+          <Row
+            key={key}
+            icon={icon}
+            iconTone="warning"
+            title={t(key, { count })}
+            caption={t(captionKey)}
+            onPress={key === 'open' ? undefined : () => router.push('/approvals')}
+          />
         ))}
         {approvedCount > 0 && (
           <Row

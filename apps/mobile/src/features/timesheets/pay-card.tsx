@@ -74,7 +74,7 @@ export function PayCard({ label, pay, runningMs = 0, badge, children }: PayCardP
           <Divider />
           <VStack>
             {lines.map(({ key, milliseconds }) => (
-              <HStack key={key} accessible justify="space-between">
+              <HStack key={key} accessible wraps gap="xs" justify="space-between">
                 <Text variant="caption" color="textMuted">
                   {t(key)}
                 </Text>

@@ -1,4 +1,5 @@
 import {
+  canApproveFor,
   listPayPeriodDates,
   listTimesheetsEndpoint,
   sumPay,
@@ -11,7 +12,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useFormat, useStrings } from '../../i18n';
 import { Avatar, Button, EmptyState, Pill, QueryList, Row, Screen, Skeleton, Text } from '../../ui';
-import { RoleGuard, useCurrentSite, useEndpointQuery } from '../session';
+import { RoleGuard, useCurrentSite, useEndpointQuery, useMembership } from '../session';
 import { useSiteSwitcher } from '../session/use-site-switcher';
 import { timeClockStrings } from '../time-clock/strings';
 import { BulkApprovalButton } from './bulk-approval-button';
@@ -26,11 +27,12 @@ function SummaryRow({ summary, date }: { summary: TimesheetSummary; date: string
   const t = useStrings(timesheetStrings);
   const tClock = useStrings(timeClockStrings);
   const { member, pay, flags, approvedCount, unapprovedCount, openCount } = summary;
+  const isReviewer = canApproveFor(useMembership().member, member.id);
   const isFullyApproved = approvedCount > 0 && unapprovedCount + openCount === 0;
   const hasPills = flags.length > 0 || pay.regularMs < pay.paidMs || member.isDeactivated;
 
   function getCaption(): string {
-    if (unapprovedCount > 0) return t('toApprove', { count: unapprovedCount });
+    if (unapprovedCount > 0) return isReviewer ? t('toApprove', { count: unapprovedCount }) : t('awaitingApproval');
     if (openCount > 0) return tClock('onTheClock');
     return t(isFullyApproved ? 'allApproved' : 'noHoursCaption');
   }

@@ -2,9 +2,8 @@ import type { TimeOffDetail } from '@car-wash/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { getFirstName, joinCaption, useFormat, useStrings } from '../../../i18n';
-import { Avatar, Pill, Row } from '../../../ui';
+import { Avatar, Pill, Row, useIsNarrowScreen } from '../../../ui';
 import { timeOffStrings } from '../time-off/strings';
-import { useIsNarrowScreen } from '../use-is-narrow-screen';
 
 /** It opens the request, so that the manager reads the note and the overlapping shifts before deciding. */
 export function TimeOffApprovalRow({ request }: { request: TimeOffDetail }): ReactElement {

@@ -24,8 +24,8 @@ export const attendanceStrings = defineStrings(
     expected: 'Pronto',
     clocked_in_since: 'Entrada: {{time}}',
     on_break_since: 'En descanso desde {{time}}',
-    late_since: 'Su turno empezó: {{time}}',
-    expected_since: 'Su turno empieza: {{time}}',
+    late_since: 'Turno: {{time}}',
+    expected_since: 'Turno: {{time}}',
     empty: 'Nadie está trabajando ni por llegar',
   },
 );

@@ -19,13 +19,13 @@ import { z } from 'zod';
 import { commonStrings, useFormat, useStrings } from '../../../i18n';
 import {
   Button,
-  Card,
   ChoiceRow,
   Columns,
   Field,
   FormField,
   FormScreen,
   goBack,
+  HStack,
   QueryContent,
   RowGroup,
   Screen,
@@ -33,13 +33,14 @@ import {
   TimeField,
   useFeedback,
   useZodForm,
+  VStack,
   type BoundField,
 } from '../../../ui';
 import { useEndpointQuery, useRuntime } from '../../session';
 import { WeekdayField } from '../weekday-field';
 import { setAvailabilityCommand } from './commands';
 import { availabilityStrings } from './strings';
-import { DAY_MODES, getDayMode } from './weekdays';
+import { DAY_MODE_APPEARANCES, DAY_MODES, getDayMode } from './weekdays';
 
 const FIRST_WINDOW = { startTime: '08:00', endTime: '16:00' };
 const FURTHER_WINDOW = { startTime: '17:00', endTime: '21:00' };
@@ -58,7 +59,7 @@ function WindowsField({ value: windows, onChange }: BoundField<WindowTimes[]>): 
   return (
     <>
       {windows.map((window, index) => (
-        <Card key={index}>
+        <VStack key={index} gap="none">
           <Columns>
             <TimeField
               label={t('from')}
@@ -73,13 +74,16 @@ function WindowsField({ value: windows, onChange }: BoundField<WindowTimes[]>): 
             />
           </Columns>
           {windows.length > 1 && (
-            <TextButton
-              color="danger"
-              label={t('removeWindow', { hours: formatShiftHours(window) })}
-              onPress={() => onChange(windows.filter((_, otherIndex) => otherIndex !== index))}
-            />
+            <HStack justify="flex-end">
+              {' '}
+              <TextButton
+                color="danger"
+                label={t('removeWindow', { hours: formatShiftHours(window) })}
+                onPress={() => onChange(windows.filter((_, otherIndex) => otherIndex !== index))}
+              />
+            </HStack>
           )}
-        </Card>
+        </VStack>
       ))}
       {windows.length < MAX_WINDOWS_PER_WEEKDAY && (
         <Button
@@ -137,7 +141,13 @@ function AvailabilityForm({
           <Field label={t('question')}>
             <RowGroup>
               {DAY_MODES.map((mode) => (
-                <ChoiceRow key={mode} title={t(mode)} isSelected={mode === value} onPress={() => onChange(mode)} />
+                <ChoiceRow
+                  key={mode}
+                  {...DAY_MODE_APPEARANCES[mode]}
+                  title={t(mode)}
+                  isSelected={mode === value}
+                  onPress={() => onChange(mode)}
+                />
               ))}
             </RowGroup>
           </Field>

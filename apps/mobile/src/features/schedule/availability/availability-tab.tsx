@@ -1,21 +1,12 @@
 import { formatShiftHours, getAvailabilityEndpoint, listWeekdayWindows, type WindowTimes } from '@car-wash/domain';
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
-import Clock from 'lucide-react-native/icons/clock';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useFormat, useStrings } from '../../../i18n';
 import { HStack, QueryContent, Row, RowGroup, ScrollContent, SendingPill, Skeleton, Text } from '../../../ui';
 import { useEndpointQuery, useIsSending } from '../../session';
 import { AVAILABILITY_PARTITION_KEY } from './commands';
 import { availabilityStrings } from './strings';
-import { getDayMode, useWeekdays } from './weekdays';
-
-const MODE_APPEARANCES = {
-  allDay: { icon: Check, iconTone: 'success' },
-  hours: { icon: Clock, iconTone: 'primary' },
-  unavailable: { icon: X, iconTone: 'neutral' },
-} as const;
+import { DAY_MODE_APPEARANCES, getDayMode, useWeekdays } from './weekdays';
 
 function WeekdayRow({ weekday, windows }: { weekday: number; windows: WindowTimes[] }): ReactElement {
   const t = useStrings(availabilityStrings);
@@ -23,7 +14,7 @@ function WeekdayRow({ weekday, windows }: { weekday: number; windows: WindowTime
   const mode = getDayMode(windows);
   return (
     <Row
-      {...MODE_APPEARANCES[mode]}
+      {...DAY_MODE_APPEARANCES[mode]}
       title={format.formatWeekday(weekday)}
       caption={mode === 'hours' ? windows.map(formatShiftHours).join('\n') : t(mode)}
       onPress={() => router.push(`/availability/${weekday}`)}
@@ -42,7 +33,7 @@ export function AvailabilityTab(): ReactElement {
       <QueryContent query={query} skeleton={<Skeleton rowCount={weekdays.length} />}>
         {({ windows }) => (
           <>
-            <HStack justify="space-between">
+            <HStack wraps justify="space-between">
               <Text variant="caption" color="textMuted">
                 {t('explanation')}
               </Text>

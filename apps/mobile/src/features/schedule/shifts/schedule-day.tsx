@@ -16,7 +16,7 @@ export function DayBadge({ date, isHighlighted }: { date: string; isHighlighted:
   const styles = useStyles();
   const format = useFormat();
   return (
-    <View style={[styles.badge, isHighlighted && styles.highlightedBadge]}>
+    <View accessible style={[styles.badge, isHighlighted && styles.highlightedBadge]}>
       <Text variant="label" color={isHighlighted ? 'onPrimary' : 'textMuted'} maxFontSizeMultiplier={BADGE_FONT_SCALE}>
         {format.formatDate(date, 'shortWeekday')}
       </Text>
@@ -37,24 +37,28 @@ function ShiftCard({ shift, now }: { shift: ShiftDetail; now: string }): ReactEl
   const t = useStrings(shiftStrings);
   const getSiteName = useSiteName();
 
-  function renderStatus(): ReactElement {
+  function renderStatus(): ReactElement | null {
     if (shift.start <= now && now < shift.end) return <Pill tone="success" label={t('now')} />;
     if (shift.swapRequest && isSwapPending(shift.swapRequest, now))
       return <Pill tone="warning" label={t('swapPending')} />;
-    return <Icon icon={ChevronRight} color="textMuted" />;
+    return null;
   }
+  const status = renderStatus();
 
   return (
     <Touchable onPress={() => router.push(`/shifts/${shift.id}`)} style={styles.card}>
-      <VStack gap="none" style={styles.cardText}>
-        <Text variant="bodyStrong" color={shift.end <= now ? 'textMuted' : 'text'}>
-          {formatShiftHours(shift)}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {joinCaption(shift.position, getSiteName(shift.siteId))}
-        </Text>
-      </VStack>
-      {renderStatus()}
+      <HStack fills wraps>
+        <VStack gap="none" style={styles.cardText}>
+          <Text variant="bodyStrong" color={shift.end <= now ? 'textMuted' : 'text'}>
+            {formatShiftHours(shift)}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {joinCaption(shift.position, getSiteName(shift.siteId))}
+          </Text>
+        </VStack>
+        {status}
+      </HStack>
+      {!status && <Icon icon={ChevronRight} color="textMuted" />}
     </Touchable>
   );
 }
@@ -112,9 +116,7 @@ const useStyles = createThemedStyles((colors) => ({
   card: {
     minHeight: SIZE.button,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     gap: SPACING.sm,
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,

@@ -46,8 +46,8 @@ export const shiftStrings = defineStrings(
     startedAgo: 'Empezó hace {{duration}}',
     shiftHours: 'Turno {{hours}}',
     shiftProgress: 'Avance del turno',
-    shiftStarts: 'Entras: {{time}}',
-    shiftEnds: 'Sales: {{time}}',
+    shiftStarts: 'Empieza: {{time}}',
+    shiftEnds: 'Termina: {{time}}',
     shiftEnded: 'Terminó: {{time}}',
   },
 );

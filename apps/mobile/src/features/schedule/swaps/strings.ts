@@ -14,7 +14,7 @@ export const swapStrings = defineStrings(
     swapTitle: 'Swap · {{offerer}} to {{recipient}}',
     claimTitle: 'Open shift · {{recipient}}',
     asksYou: '{{offerer}} asks you',
-    offersShift: '{{offerer}} is offering',
+    offersShift: '{{offerer}} offers a shift',
     anyoneInTitle: 'anyone',
     pending_peer: 'Waiting for {{name}}',
     askedToCover: '{{name}} asks you to take a shift',

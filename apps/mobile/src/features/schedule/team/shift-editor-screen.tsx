@@ -111,7 +111,9 @@ function ShiftForm({ savedShift, ...props }: ShiftEditorProps & { savedShift: Sh
         {(field) => <AssigneeField {...field} schedule={schedule} />}
       </FormField>
       {overlapMessage && <Notice tone="danger" message={overlapMessage} />}
-      {warningMessages.length > 0 && <Notice icon={TriangleAlert} message={warningMessages.join('\n')} />}
+      {warningMessages.map((message) => (
+        <Notice key={message} icon={TriangleAlert} message={message} />
+      ))}
       <FormField form={form} name="date">
         {(field) => <DateField {...field} label={t('day')} />}
       </FormField>

@@ -34,7 +34,7 @@ function DayHeadings({ dates }: { dates: string[] }): ReactElement {
   return (
     <HStack gap="xs" style={styles.dayHeadings}>
       {dates.map((date) => (
-        <VStack key={date} fills gap="none" align="center">
+        <VStack key={date} accessible fills gap="none" align="center">
           <Text
             variant="label"
             color={date === today ? 'primary' : 'textMuted'}

@@ -43,6 +43,7 @@ export const timeOffStrings = defineStrings(
     ownOverlapHelp: 'These stay on your schedule until your manager changes them.',
     otherSiteShifts_one: '{{count}} shift at another site',
     otherSiteShifts_other: '{{count}} shifts at other sites',
+    awaitingDecision: 'You’ll get a notification when your manager answers.',
     noOverlap: 'No published shifts on these days',
   },
   {
@@ -86,6 +87,7 @@ export const timeOffStrings = defineStrings(
     ownOverlapHelp: 'Siguen en tu horario hasta que tu gerente los cambie.',
     otherSiteShifts_one: '{{count}} turno en otra sucursal',
     otherSiteShifts_other: '{{count}} turnos en otras sucursales',
+    awaitingDecision: 'Te avisaremos cuando tu gerente responda.',
     noOverlap: 'No hay turnos publicados esos días',
   },
 );

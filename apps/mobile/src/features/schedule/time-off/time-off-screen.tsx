@@ -9,6 +9,7 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { joinCaption, useFormat, useStrings } from '../../../i18n';
@@ -83,6 +84,7 @@ function OverlappingShifts({ request }: { request: TimeOffDetail }): ReactElemen
 
 function TimeOffContent({ request, isOwn }: { request: TimeOffDetail; isOwn: boolean }): ReactElement {
   const t = useStrings(timeOffStrings);
+  const isOwner = useMembership().member.role === 'owner';
   const hasOverlap = request.overlappingShiftCount > 0;
   return (
     <>
@@ -99,6 +101,9 @@ function TimeOffContent({ request, isOwn }: { request: TimeOffDetail; isOwn: boo
             <Text selectable>{request.note}</Text>
           </VStack>
         </Card>
+      )}
+      {isOwn && request.status === 'pending' && !isOwner && (
+        <Notice tone="primary" icon={Info} message={t('awaitingDecision')} />
       )}
       {isActiveTimeOff(request) && hasOverlap && <OverlappingShifts request={request} />}
       {isActiveTimeOff(request) && !hasOverlap && !isOwn && (
