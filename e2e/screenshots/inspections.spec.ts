@@ -22,6 +22,7 @@ const unfinishedInspection = { route: INSPECTION_ROUTE, url: getUnfinishedUrl, m
 defineScreenshots('inspections', [
   { name: 'start', route: '/inspections', member: 'ana' },
   { name: 'start-manager', route: '/inspections', member: 'dana' },
+  { name: 'start-manager-spanish', route: '/inspections', member: 'dana', language: 'es' },
   { name: 'empty', route: '/inspections', member: createNewManager },
   {
     name: 'history',

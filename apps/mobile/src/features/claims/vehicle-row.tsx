@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 import { useStrings } from '../../i18n';
-import { Pill, Row, useHasLargeText } from '../../ui';
+import { Pill, Row } from '../../ui';
 import { claimStrings } from './strings';
 import type { ClaimForm } from './use-claim-form';
 
@@ -26,8 +26,7 @@ export function VinPill({ vin }: { vin: string }): ReactNode {
 export function VehicleRow({ form }: { form: ClaimForm }): ReactElement {
   const t = useStrings(claimStrings);
   const { width, fontScale } = useWindowDimensions();
-  // With large text, an icon would split the VIN across lines.
-  const icon = useHasLargeText() ? undefined : CarFront;
+
   const [typedVin, year, make, model] = useWatch({
     control: form.control,
     name: ['vin', 'modelYear', 'make', 'model'],
@@ -37,11 +36,11 @@ export function VehicleRow({ form }: { form: ClaimForm }): ReactElement {
   const isPillTrailing = status === 'valid' && width / fontScale >= MIN_WIDTH_FOR_TRAILING_PILL;
   return (
     <Row
-      icon={icon}
+      icon={CarFront}
       title={formatVehicleName({ modelYear: Number(year), make, model }) || t('vehicle')}
       caption={vin || t('vinMissing')}
       captionColor={vin === '' ? 'warning' : undefined}
-      trailing={isPillTrailing ? pill : undefined}
+      trailing={isPillTrailing ? pill : null}
       onPress={() => form.setValue('step', 'vehicle')}
     >
       {!isPillTrailing && pill}

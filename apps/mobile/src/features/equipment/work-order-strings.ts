@@ -87,7 +87,7 @@ export const workOrderStrings = defineStrings(
     alreadyReported: 'Ya reportado',
     alreadyReportedHint: '¿Es la misma falla? Ábrela y agrega un comentario.',
     title: '¿Qué falla?',
-    titleExample: 'Ej.: La manguera gotea',
+    titleExample: 'Ej.: Gotea aceite',
     description: 'Detalles',
     priority: 'Prioridad',
     urgentHint: 'Se avisa de inmediato a gerentes y técnicos.',

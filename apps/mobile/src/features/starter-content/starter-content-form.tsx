@@ -80,16 +80,19 @@ export function StarterContentForm(props: StarterContentFormProps): ReactElement
       {...frame}
       needsConnection
       footer={
-        <>
-          <Button
-            label={hasSelection ? t('addSelected', { count: selectedKeys.length }) : submitLabel}
-            isDisabled={isLoading}
-            onPress={submitSelection}
-          />
-          {isSkippable && (hasSelection || isLoading) && (
-            <Button variant="neutral" size="compact" label={t('skip')} onPress={onSaved} />
-          )}
-        </>
+        (!isLoading || isSkippable) && (
+          <>
+            {!isLoading && (
+              <Button
+                label={hasSelection ? t('addSelected', { count: selectedKeys.length }) : submitLabel}
+                onPress={submitSelection}
+              />
+            )}
+            {isSkippable && (hasSelection || isLoading) && (
+              <Button variant="neutral" size="compact" label={t('skip')} onPress={onSaved} />
+            )}
+          </>
+        )
       }
     >
       {introduction}
