@@ -12,7 +12,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useDevice } from '../../device/context';
 import { useFormat, useStrings } from '../../i18n';
-import { EmptyState, HStack, IconButton, Pill, QueryList, Row, Screen, Segments, SendingPill, VStack } from '../../ui';
+import {
+  EmptyState,
+  HStack,
+  IconButton,
+  Pill,
+  QueryList,
+  Row,
+  Screen,
+  Segments,
+  SendingPill,
+  useIsSmallScreen,
+  VStack,
+} from '../../ui';
 import { ItemProgress } from '../checklists/item-frame';
 import { checklistStrings } from '../checklists/strings';
 import { useCurrentSite, useIsManager, useMembership, useRuntime } from '../session';
@@ -49,6 +61,8 @@ function TemplateRow({ template }: { template: InspectionTemplate }): ReactEleme
   const { outbox } = useRuntime();
   const { member } = useMembership();
   const isManager = useIsManager();
+  // Beside the edit button, the pill would leave a small screen no room for the title.
+  const hasRoomForPill = !useIsSmallScreen() || !isManager;
   const siteId = useCurrentSite().site.id;
   const { id: templateId, title, items } = template;
 
@@ -83,7 +97,7 @@ function TemplateRow({ template }: { template: InspectionTemplate }): ReactEleme
           icon={ClipboardCheck}
           title={title}
           caption={tChecklists('itemCount', { count: items.length })}
-          trailing={<Pill tone="primary" label={t('startShort')} />}
+          trailing={hasRoomForPill && <Pill tone="primary" label={t('startShort')} />}
           onPress={startInspection}
         />
       </VStack>
