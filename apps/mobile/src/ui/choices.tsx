@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { View, type DimensionValue } from 'react-native';
+import { View } from 'react-native';
 import { useDevice } from '../device/context';
 import { Field, type FieldProps } from './field';
 import { Icon, type IconComponent } from './icon';
@@ -22,19 +22,14 @@ interface SingleChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Returns a width that spreads the segments evenly where they need more than one line. */
-function getMinSegmentWidth(segmentCount: number, hasLargeText: boolean, isSmallScreen: boolean): DimensionValue {
-  if (hasLargeText && segmentCount > 3) return '49%';
-  return isSmallScreen && segmentCount > 4 ? '33%' : SIZE.minTouchTarget;
-}
-
 /** Switches between a few fixed views of a screen. Labels that do not fit on one line continue on a second. */
 export function Segments<Value extends string>({ choices, value, onChange }: SingleChoiceProps<Value>): ReactElement {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const isSmallScreen = useIsSmallScreen();
   const textVariant = isSmallScreen && choices.length > 2 ? 'label' : 'captionStrong';
-  const minWidth = getMinSegmentWidth(choices.length, hasLargeText, isSmallScreen);
+  // Large text spreads four segments evenly over two lines.
+  const minWidth = hasLargeText && choices.length > 3 ? '49%' : SIZE.minTouchTarget;
   return (
     <View role="tablist" style={styles.segments}>
       {choices.map((choice) => {

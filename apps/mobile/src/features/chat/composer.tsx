@@ -11,7 +11,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { PixelRatio, ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../../device/context';
 import { describeInputProblem, useLocale, useStrings } from '../../i18n';
 import {
@@ -80,6 +80,9 @@ function LengthHint({ remainingCount }: { remainingCount: number }): ReactNode {
 export function Composer({ channel, onSent }: { channel: Channel; onSent: () => void }): ReactElement {
   const t = useStrings(chatStrings);
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  // Returns the input to one line after a send, whatever height it had grown to.
+  const oneLineHeight = SIZE.minTouchTarget + TYPOGRAPHY.body.lineHeight * Math.max(0, fontScale - 1);
   const { language } = useLocale();
   const { system } = useDevice();
   const { outbox, uploads } = useRuntime();
@@ -141,7 +144,7 @@ export function Composer({ channel, onSent }: { channel: Channel; onSent: () => 
             autoCapitalize="sentences"
             value={draft.text}
             onChangeText={changeText}
-            style={[styles.input, draft.text === '' && styles.emptyInput]}
+            style={[styles.input, draft.text === '' && { height: oneLineHeight }]}
           />
           {draft.text === '' && !hasMaxPhotos && (
             <IconButton icon={ImageIcon} label={t('choosePhoto')} color="textMuted" onPress={pickPhoto} />
@@ -168,8 +171,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: (SIZE.minTouchTarget - TYPOGRAPHY.body.lineHeight) / 2,
   },
   inputFrame: { borderRadius: RADIUS.hero, backgroundColor: colors.surfaceMuted },
-  // Returns the input to one line after a send, whatever height it had grown to.
-  emptyInput: { height: SIZE.minTouchTarget * PixelRatio.getFontScale() },
   photos: { gap: SPACING.sm },
   removeButton: {
     position: 'absolute',
