@@ -28,6 +28,7 @@ export function ReadingItem({ typedTexts, ...props }: RunItemProps & { typedText
   const fieldStyles = useFieldStyles();
   const { language } = useLocale();
   const isStacked = useIsNarrowScreen();
+  const maxFontScale = isStacked ? 2 : 1.3;
   const inputRef = useRef<TextInput>(null);
   const [typedText, setTypedText] = useState(typedTexts.get(item.id) ?? null);
   const [isEditing, setIsEditing] = useState(false);
@@ -76,7 +77,7 @@ export function ReadingItem({ typedTexts, ...props }: RunItemProps & { typedText
             keyboardType={(item.min ?? 0) < 0 ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
             returnKeyType="done"
             maxLength={MAX_READING_LENGTH}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={maxFontScale}
             selectTextOnFocus
             onChangeText={changeText}
             onFocus={() => setIsEditing(true)}
@@ -84,7 +85,13 @@ export function ReadingItem({ typedTexts, ...props }: RunItemProps & { typedText
             style={styles.input}
           />
           {item.unit ? (
-            <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.unit}>
+            <Text
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={maxFontScale}
+              style={styles.unit}
+            >
               {item.unit}
             </Text>
           ) : null}

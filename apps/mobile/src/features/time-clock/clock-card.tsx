@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { commonStrings, joinCaption, useStrings } from '../../i18n';
+import { commonStrings, useStrings } from '../../i18n';
 import {
   Button,
   createThemedStyles,
   HeroBubbles,
   HStack,
+  Icon,
   ProgressBar,
   RADIUS,
   SkeletonBlock,
@@ -55,11 +57,19 @@ export function ClockCard(): ReactElement {
     <VStack gap="lg" style={styles.card}>
       <HeroBubbles />
       <Touchable accessibilityHint={t('title')} onPress={() => router.push('/time-clock')} style={styles.summary}>
-        <HStack>
+        <HStack wraps>
           {isRunning && <View style={styles.statusDot} />}
           <Text variant="label" color={isRunning ? 'accent' : 'onHeroMuted'}>
-            {joinCaption(status, isSending && tCommon('sending'))}
+            {status}
           </Text>
+          {isSending && (
+            <HStack gap="xs">
+              <Icon icon={Clock} size={14} color="onHeroMuted" />
+              <Text variant="label" color="onHeroMuted">
+                {tCommon('sending')}
+              </Text>
+            </HStack>
+          )}
         </HStack>
         <Text
           variant={isRunning ? 'display' : 'title'}
