@@ -140,6 +140,21 @@ test('the plan form refuses an interval of 0 days beside the field', async () =>
   expect(await screen.findByText('The minimum is 1')).toBeOnTheScreen();
 });
 
+test('archiving a plan asks first, then returns to the asset without it', async () => {
+  await createTestPmPlan(manager, assetId);
+  await launchAppAs(manager, `/equipment/${assetId}`);
+  await press(/Check chain tension/);
+  await press('Edit');
+
+  await press('Archive plan');
+  await screen.findByText('Archive this plan?');
+  await press('Archive plan');
+
+  await screen.findByText('Plan archived');
+  await waitFor(() => expect(screen.queryByText('Check chain tension')).toBeNull());
+  expect(screen.getByText('Conveyor')).toBeOnTheScreen();
+});
+
 test('search finds an asset by its serial in any letter case', async () => {
   await createTestAsset(manager, site, { name: 'Blower', serial: 'BL-15' });
   await launchAppAs(staff, '/equipment');

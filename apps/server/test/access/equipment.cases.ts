@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  archivePmPlanEndpoint,
   addWorkOrderCommentEndpoint,
   assignWorkOrderEndpoint,
   changeWorkOrderStatusEndpoint,
@@ -64,5 +65,6 @@ export const accessCases = [
   defineEquipmentCase(createPmPlanEndpoint, 'manager', PM_PLAN_FIELDS, 'pmPlanId'),
   defineEquipmentCase(updatePmPlanEndpoint, 'manager', PM_PLAN_FIELDS),
   defineEquipmentCase(setPmPlanPausedEndpoint, 'manager', { isPaused: true }),
+  defineEquipmentCase(archivePmPlanEndpoint, 'manager', {}),
   defineEquipmentCase(startPmPlanEndpoint, 'technician', {}, 'workOrderId'),
 ];

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import {
+  archivePmPlanEndpoint,
   getAssetEquipmentEndpoint,
+  getWorkOrderEndpoint,
   MAX_PM_PLANS_PER_ASSET,
   setAssetArchivedEndpoint,
   setPmPlanPausedEndpoint,
@@ -179,5 +181,29 @@ describe('closing', () => {
     const request = changeTestStatus(technician, workOrderId, 'open');
 
     await expect(request).rejects.toMatchObject({ code: 'pm_work_order_open' });
+  });
+});
+
+describe('an archived plan', () => {
+  test('leaves the asset’s list', async () => {
+    await manager.call(archivePmPlanEndpoint, { pmPlanId });
+
+    expect((await getEquipment()).pmPlans).toEqual([]);
+  });
+
+  test('creates no work order, even when a stale phone resumes it', async () => {
+    await manager.call(archivePmPlanEndpoint, { pmPlanId });
+    await manager.call(setPmPlanPausedEndpoint, { pmPlanId, isPaused: false });
+
+    expect(await runJobAt('2026-03-05 08:00')).toEqual([]);
+  });
+
+  test('keeps its open work order, which can be closed', async () => {
+    const workOrderId = await startTestPmPlan(technician, pmPlanId);
+    await manager.call(archivePmPlanEndpoint, { pmPlanId });
+
+    await changeTestStatus(technician, workOrderId, 'done');
+
+    expect(await technician.call(getWorkOrderEndpoint, { workOrderId })).toMatchObject({ status: 'done' });
   });
 });

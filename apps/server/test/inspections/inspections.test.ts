@@ -124,7 +124,7 @@ describe('a completed inspection', () => {
     await completeTestInspection(['pass', 'pass', 'fail']);
 
     expect(await listNotifications(server, fixture.manager)).toMatchObject([
-      { title: 'Safety walk at Riverside scored 67%' },
+      { kind: 'checklists', title: 'Safety walk at Riverside scored 67%' },
     ]);
   });
 

@@ -57,6 +57,15 @@ export const setPmPlanPausedEndpoint = defineCommand({
   input: pmPlanIdSchema.extend({ isPaused: z.boolean() }),
 });
 
+export const archivePmPlanEndpoint = defineCommand({
+  name: 'archivePmPlan',
+  summary: 'Stops a PM plan and removes it from the lists. Its work orders remain.',
+  method: 'POST',
+  path: '/v1/pm-plans/:pmPlanId/archive',
+  access: 'manager',
+  input: pmPlanIdSchema,
+});
+
 export const startPmPlanEndpoint = defineCommand({
   name: 'startPmPlan',
   summary: 'Creates the plan’s work order now, assigned to the caller. For technicians and managers.',

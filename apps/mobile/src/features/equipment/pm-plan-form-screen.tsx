@@ -1,4 +1,5 @@
 import {
+  archivePmPlanEndpoint,
   canWorkOnEquipment,
   createPmPlanEndpoint,
   decimalTextSchema,
@@ -12,7 +13,17 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useDevice } from '../../device/context';
 import { commonStrings, useFormat, useStrings } from '../../i18n';
-import { DateField, FormField, FormScreen, QueryGate, TextField, useCloseScreen, useZodForm } from '../../ui';
+import {
+  ArchiveRow,
+  DateField,
+  FormField,
+  FormScreen,
+  QueryGate,
+  RowGroup,
+  TextField,
+  useCloseScreen,
+  useZodForm,
+} from '../../ui';
 import { MemberField, RoleGuard, useRuntime, useSiteMembers } from '../session';
 import { equipmentStrings } from './strings';
 import { EQUIPMENT_QUERIES, useAssetDetail, type AssetDetail } from './use-equipment';
@@ -45,6 +56,11 @@ function PmPlanForm({ asset, plan }: { asset: Asset; plan?: PmPlan }): ReactElem
     else
       await writeOnline(createPmPlanEndpoint, { pmPlanId: newPlanId, assetId: asset.id, ...fields }, EQUIPMENT_QUERIES);
     closeScreen(tCommon('saved'));
+  }
+
+  async function archivePlan(pmPlanId: string): Promise<void> {
+    await writeOnline(archivePmPlanEndpoint, { pmPlanId }, EQUIPMENT_QUERIES);
+    closeScreen(t('planArchived'));
   }
 
   return (
@@ -83,23 +99,40 @@ function PmPlanForm({ asset, plan }: { asset: Asset; plan?: PmPlan }): ReactElem
           <MemberField {...field} label={t('defaultAssignee')} members={members} nobodyLabel={t('anyTechnician')} />
         )}
       </FormField>
+      {plan && (
+        <RowGroup>
+          <ArchiveRow
+            label={t('archivePlan')}
+            question={t('archivePlanTitle')}
+            message={t('archivePlanMessage')}
+            onArchive={() => archivePlan(plan.id)}
+          />
+        </RowGroup>
+      )}
     </FormScreen>
   );
+}
+
+function PmPlanLookup({
+  detail: { asset, pmPlans },
+  pmPlanId,
+}: {
+  detail: AssetDetail;
+  pmPlanId?: string;
+}): ReactElement {
+  // Archiving removes the plan from `pmPlans` before the form has closed.
+  const [plan] = useState(pmPlans.find(({ id }) => id === pmPlanId));
+  return pmPlanId && !plan ? <Redirect href={`/equipment/${asset.id}`} /> : <PmPlanForm asset={asset} plan={plan} />;
 }
 
 export function PmPlanFormScreen(): ReactElement {
   const t = useStrings(equipmentStrings);
   const { pmPlanId } = useLocalSearchParams<{ pmPlanId?: string }>();
 
-  function renderForm({ asset, pmPlans }: AssetDetail): ReactElement {
-    const plan = pmPlans.find(({ id }) => id === pmPlanId);
-    return pmPlanId && !plan ? <Redirect href={`/equipment/${asset.id}`} /> : <PmPlanForm asset={asset} plan={plan} />;
-  }
-
   return (
     <RoleGuard minimumRole="manager">
       <QueryGate query={useAssetDetail()} title={t(pmPlanId ? 'editPlan' : 'newPlan')}>
-        {renderForm}
+        {(detail) => <PmPlanLookup detail={detail} pmPlanId={pmPlanId} />}
       </QueryGate>
     </RoleGuard>
   );

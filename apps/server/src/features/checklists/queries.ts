@@ -18,6 +18,7 @@ import { z } from 'zod';
 import type { RequestContext } from '../../context';
 import { createPage, PAGE_QUERY_LIMIT, parseCursor } from '../../database/pagination';
 import { signPhotos } from '../../media/signed-urls';
+import { matchCallerSites } from '../workspace/access';
 import { listChecklistTemplates } from './templates';
 
 export type StoredRun = ChecklistRun & { id: string };
@@ -74,7 +75,7 @@ export async function findRun(
     .select(RUN_COLUMNS)
     .where('templateId', '=', templateId)
     .where('date', '=', date)
-    .where('siteId', '=', sql<string>`any(${context.member.siteIds})`)
+    .where(matchCallerSites(context))
     .$if(isLocking, (query) => query.forUpdate())
     .execute();
   return (await loadAnswers(context, runs))[0];

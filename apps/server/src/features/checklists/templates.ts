@@ -10,7 +10,7 @@ import { sql } from 'kysely';
 import type { RequestContext, WorkspaceContext } from '../../context';
 import { encodeJson } from '../../database/json';
 import { ConflictError, NotFoundError } from '../../http/errors';
-import { assertSiteAccess } from '../workspace/access';
+import { assertSiteAccess, matchCallerSites } from '../workspace/access';
 import { publishChecklistChange } from './events';
 import { generateChecklistRuns } from './jobs';
 
@@ -42,7 +42,7 @@ export function getChecklistTemplate(context: RequestContext, templateId: string
     .selectFrom('checklistTemplates')
     .select(TEMPLATE_COLUMNS)
     .where('id', '=', templateId)
-    .where('siteId', '=', sql<string>`any(${context.member.siteIds})`)
+    .where(matchCallerSites(context))
     .where('archivedAt', 'is', null)
     .executeTakeFirstOrThrow(() => new NotFoundError('templateId', templateId));
 }

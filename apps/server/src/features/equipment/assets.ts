@@ -4,8 +4,7 @@ import type { RequestContext } from '../../context';
 import type { Assets } from '../../database/generated';
 import { ConflictError, NotFoundError } from '../../http/errors';
 import { attachMediaFiles, detachMediaFiles } from '../../media/attachments';
-import { assertSiteAccess } from '../workspace/access';
-import { matchCallerSites } from './access';
+import { assertSiteAccess, matchCallerSites } from '../workspace/access';
 import { publishEquipmentChange } from './publish';
 
 export function getAssetRow(context: RequestContext, assetId: string): Promise<Selectable<Assets>> {

@@ -4,7 +4,8 @@ import { getActionTime } from '../../action-time';
 import type { RequestContext, WorkspaceContext } from '../../context';
 import type { PmPlans } from '../../database/generated';
 import { ConflictError, NotFoundError } from '../../http/errors';
-import { assertAssignable, assertCanWorkOnEquipment, matchCallerSites } from './access';
+import { matchCallerSites } from '../workspace/access';
+import { assertAssignable, assertCanWorkOnEquipment } from './access';
 import { getAssetRow } from './assets';
 import { publishEquipmentChange } from './publish';
 
@@ -61,6 +62,7 @@ export async function createPmPlan(
     .selectFrom('pmPlans')
     .select(sql<number>`count(*)`.as('planCount'))
     .where('assetId', '=', assetId)
+    .where('isArchived', '=', false)
     .executeTakeFirstOrThrow();
   if (planCount >= MAX_PM_PLANS_PER_ASSET) {
     throw new ConflictError('too_many_pm_plans', `assetId=${assetId} already has planCount=${planCount}`);
@@ -90,7 +92,21 @@ export async function setPmPlanPaused(
   { pmPlanId, isPaused }: { pmPlanId: string; isPaused: boolean },
 ): Promise<void> {
   const plan = await lockPmPlan(context, pmPlanId);
-  await context.database.updateTable('pmPlans').set({ isPaused }).where('id', '=', pmPlanId).execute();
+  await context.database
+    .updateTable('pmPlans')
+    .set({ isPaused: isPaused || plan.isArchived })
+    .where('id', '=', pmPlanId)
+    .execute();
+  publishEquipmentChange(context, plan.siteId);
+}
+
+export async function archivePmPlan(context: RequestContext, { pmPlanId }: { pmPlanId: string }): Promise<void> {
+  const plan = await lockPmPlan(context, pmPlanId);
+  await context.database
+    .updateTable('pmPlans')
+    .set({ isArchived: true, isPaused: true })
+    .where('id', '=', pmPlanId)
+    .execute();
   publishEquipmentChange(context, plan.siteId);
 }
 

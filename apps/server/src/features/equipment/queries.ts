@@ -5,9 +5,8 @@ import type { DB } from '../../database/generated';
 import { createPage, instantCursorSchema, PAGE_QUERY_LIMIT, parseCursor } from '../../database/pagination';
 import { NotFoundError } from '../../http/errors';
 import { signOptionalPhoto, signPhotos } from '../../media/signed-urls';
-import { assertSiteAccess } from '../workspace/access';
+import { assertSiteAccess, matchCallerSites } from '../workspace/access';
 import { createMemberSummary, loadMemberSummaries } from '../workspace/members';
-import { matchCallerSites } from './access';
 
 /** A whole site, or one asset of it. */
 export interface EquipmentScope {
@@ -38,6 +37,7 @@ async function listPmPlans(context: RequestContext, { siteId, assetId }: Equipme
     .select(['pmPlans.id', 'assetId', 'title', 'instructions', 'everyDays', 'nextDue', 'isPaused'])
     .select(['defaultAssigneeId', 'members.name', 'members.photoKey'])
     .where((where) => where.and({ siteId, assetId }))
+    .where('isArchived', '=', false)
     .orderBy('nextDue')
     .orderBy('title')
     .execute();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql, type SqlBool } from 'kysely';
 import type { RequestContext } from '../../context';
+import { matchCallerSites } from '../workspace/access';
 import { publishEquipmentChange } from './publish';
 import { addWorkOrderEvent } from './work-order-events';
 
@@ -10,7 +11,7 @@ export async function releaseEquipmentAssignments(
   memberId: string,
   retainedSiteIds: string[] = [],
 ): Promise<void> {
-  const isReleasedSite = sql<SqlBool>`site_id = any(${context.member.siteIds}) and site_id <> all(${retainedSiteIds})`;
+  const isReleasedSite = sql<SqlBool>`${matchCallerSites(context)} and site_id <> all(${retainedSiteIds})`;
   const workOrders = await context.database
     .updateTable('workOrders')
     .set({ assigneeId: null })

@@ -1,4 +1,5 @@
 import {
+  archivePmPlanEndpoint,
   addWorkOrderCommentEndpoint,
   assignWorkOrderEndpoint,
   changeWorkOrderStatusEndpoint,
@@ -23,7 +24,7 @@ import type { ServerFeature } from '../feature';
 import { createAsset, getAssetRow, setAssetArchived, updateAsset } from './assets';
 import { createDuePmWorkOrdersJob } from './jobs';
 import { createAssetLabels } from './labels';
-import { createPmPlan, setPmPlanPaused, startPmPlan, updatePmPlan } from './pm-plans';
+import { archivePmPlan, createPmPlan, setPmPlanPaused, startPmPlan, updatePmPlan } from './pm-plans';
 import { getEquipment, getWorkOrder, listAssignedWorkOrders, listClosedWorkOrders } from './queries';
 import { changeWorkOrderStatus } from './work-order-status';
 import { addWorkOrderComment, assignWorkOrder, createWorkOrder, updateWorkOrder } from './work-orders';
@@ -54,6 +55,7 @@ export const equipmentFeature: ServerFeature = {
     createRoute(createPmPlanEndpoint, createPmPlan),
     createRoute(updatePmPlanEndpoint, updatePmPlan),
     createRoute(setPmPlanPausedEndpoint, setPmPlanPaused),
+    createRoute(archivePmPlanEndpoint, archivePmPlan),
     createRoute(startPmPlanEndpoint, startPmPlan),
   ],
   jobs: [createDuePmWorkOrdersJob],

@@ -5,7 +5,7 @@ import type { RequestContext } from '../../context';
 import type { WorkOrders } from '../../database/generated';
 import { NotFoundError } from '../../http/errors';
 import { attachMediaFiles } from '../../media/attachments';
-import { matchCallerSites } from './access';
+import { matchCallerSites } from '../workspace/access';
 import { publishEquipmentChange } from './publish';
 
 export type WorkOrderRow = Selectable<WorkOrders>;

@@ -11,6 +11,7 @@ import type { RequestContext } from '../../context';
 import { createPage, instantCursorSchema, PAGE_QUERY_LIMIT, parseCursor } from '../../database/pagination';
 import { NotFoundError } from '../../http/errors';
 import { signPhotos } from '../../media/signed-urls';
+import { matchCallerSites } from '../workspace/access';
 
 const SUMMARY_COLUMNS = [
   'id',
@@ -69,7 +70,7 @@ export async function getInspection(
     .selectFrom('inspections')
     .select(INSPECTION_COLUMNS)
     .where('id', '=', inspectionId)
-    .where('siteId', '=', sql<string>`any(${context.member.siteIds})`)
+    .where(matchCallerSites(context))
     .$if(isLocking, (query) => query.forUpdate())
     .execute();
   const [inspection] = await loadResults(context, inspections);

@@ -114,7 +114,7 @@ async function notifyFailedItems(context: RequestContext, { id, siteId, title, s
   const site = await getSite(context, siteId);
   await notifyMembers(context, {
     recipientIds: await listSiteManagerIds(context, siteId),
-    kind: 'tasks',
+    kind: 'checklists',
     refType: 'inspection',
     refId: id,
     title: { en: `${title} at ${site.name} scored ${score}%`, es: `${title} en ${site.name} obtuvo ${score}%` },

@@ -12,7 +12,8 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { RequestContext } from '../../context';
 import { matchAwaitedShifts, selectOpenEntries } from '../schedule/attendance';
 import { IS_STAFFED_SHIFT, matchShiftsOverlapping } from '../schedule/shift-queries';
-import { countRowsWhere, matchCallerSiteId, ROW_COUNT, type FigureRow } from './aggregates';
+import { matchCallerSites } from '../workspace/access';
+import { countRowsWhere, ROW_COUNT, type FigureRow } from './aggregates';
 
 /** The statuses are literals, because a prepared statement uses a partial index only with literals. */
 function matchStatuses(statuses: string[]): RawBuilder<SqlBool> {
@@ -40,7 +41,7 @@ export function countScheduledMembers(
   return context.database
     .selectFrom('shifts')
     .select(['siteId', ROW_COUNT.as('scheduledCount'), countRowsWhere(isLate).as('lateCount')])
-    .where(matchCallerSiteId(context))
+    .where(matchCallerSites(context))
     .where('isPublished', '=', true)
     .where(matchShiftsOverlapping({ start: now, end: now }))
     .where(IS_STAFFED_SHIFT)
@@ -62,7 +63,7 @@ export function countChecklists(context: RequestContext): Promise<FigureRow<'che
         'outOfRangeCount',
       ),
     ])
-    .where(matchCallerSiteId(context))
+    .where(matchCallerSites(context))
     .where('date', '>=', addDays(today, -1))
     .groupBy('siteId')
     .execute();
@@ -75,7 +76,7 @@ export function sumWorkedMinutes(context: RequestContext): Promise<FigureRow<'ho
   return context.database
     .selectFrom('timeEntries')
     .select(['siteId', sql<number>`sum(duration_minutes)`.as('workedMinutes')])
-    .where(matchCallerSiteId(context))
+    .where(matchCallerSites(context))
     .where('clockIn', '>=', start)
     .where('clockIn', '<', end)
     .where(matchStatuses(['closed', 'approved']))
@@ -93,7 +94,7 @@ export function countWorkOrders(context: RequestContext): Promise<FigureRow<'wor
       countRowsWhere(sql`priority = 'urgent'`).as('urgentCount'),
       countRowsWhere(sql`due_date < ${today}`).as('overdueCount'),
     ])
-    .where(matchCallerSiteId(context))
+    .where(matchCallerSites(context))
     .where('closedAt', 'is', null)
     .groupBy('siteId')
     .execute();
@@ -103,7 +104,7 @@ export function countClaims(context: RequestContext): Promise<FigureRow<'claims'
   return context.database
     .selectFrom('claims')
     .select(['siteId', ROW_COUNT.as('openCount'), countRowsWhere(sql`status = 'submitted'`).as('newCount')])
-    .where(matchCallerSiteId(context))
+    .where(matchCallerSites(context))
     .where(matchStatuses(CLAIM_STATUSES_BY_STAGE.open))
     .groupBy('siteId')
     .execute();
@@ -113,7 +114,7 @@ export function countIncidents(context: RequestContext): Promise<FigureRow<'inci
   return context.database
     .selectFrom('incidents')
     .select(['siteId', ROW_COUNT.as('openCount'), countRowsWhere(sql`status = 'new'`).as('newCount')])
-    .where(matchCallerSiteId(context))
+    .where(matchCallerSites(context))
     .where(matchStatuses(INCIDENT_STATUSES_BY_STAGE.open))
     .groupBy('siteId')
     .execute();

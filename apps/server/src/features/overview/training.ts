@@ -3,9 +3,9 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { RequestContext } from '../../context';
 import type { DB } from '../../database/generated';
 import { buildStatusExpression } from '../training/learner-report';
-import { assertSiteAccess } from '../workspace/access';
+import { assertSiteAccess, matchCallerSites } from '../workspace/access';
 import { createMemberSummary, IS_ACTIVE_MEMBER } from '../workspace/members';
-import { countRowsWhere, matchCallerSiteId, ROW_COUNT, type FigureRow } from './aggregates';
+import { countRowsWhere, ROW_COUNT, type FigureRow } from './aggregates';
 
 type AssignmentCountQuery = SelectQueryBuilder<
   DB,
@@ -33,7 +33,7 @@ function selectAssignmentCounts(context: RequestContext): AssignmentCountQuery {
 }
 
 export function countTraining(context: RequestContext): Promise<FigureRow<'training'>[]> {
-  return selectAssignmentCounts(context).select('siteId').where(matchCallerSiteId(context)).groupBy('siteId').execute();
+  return selectAssignmentCounts(context).select('siteId').where(matchCallerSites(context)).groupBy('siteId').execute();
 }
 
 export async function listSiteTraining(context: RequestContext, siteId: string): Promise<MemberTraining[]> {

@@ -7,7 +7,7 @@ import { encodeJson } from '../../database/json';
 import { instantCursorSchema, parseCursor } from '../../database/pagination';
 import { InvalidInputError } from '../../http/errors';
 import { publishInvalidation } from '../../realtime/publish';
-import { assertSiteAccess, matchCallerSites } from '../workspace/access';
+import { assertSiteAccess, matchCallerScope } from '../workspace/access';
 import { loadMemberSummaries } from '../workspace/members';
 
 // Claims and incidents are both reports: a member files one at a site, and its managers add to its timeline.
@@ -32,7 +32,7 @@ interface ReportMembers<Kind> {
 /** Matches the reports that the caller may read: those of their sites, and for staff only their own. */
 export function matchReadableReports(context: RequestContext): RawBuilder<SqlBool> {
   const { member } = context;
-  const isAtOwnSite = matchCallerSites(context);
+  const isAtOwnSite = matchCallerScope(context);
   return hasMinimumRole(member, 'manager') ? isAtOwnSite : sql`${isAtOwnSite} and reporter_id = ${member.id}`;
 }
 

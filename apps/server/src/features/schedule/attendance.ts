@@ -2,7 +2,7 @@ import { addMinutes, findOpenBreak, getLocalDate, type Attendance, type Break } 
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { RequestContext } from '../../context';
 import type { DB } from '../../database/generated';
-import { assertSiteAccess } from '../workspace/access';
+import { assertSiteAccess, matchCallerSites } from '../workspace/access';
 import { createMemberSummary } from '../workspace/members';
 import { IS_STAFFED_SHIFT, matchShiftsOverlapping } from './shift-queries';
 
@@ -15,7 +15,7 @@ export function selectOpenEntries(context: RequestContext): SelectQueryBuilder<D
     .selectFrom('timeEntries')
     .innerJoin('members', 'members.id', 'timeEntries.memberId')
     .where('status', '=', sql.lit('open'))
-    .where('siteId', '=', sql<string>`any(${context.member.siteIds})`)
+    .where(matchCallerSites(context))
     .where('deactivatedAt', 'is', null);
 }
 

@@ -11,6 +11,7 @@ import { sql, type AliasedRawBuilder, type RawBuilder, type SelectQueryBuilder, 
 import type { RequestContext, WorkspaceContext } from '../../context';
 import type { DB } from '../../database/generated';
 import { ConflictError, NotFoundError } from '../../http/errors';
+import { matchCallerSites } from '../workspace/access';
 
 /** A whole day, plus the hour that a daylight-saving change can add. */
 const MAX_SHIFT_MINUTES = MINUTES_PER_DAY + MINUTES_PER_HOUR;
@@ -62,7 +63,7 @@ export const IS_STAFFED_SHIFT = sql<SqlBool>`(
 
 /** Selects the shifts at the caller's sites. Staff get no drafts. */
 export function selectVisibleShifts(context: RequestContext): SelectQueryBuilder<DB, 'shifts', Shift> {
-  const query = selectShifts(context).where('shifts.siteId', '=', sql<string>`any(${context.member.siteIds})`);
+  const query = selectShifts(context).where(matchCallerSites(context, 'shifts'));
   return hasMinimumRole(context.member, 'manager') ? query : query.where('isPublished', '=', true);
 }
 

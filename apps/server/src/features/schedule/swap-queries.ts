@@ -11,6 +11,7 @@ import {
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { RequestContext, WorkspaceContext } from '../../context';
 import type { DB } from '../../database/generated';
+import { matchCallerSites } from '../workspace/access';
 import { loadMemberSummaries } from '../workspace/members';
 import { getShiftTimeColumns, selectVisibleShifts } from './shift-queries';
 
@@ -41,7 +42,7 @@ export function selectSwapRequests(context: WorkspaceContext): SwapQuery {
 }
 
 export function selectSwapRequestsAtOwnSites(context: RequestContext): SwapQuery {
-  return selectSwapRequests(context).where('siteId', '=', sql<string>`any(${context.member.siteIds})`);
+  return selectSwapRequests(context).where(matchCallerSites(context));
 }
 
 /** Runs a query from `selectSwapRequests`, and adds the members and the status at `context.now`. */

@@ -5,6 +5,7 @@ import type { Tasks } from '../../database/generated';
 import { createPage, instantCursorSchema, PAGE_QUERY_LIMIT, parseCursor } from '../../database/pagination';
 import { NotFoundError } from '../../http/errors';
 import { signPhotos } from '../../media/signed-urls';
+import { matchCallerSites } from '../workspace/access';
 import { loadMemberSummaries } from '../workspace/members';
 
 export type TaskRow = Selectable<Tasks>;
@@ -14,10 +15,7 @@ export type TaskScope = { siteId: string } | { assigneeId: string };
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the builder's type.
 function selectVisibleTasks(context: RequestContext) {
-  return context.database
-    .selectFrom('tasks')
-    .selectAll()
-    .where('siteId', '=', sql<string>`any(${context.member.siteIds})`);
+  return context.database.selectFrom('tasks').selectAll().where(matchCallerSites(context));
 }
 
 async function createTasks(context: RequestContext, rows: TaskRow[]): Promise<Task[]> {

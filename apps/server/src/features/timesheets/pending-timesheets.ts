@@ -1,7 +1,7 @@
 import { canApproveFor, MAX_PENDING_TIMESHEETS, type PendingTimesheet } from '@car-wash/domain';
 import { sql } from 'kysely';
 import type { RequestContext } from '../../context';
-import { matchCallerSites } from '../workspace/access';
+import { matchCallerScope, matchCallerSites } from '../workspace/access';
 import { createMemberSummary } from '../workspace/members';
 
 /** The members come from this many of the oldest unapproved entries, which bounds the work in a large workspace. */
@@ -12,7 +12,7 @@ type PendingRow = Omit<PendingTimesheet, 'member'> & { id: string; name: string;
 export async function listPendingTimesheets(context: RequestContext): Promise<PendingTimesheet[]> {
   const { member } = context;
   const excludedMemberIds = canApproveFor(member, member.id) ? [] : [member.id];
-  const isVisible = sql`${matchCallerSites(context)} and member_id <> all(${excludedMemberIds})`;
+  const isVisible = sql`${matchCallerScope(context)} and member_id <> all(${excludedMemberIds})`;
 
   const { rows } = await sql<PendingRow>`
     with conflicts as (
@@ -41,7 +41,7 @@ export async function listPendingTimesheets(context: RequestContext): Promise<Pe
         where member_id = members.id
         union all
         select site_id, clock_in, null from time_entries
-        where member_id = members.id and status = 'closed' and site_id = any(${member.siteIds})
+        where member_id = members.id and status = 'closed' and ${matchCallerSites(context)}
       ) as items
     ) as totals
     order by position
