@@ -1,5 +1,6 @@
 import {
   addMinutes,
+  getLocalDate,
   listNotificationsEndpoint,
   listUnreadNotificationsEndpoint,
   MAX_UNREAD_REFERENCE_COUNT,
@@ -25,12 +26,14 @@ export async function listNotifications(context: RequestContext, cursor?: string
     .selectFrom('notifications')
     .select(['id', 'kind', 'refType', 'refId', 'title', 'createdAt', sql<boolean>`read_at is not null`.as('isRead')])
     .where('memberId', '=', context.member.id)
+    .orderBy('createdDate', 'desc')
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(PAGE_QUERY_LIMIT);
   if (cursor !== undefined) {
     const [createdAt, id] = parseCursor(cursor, instantCursorSchema);
-    query = query.where(sql<boolean>`(created_at, id) < (${createdAt}, ${id})`);
+    const createdDate = getLocalDate(createdAt, 'UTC');
+    query = query.where(sql<boolean>`(created_date, created_at, id) < (${createdDate}, ${createdAt}, ${id})`);
   }
   return createPage(await query.execute(), (row) => [row.createdAt, row.id]);
 }
@@ -41,6 +44,7 @@ export function listUnreadReferences(context: RequestContext): Promise<Notificat
     .select(['refType', 'refId'])
     .where('memberId', '=', context.member.id)
     .where('readAt', 'is', null)
+    .orderBy('createdDate', 'desc')
     .orderBy('createdAt', 'desc')
     .limit(MAX_UNREAD_REFERENCE_COUNT)
     .execute();
