@@ -158,6 +158,7 @@ export async function captureScreen(fixtures, outputPrefix, shot) {
   if (shot.hasOffline) {
     await setViewportHeight(page, height);
     await phone.changeSettings({ isOnline: false });
+    await page.waitForTimeout(SETTLE_DELAY_MS);
     await captureDarkImage(page, `${outputPrefix}.offline-dark.png`);
   }
   expect.soft(phone.consoleErrors).toEqual([]);

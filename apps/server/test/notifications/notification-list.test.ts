@@ -114,6 +114,19 @@ describe('list', () => {
     expect(new Set([...firstPage.items, ...secondPage.items].map(({ id }) => id)).size).toBe(PAGE_SIZE + 1);
   });
 
+  test('pages newest first across dates', async () => {
+    const refIds = Array.from({ length: PAGE_SIZE + 10 }, (_, index) => `item-${index}`);
+    for (const refId of refIds) {
+      await sendTestNotification(server, [staff], { refId });
+      server.clock.advanceMinutes(MINUTES_PER_DAY / 4);
+    }
+
+    const firstPage = await staff.call(listNotificationsEndpoint, {});
+    const secondPage = await staff.call(listNotificationsEndpoint, { cursor: firstPage.nextCursor });
+
+    expect([...firstPage.items, ...secondPage.items].map(({ refId }) => refId)).toEqual(refIds.toReversed());
+  });
+
   test('loses a notification after NOTIFICATION_RETENTION_DAYS', async () => {
     server.clock.setNow(addMinutes(TEST_NOW, -NOTIFICATION_RETENTION_DAYS * MINUTES_PER_DAY - 1));
     await sendTestNotification(server, [staff], { refId: 'expired' });
