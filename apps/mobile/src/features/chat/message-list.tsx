@@ -19,7 +19,7 @@ import { useReadMarker, type Thread } from './use-thread';
 /** Within this fraction of the list's height from its end, the list follows new messages. */
 const LATEST_THRESHOLD = 0.25;
 const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', android: 'on-drag' } as const);
-/** One element serves every row, so that the row's memoized line sees an unchanged prop. */
+/** One element serves every row, so that a memoized row sees an unchanged prop. */
 const SENDING_STATUS = <SendingStatus />;
 
 export interface MessageListHandle {

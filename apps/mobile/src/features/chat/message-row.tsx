@@ -2,6 +2,7 @@ import type { ChatMessage } from '@car-wash/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { useDevice } from '../../device/context';
 import { getFirstName, useFormat, useStrings } from '../../i18n';
 import {
@@ -104,8 +105,7 @@ interface MessageLineProps extends BubbleProps {
   onLongPress: (message: ChatMessage) => void;
 }
 
-/** A new message renders every mounted row again, but not the lines whose props are unchanged. */
-const MessageLine = memo(function MessageLine({ status, onLongPress, ...bubble }: MessageLineProps): ReactElement {
+function MessageLine({ status, onLongPress, ...bubble }: MessageLineProps): ReactElement {
   const styles = useStyles();
   const { system } = useDevice();
   const { message, isOwn, isGroupEnd } = bubble;
@@ -126,11 +126,16 @@ const MessageLine = memo(function MessageLine({ status, onLongPress, ...bubble }
       </VStack>
     </HStack>
   );
-});
+}
 
 type MessageRowProps = Pick<MessageLineProps, 'status' | 'onLongPress'> & { row: ThreadRow };
 
-export function MessageRow({ row, ...lineProps }: MessageRowProps): ReactElement {
+/** A new message builds every `row` again, so rows are compared by their fields. */
+function hasEqualProps({ row, ...props }: MessageRowProps, { row: nextRow, ...nextProps }: MessageRowProps): boolean {
+  return shallow(row, nextRow) && shallow(props, nextProps);
+}
+
+export const MessageRow = memo(function MessageRow({ row, ...lineProps }: MessageRowProps): ReactElement {
   const format = useFormat();
   const styles = useStyles();
   return (
@@ -145,7 +150,7 @@ export function MessageRow({ row, ...lineProps }: MessageRowProps): ReactElement
       <MessageLine {...lineProps} message={row.message} isOwn={row.isOwn} isGroupEnd={row.isGroupEnd} />
     </VStack>
   );
-}
+}, hasEqualProps);
 
 const useStyles = createThemedStyles((colors) => ({
   row: { paddingHorizontal: SIZE.screenPadding, paddingTop: SPACING.xs },

@@ -1,11 +1,11 @@
 import type { Endpoint, EndpointInput, EndpointResponse } from '@car-wash/domain';
 import { hashKey, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { useStore } from 'zustand';
 import { applyCommands, type Command, type OutboxCommand } from '../../sync/command';
 import { createCommandSelector, createIncrementalUpdater } from '../../sync/pending-commands';
 import { useFeedback, type QueryState } from '../../ui';
 import { useRuntime } from './contexts';
+import { useOutboxSelector } from './use-outbox-selector';
 
 type CommandOf<Definition extends OutboxCommand> = Parameters<Definition['describe']>[0];
 
@@ -13,21 +13,19 @@ type CommandOf<Definition extends OutboxCommand> = Parameters<Definition['descri
 export function useCommands<Definition extends OutboxCommand>(definition: Definition): CommandOf<Definition>[] {
   const { name } = definition.endpoint;
   const selectCommands = useMemo(() => createCommandSelector(({ commandName }) => commandName === name), [name]);
-  return useStore(useRuntime().outbox.store, selectCommands);
+  return useOutboxSelector(selectCommands);
 }
 
 /** Returns whether a command of the partition is waiting to be sent. */
 export function useIsSending(partitionKey: string): boolean {
-  return useStore(useRuntime().outbox.store, ({ commands }) =>
+  return useOutboxSelector(({ commands }) =>
     commands.some((command) => command.partitionKey === partitionKey && !command.failure),
   );
 }
 
 /** Returns whether a command of any partition, whose input has `id` in `idField`, is waiting to be sent. */
 export function useIsItemSending(idField: string, id: string): boolean {
-  return useStore(useRuntime().outbox.store, ({ commands }) =>
-    commands.some(({ input, failure }) => input[idField] === id && !failure),
-  );
+  return useOutboxSelector(({ commands }) => commands.some(({ input, failure }) => input[idField] === id && !failure));
 }
 
 /** Reads the cached responses of `endpoint` for every input, without subscribing to them. */
@@ -39,7 +37,7 @@ export function useCachedResponses<Definition extends Endpoint>(endpoint: Defini
 
 /** Returns the pending commands that update the named query. */
 function useUpdatingCommands(queryName: string): Command[] {
-  const { outbox, registry } = useRuntime();
+  const { registry } = useRuntime();
   const selectCommands = useMemo(() => {
     const definitions = [...registry.values()].filter(({ updates }) =>
       updates.some(({ query }) => query.name === queryName),
@@ -47,7 +45,7 @@ function useUpdatingCommands(queryName: string): Command[] {
     const commandNames = new Set(definitions.map(({ endpoint }) => endpoint.name));
     return createCommandSelector(({ commandName, failure }) => !failure && commandNames.has(commandName));
   }, [registry, queryName]);
-  return useStore(outbox.store, selectCommands);
+  return useOutboxSelector(selectCommands);
 }
 
 /** Returns `response` with the pending commands applied. */
