@@ -1,8 +1,9 @@
-import { ApiError, belongsToChannelKind, SOCKET_CLOSE_CODES, type ServerFrame } from '@car-wash/domain';
+import { belongsToChannelKind, SOCKET_CLOSE_CODES, type ServerFrame } from '@car-wash/domain';
 import type { WebSocket } from '@fastify/websocket';
 import { createOperationContext, type OperationContext } from '../context';
 import type { ServerServices } from '../dependencies';
 import { authenticateSession, type AuthenticatedSession } from '../http/authentication';
+import { UnauthorizedError } from '../http/errors';
 import { createConnectionIndex, type Subscriber } from './connection-index';
 import type { RoomEvent, ServerEvent } from './events';
 import { acceptSocket, encodeFrame, SOCKET_LIMITS, type SocketConnection } from './socket-connection';
@@ -52,7 +53,7 @@ export function createSocketHub(services: ServerServices, roomHandlers: RoomHand
         closeConnection(surplus.connection, SOCKET_CLOSE_CODES.limitExceeded);
       }
     } catch (error) {
-      if (error instanceof ApiError) return connection.close(SOCKET_CLOSE_CODES.unauthorized);
+      if (error instanceof UnauthorizedError) return connection.close(SOCKET_CLOSE_CODES.unauthorized);
       logError(error);
       connection.close(SOCKET_CLOSE_CODES.serverError);
     }

@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { clockInEndpoint, getMembershipEndpoint, requestPasswordResetEndpoint } from '@car-wash/domain';
+import {
+  clockInEndpoint,
+  getMembershipEndpoint,
+  requestPasswordResetEndpoint,
+  SOCKET_CLOSE_CODES,
+} from '@car-wash/domain';
 import { afterAll, afterEach, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createLogger } from '../../src/logger';
 import { createEndpointCaller } from '../support/api-client';
@@ -7,7 +12,7 @@ import { getSiteChannel, sendTestMessage } from '../support/chat';
 import { createWorkspaceFixture } from '../support/factories';
 import { startLocalServer } from '../support/local-server';
 import { startTestServer } from '../support/test-server';
-import { openMemberSocket } from '../support/test-socket';
+import { openMemberSocket, openSocket } from '../support/test-socket';
 import { startLoopbackProxy } from './loopback-proxy';
 
 const POSTGRESQL_PORT = 5432;
@@ -64,6 +69,15 @@ describe('while PostgreSQL is unreachable', () => {
 
   test('a command that loses its connection answers 503', async () => {
     expect(await interruptClockIn()).toMatchObject(UNAVAILABLE_ERROR);
+  });
+
+  test('a socket that authenticates closes with serverError', async () => {
+    const socket = await openSocket(server);
+    await proxy.disconnect();
+
+    socket.send({ type: 'authenticate', sessionToken: staff.sessionToken });
+
+    expect(await socket.closeCode).toBe(SOCKET_CLOSE_CODES.serverError);
   });
 
   test('the health endpoint answers 503', async () => {
