@@ -8,6 +8,7 @@ import {
 import { sql } from 'kysely';
 import type { AuthenticatedMember, OperationContext } from '../context';
 import { compileStatement, type Placeholders } from '../database/compiled-statement';
+import { selectIsoInstant } from '../database/iso-instant';
 import { MEMBER_SITE_IDS } from '../features/workspace/members';
 import { hashToken } from '../security/tokens';
 import { UnauthorizedError } from './errors';
@@ -21,18 +22,21 @@ export interface AuthenticatedSession {
   workspace: Workspace;
 }
 
-interface SessionRow extends AuthenticatedMember, Omit<Workspace, 'id' | 'name'> {
-  sessionId: string;
+interface SessionRow extends AuthenticatedSession {
   expiresAt: string;
-  workspaceId: string;
-  workspaceName: string;
 }
 
 const selectSession = compileStatement(
   ({ tokenHash, now }: Placeholders<{ tokenHash: string; now: string }>) => sql<SessionRow>`
     select sessions.id as session_id, expires_at,
-      members.id, members.name, role, is_technician, language, deactivated_at, ${MEMBER_SITE_IDS},
-      workspace_id, workspaces.name as workspace_name, timezone, pay_period_start_day, is_setup_complete
+      json_build_object(
+        'id', members.id, 'name', members.name, 'role', role, 'isTechnician', is_technician, 'language', language,
+        'deactivatedAt', ${selectIsoInstant('deactivatedAt')}, 'siteIds', ${MEMBER_SITE_IDS.expression}
+      ) as member,
+      json_build_object(
+        'id', workspace_id, 'name', workspaces.name, 'timezone', timezone,
+        'payPeriodStartDay', pay_period_start_day, 'isSetupComplete', is_setup_complete
+      ) as workspace
     from sessions
     join members on members.id = member_id
     join workspaces on workspaces.id = workspace_id
@@ -67,14 +71,12 @@ export async function authenticateSession(
   const [row] = rows;
   if (!row) throw new UnauthorizedError('session_expired', 'The session token is unknown or expired');
 
-  const { sessionId, expiresAt, workspaceId, workspaceName, timezone, payPeriodStartDay, isSetupComplete, ...member } =
-    row;
+  const { sessionId, expiresAt, member, workspace } = row;
   if (member.deactivatedAt === null) {
     await renewSession(context, sessionId, expiresAt);
   } else {
     const gracePeriodEnd = addMinutes(member.deactivatedAt, DEACTIVATION_GRACE_DAYS * MINUTES_PER_DAY);
     if (!options.allowsDeactivatedMember || context.now > gracePeriodEnd) throw createDeactivatedError(member.id);
   }
-  const workspace = { id: workspaceId, name: workspaceName, timezone, payPeriodStartDay, isSetupComplete };
   return { sessionId, member, workspace };
 }

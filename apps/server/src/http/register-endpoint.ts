@@ -43,10 +43,10 @@ async function createRequestContext(
   const session = await authenticateSession(context, sessionToken, endpoint);
   const headers = parseInput(timeHeadersSchema, request.headers);
   return {
-    ...context,
-    ...session,
     occurredAt: headers[REQUEST_HEADERS.occurredAt] ?? context.now,
     clockSkewMinutes: getMinutesBetween(context.now, headers[REQUEST_HEADERS.deviceTime] ?? context.now),
+    ...context,
+    ...session,
   };
 }
 

@@ -62,9 +62,9 @@ export async function listMessages(
 ): Promise<Page<ChatMessage>> {
   const [beforeSequence] = cursor ? parseCursor(cursor, sequenceCursorSchema) : [MAX_SEQUENCE];
   const { rows } = await selectMessagePage(context.database, {
-    ...getChannelCaller(context),
     channelId,
     beforeSequence,
+    ...getChannelCaller(context),
   });
   // The query checks access itself. Only an empty result needs a second one, to tell an empty channel from a 404.
   if (rows.length === 0) await getChannelScope(context, channelId);

@@ -74,10 +74,10 @@ async function assertAlreadySent(context: RequestContext, { channelId, clientId 
 
 export async function sendMessage(context: RequestContext, message: NewMessage): Promise<void> {
   const { rows } = await insertMessage(context.database, {
-    ...message,
-    ...getChannelCaller(context),
     sentAt: getActionTime(context),
     receivedAt: context.now,
+    ...message,
+    ...getChannelCaller(context),
   });
   const [channel] = rows;
   if (!channel) return assertAlreadySent(context, message);

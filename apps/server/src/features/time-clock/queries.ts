@@ -5,6 +5,7 @@ import type {
   PunchConflict,
   PunchConflictReason,
   PunchKind,
+  SiteGeofence,
   TimeEntry,
   TimeEntryFlag,
 } from '@car-wash/domain';
@@ -56,17 +57,24 @@ export function listOwnConflicts(context: RequestContext, start: string): Promis
     .execute();
 }
 
+export interface LockedEntry extends TimeEntry {
+  site: SiteGeofence;
+}
+
+const ENTRY_SITE = sql<SiteGeofence>`(
+  select json_build_object('lat', lat, 'lng', lng, 'clockRadiusM', clock_radius_m) from sites where id = site_id)`;
+
 const selectEntryForUpdate = compileStatement(
   ({ entryId, memberId }: Placeholders<{ entryId: string; memberId: string }>, compiler) =>
     compiler
       .selectFrom('timeEntries')
-      .select(TIME_ENTRY_COLUMNS)
+      .select([...TIME_ENTRY_COLUMNS, ENTRY_SITE.as('site')])
       .where('id', '=', entryId)
       .where('memberId', '=', memberId)
       .forUpdate(),
 );
 
-export async function lockOwnEntry(context: RequestContext, entryId: string): Promise<TimeEntry | undefined> {
+export async function lockOwnEntry(context: RequestContext, entryId: string): Promise<LockedEntry | undefined> {
   const { rows } = await selectEntryForUpdate(context.database, { entryId, memberId: context.member.id });
   return rows[0];
 }
@@ -83,13 +91,13 @@ interface PunchedEntry extends Omit<TimeEntry, 'breaks'> {
 
 function createPunchedEntry(context: RequestContext, entry: TimeEntry, { location }: Punch): PunchedEntry {
   return {
-    ...entry,
     breaksJson: JSON.stringify(entry.breaks),
     workspaceId: context.workspace.id,
     memberId: context.member.id,
     lat: location?.lat ?? null,
     lng: location?.lng ?? null,
     receivedAt: context.now,
+    ...entry,
   };
 }
 

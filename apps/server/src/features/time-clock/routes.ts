@@ -13,7 +13,6 @@ import {
 import { InvalidInputError } from '../../http/errors';
 import { createRoute } from '../../http/route';
 import type { ServerFeature } from '../feature';
-import { getSite } from '../workspace/queries';
 import { listOwnConflicts, listOwnRecentEntries } from './queries';
 import { recordClockIn, recordEntryPunch } from './service';
 
@@ -46,8 +45,8 @@ export const timeClockFeature: ServerFeature = {
         const message = `leftAt=${input.leftAt} is after occurredAt=${context.occurredAt}`;
         throw new InvalidInputError('invalid_input', message, { leftAt: 'time_in_future' });
       }
-      return recordEntryPunch(context, { kind: 'clock_out', ...input }, async (entry) =>
-        applyClockOut(entry, input, context.occurredAt, await getSite(context, entry.siteId)),
+      return recordEntryPunch(context, { kind: 'clock_out', ...input }, (entry) =>
+        applyClockOut(entry, input, context.occurredAt, entry.site),
       );
     }),
   ],

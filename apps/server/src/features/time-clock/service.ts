@@ -13,7 +13,14 @@ import type { RequestContext } from '../../context';
 import { createDeactivatedError } from '../../http/authentication';
 import { getSite } from '../workspace/queries';
 import { notifyPunchConflict, publishPunch } from './punch-events';
-import { insertOpenEntry, insertPunchConflict, lockOwnEntry, updateOpenEntry, type Punch } from './queries';
+import {
+  insertOpenEntry,
+  insertPunchConflict,
+  lockOwnEntry,
+  updateOpenEntry,
+  type LockedEntry,
+  type Punch,
+} from './queries';
 
 // A well-formed punch is never refused: one that cannot be applied is stored as a conflict for a manager.
 
@@ -56,13 +63,13 @@ export function recordClockIn(context: RequestContext, punch: Punch & { location
 export async function recordEntryPunch(
   context: RequestContext,
   punch: Punch,
-  getOutcome: (entry: TimeEntry) => PunchOutcome | Promise<PunchOutcome>,
+  getOutcome: (entry: LockedEntry) => PunchOutcome,
 ): Promise<void> {
   const storedEntry = await lockOwnEntry(context, punch.entryId);
   return recordPunch(context, { ...punch, siteId: storedEntry?.siteId ?? punch.siteId }, async () => {
     if (!storedEntry) return 'entry_not_open';
 
-    const { entry, conflictReason } = await getOutcome(storedEntry);
+    const { entry, conflictReason } = getOutcome(storedEntry);
     if (entry !== storedEntry) await updateOpenEntry(context, flagClockSkew(context, entry), punch);
     return conflictReason;
   });
