@@ -71,6 +71,20 @@ describe('attendance', () => {
     expect(await listAttendanceAt('13:00')).toEqual([]);
   });
 
+  test('expects a member whose last entry ended when the shift started', async () => {
+    await punchAt('05:00', clockInEndpoint);
+    await punchAt('07:00', clockOutEndpoint);
+
+    expect(await listAttendanceAt('07:20')).toMatchObject([{ state: 'expected' }]);
+  });
+
+  test('expects a member whose entry has no duration', async () => {
+    await punchAt('07:05', clockInEndpoint);
+    await punchAt('07:05', clockOutEndpoint);
+
+    expect(await listAttendanceAt('07:20')).toMatchObject([{ state: 'expected' }]);
+  });
+
   test('omits a member on approved time off', async () => {
     await approveTimeOff();
 

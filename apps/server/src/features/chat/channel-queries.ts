@@ -42,11 +42,16 @@ async function listMatchingChannels(context: CallerContext, condition: RawBuilde
     .leftJoin('channelStates as state', (join) =>
       join.onRef('state.channelId', '=', 'channels.id').on('state.memberId', '=', memberId),
     )
-    .select(['channels.id', 'kind', 'siteId', 'sites.name as siteName', 'lastSequence', 'isMuted', 'isBlocked'])
+    .select(['channels.id', 'kind', 'lastSequence'])
     .select([
-      sql<{ id: string; name: string; photoKey: string | null } | null>`(
+      sql<
+        Channel['site']
+      >`case when kind <> 'direct' then json_build_object('id', sites.id, 'name', sites.name) end`.as('site'),
+      sql<{ id: string; name: string; photoKey: string | null } | null>`case when kind = 'direct' then (
         select json_build_object('id', id, 'name', name, 'photoKey', photo_key)
-        from members where id = ${selectPeerId(memberId)})`.as('peer'),
+        from members where id = ${selectPeerId(memberId)}) end`.as('peer'),
+      sql<boolean>`is_muted is true`.as('isMuted'),
+      sql<boolean>`is_blocked is true`.as('isBlocked'),
       LAST_MESSAGE.as('lastMessage'),
       READ_SEQUENCE.as('lastReadSequence'),
       selectUnreadCount(memberId).as('unreadCount'),
@@ -56,13 +61,7 @@ async function listMatchingChannels(context: CallerContext, condition: RawBuilde
     .where(condition)
     .execute();
 
-  return rows.map(({ siteId, siteName, peer, ...row }) => ({
-    ...row,
-    site: siteId === null ? null : { id: siteId, name: siteName ?? '' },
-    peer: peer && createMemberSummary(context, peer),
-    isMuted: row.isMuted ?? false,
-    isBlocked: row.isBlocked ?? false,
-  }));
+  return rows.map((row) => ({ ...row, peer: row.peer && createMemberSummary(context, row.peer) }));
 }
 
 /** Omits the channels of archived sites, and direct channels that another member opened and has not written in. */

@@ -38,7 +38,11 @@ export async function listSiteOverviews(context: RequestContext): Promise<SiteOv
     activeSites.map(({ id, name }) => ({
       id,
       name,
-      attendance: { ...EMPTY_SITE_FIGURES.attendance, ...scheduled.get(id), ...clockedIn.get(id) },
+      attendance: {
+        clockedInCount: clockedIn.get(id)?.clockedInCount ?? 0,
+        scheduledCount: scheduled.get(id)?.scheduledCount ?? 0,
+        lateCount: scheduled.get(id)?.lateCount ?? 0,
+      },
       checklists: checklists.get(id) ?? EMPTY_SITE_FIGURES.checklists,
       hours: hours.get(id) ?? EMPTY_SITE_FIGURES.hours,
       workOrders: workOrders.get(id) ?? EMPTY_SITE_FIGURES.workOrders,

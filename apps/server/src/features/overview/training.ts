@@ -1,35 +1,33 @@
-import type { MemberTraining } from '@car-wash/domain';
+import { getLocalDate, type MemberTraining } from '@car-wash/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { RequestContext } from '../../context';
 import type { DB } from '../../database/generated';
-import { buildStatusExpression } from '../training/learner-report';
 import { assertSiteAccess, matchCallerSites } from '../workspace/access';
-import { createMemberSummary, IS_ACTIVE_MEMBER } from '../workspace/members';
+import { createMemberSummary, excludeInactiveMembers } from '../workspace/members';
 import { countRowsWhere, ROW_COUNT, type FigureRow } from './aggregates';
 
 type AssignmentCountQuery = SelectQueryBuilder<
   DB,
-  'memberSites' | 'members' | 'enrollments' | 'courses',
+  'memberSites' | 'enrollments',
   Omit<FigureRow<'training'>, 'siteId'>
 >;
 
 /** Counts the assignments of published courses to active members. The caller adds the sites and the grouping. */
 function selectAssignmentCounts(context: RequestContext): AssignmentCountQuery {
-  const status = buildStatusExpression(context);
+  const today = getLocalDate(context.now, context.workspace.timezone);
+  const publishedCourseIds = sql`array(
+    select id from courses where workspace_id = ${context.workspace.id} and status = 'published')`;
   return context.database
     .selectFrom('memberSites')
-    .innerJoin('members', 'members.id', 'memberSites.memberId')
-    .innerJoin('enrollments', 'enrollments.memberId', 'members.id')
-    .innerJoin('courses', 'courses.id', 'enrollments.courseId')
+    .innerJoin('enrollments', 'enrollments.memberId', 'memberSites.memberId')
     .select([
       ROW_COUNT.as('assignedCount'),
-      countRowsWhere(sql`${status} = 'passed'`).as('passedCount'),
-      countRowsWhere(sql`${status} = 'overdue'`).as('overdueCount'),
+      sql<number>`count(passed_at)`.as('passedCount'),
+      countRowsWhere(sql`passed_at is null and due_date < ${today}`).as('overdueCount'),
     ])
-    .where('courses.workspaceId', '=', context.workspace.id)
-    .where('courses.status', '=', 'published')
+    .where('courseId', '=', sql<string>`any(${publishedCourseIds})`)
     .where('isAssigned', '=', true)
-    .where(IS_ACTIVE_MEMBER);
+    .where(excludeInactiveMembers('memberSites.memberId'));
 }
 
 export function countTraining(context: RequestContext): Promise<FigureRow<'training'>[]> {
@@ -42,6 +40,8 @@ export async function listSiteTraining(context: RequestContext, siteId: string):
     string[]
   >`coalesce(array_agg(title order by title) filter (where passed_at is null), '{}')`;
   const rows = await selectAssignmentCounts(context)
+    .innerJoin('members', 'members.id', 'memberSites.memberId')
+    .innerJoin('courses', 'courses.id', 'enrollments.courseId')
     .select(['members.id', 'name', 'photoKey', unfinishedTitles.as('unfinishedTitles')])
     .where('siteId', '=', siteId)
     .groupBy('members.id')

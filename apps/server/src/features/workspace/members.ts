@@ -12,6 +12,11 @@ export const MEMBER_SITE_IDS = sql<string[]>`to_json(case when members.role = 'o
 /** Matches a `members` row that has accepted its invite and is not deactivated. */
 export const IS_ACTIVE_MEMBER = sql<SqlBool>`(members.joined_at is not null and members.deactivated_at is null)`;
 
+/** Matches a row whose `memberIdColumn` names no invited or deactivated member. It needs no join with `members`. */
+export function excludeInactiveMembers(memberIdColumn: string): RawBuilder<SqlBool> {
+  return sql`not exists (select from members where members.id = ${sql.ref(memberIdColumn)} and not ${IS_ACTIVE_MEMBER})`;
+}
+
 /** Matches a `members` row that reaches one of `siteIds`, which includes the owners. */
 export function matchSiteMembers(context: WorkspaceContext, siteIds: string[]): RawBuilder<SqlBool> {
   return sql`members.id = any(array(

@@ -1,0 +1,6 @@
+-- A count over all sites excludes these few members, which costs less than joining all the others.
+create index on members (id) where joined_at is null or deactivated_at is not null;
+
+-- Holds every column that the training counts read.
+drop index enrollments_member_id_idx;
+create index on enrollments (member_id) include (course_id, is_assigned, due_date, passed_at);
