@@ -34,7 +34,6 @@ function queueMessages(phone, member, channelId) {
 
 /** Returns the milliseconds from a tap to the end of the first frame in which the screen has changed. */
 async function timeTap(control) {
-  await control.waitFor();
   return control.evaluate(async (element) => {
     const hasChanged = new Promise((resolve) =>
       new MutationObserver(resolve).observe(document.body, { subtree: true, childList: true, characterData: true }),
@@ -99,7 +98,8 @@ async function sampleTaps(phone, { url, openScreen, getControl }) {
   await openScreen?.();
   const durations = [];
   for (let index = 0; index < SAMPLE_COUNT; index++) {
-    const control = await getControl(index);
+    // The search for the element runs in the page, so it precedes the pause.
+    const control = await (await getControl(index)).elementHandle();
     await phone.page.waitForTimeout(TAP_INTERVAL_MS);
     durations.push(await timeTap(control));
   }

@@ -41,13 +41,15 @@ export function defineStrings<Key extends string>(
   spanish: Record<NoInfer<Key>, string>,
 ): Strings<WithoutPluralSuffix<Key>> {
   addStrings(namespace, english, spanish);
-  const translate = (language: Language, key: string, parameters?: StringParameters): string =>
-    i18next.t(key, {
-      lng: language,
-      ns: namespace,
-      count: parameters?.count as number | undefined,
-      replace: parameters,
-    });
+  const textsByLanguage: Record<Language, Record<string, string>> = { en: english, es: spanish };
+
+  function translate(language: Language, key: string, parameters?: StringParameters): string {
+    // A screen reads dozens of texts on each render, and most need neither interpolation nor a plural.
+    const plainText = parameters ? undefined : textsByLanguage[language][key];
+    const count = parameters?.count as number | undefined;
+    return plainText ?? i18next.t(key, { lng: language, ns: namespace, count, replace: parameters });
+  }
+
   return { translate, getLocalizedText: (key) => ({ en: translate('en', key), es: translate('es', key) }) };
 }
 

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';
 import { Icon, type IconComponent } from './icon';
 import { TONE_COLORS, useColors, type Tone } from './theme';
 
 /** The brand motif, in the top right corner of a hero surface. */
-export function HeroBubbles({ size = 160 }: { size?: number }): ReactElement {
+export const HeroBubbles = memo(function HeroBubbles({ size = 160 }: { size?: number }): ReactElement {
   const { accent } = useColors();
   return (
     <View aria-hidden style={styles.corner}>
@@ -18,7 +18,7 @@ export function HeroBubbles({ size = 160 }: { size?: number }): ReactElement {
       </Svg>
     </View>
   );
-}
+});
 
 export function BubbleIllustration({ icon, tone = 'primary' }: { icon: IconComponent; tone?: Tone }): ReactElement {
   const colors = useColors();

@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SIZE, TONE_COLORS, useColors, type ColorName, type Tone } from './theme';
 
 export type IconComponent = LucideIcon;
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = 'text',
@@ -20,10 +20,10 @@ export function Icon({
       <Glyph size={size} color={colors[color]} />
     </View>
   );
-}
+});
 
 /** An icon on a tinted square: the leading element of a row. */
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon,
   tone = 'primary',
   size = SIZE.leading,
@@ -49,4 +49,4 @@ export function IconTile({
       <Icon icon={icon} size={size / 2} color={foreground} />
     </View>
   );
-}
+});

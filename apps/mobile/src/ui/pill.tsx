@@ -1,5 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { commonStrings, useStrings } from '../i18n';
 import { Icon, type IconComponent } from './icon';
@@ -7,7 +7,7 @@ import { HStack } from './layout';
 import { Text } from './text';
 import { RADIUS, SPACING, TONE_COLORS, useColors, type Tone } from './theme';
 
-export function Pill({
+export const Pill = memo(function Pill({
   label,
   tone = 'neutral',
   icon,
@@ -26,7 +26,7 @@ export function Pill({
       </Text>
     </HStack>
   );
-}
+});
 
 /** Marks an item that is still in the outbox. */
 export function SendingPill(): ReactElement {

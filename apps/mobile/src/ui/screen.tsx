@@ -21,6 +21,8 @@ export interface ScreenProps extends HeaderProps {
   isScrollable?: boolean;
   /** Opened offline, the screen says that it needs a connection. */
   needsConnection?: boolean;
+  /** The banner omits refused writes, because the screen lists them. */
+  hidesFailures?: boolean;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
@@ -32,6 +34,7 @@ export function Screen({
   footer,
   isScrollable = true,
   needsConnection,
+  hidesFailures,
   onRefresh,
   children,
   ...headerProps
@@ -57,7 +60,7 @@ export function Screen({
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: hasFooter ? 0 : bottomInset }]}>
       {header ?? (isTab ? <TabHeader {...headerProps} /> : <StackHeader {...headerProps} />)}
-      <SyncBanner needsConnection={needsConnection} />
+      <SyncBanner needsConnection={needsConnection} hidesFailures={hidesFailures} />
       {toolbar && !isBlocked ? <View style={styles.toolbar}>{toolbar}</View> : null}
       {renderContent()}
       {hasFooter && (

@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore, type StoreApi } from 'zustand';
 import { useIsOnline } from '../device/context';
 import { commonStrings, useStrings } from '../i18n';
 import { Icon } from './icon';
@@ -10,20 +11,28 @@ import { Text } from './text';
 import { SPACING, TONE_COLORS, useColors } from './theme';
 import { Touchable } from './touchable';
 
-/** Null while nobody is signed in. */
-export const OutboxCountsContext = createContext<{ pendingCount: number; failedCount: number } | null>(null);
+type OutboxStore = Pick<StoreApi<{ commands: { failure?: object }[] }>, 'getState' | 'getInitialState' | 'subscribe'>;
 
-/** The slim banner for refused writes and for being offline. It opens the outbox. */
-export function SyncBanner({ needsConnection }: { needsConnection?: boolean }): ReactNode {
+/** Null while nobody is signed in. It holds the store, so that a write renders the banners and no provider. */
+export const OutboxStoreContext = createContext<OutboxStore | null>(null);
+
+interface SyncBannerProps {
+  needsConnection?: boolean;
+  hidesFailures?: boolean;
+}
+
+function OutboxBanner({ store, needsConnection, hidesFailures }: SyncBannerProps & { store: OutboxStore }): ReactNode {
   const t = useStrings(commonStrings);
   const colors = useColors();
   const isOnline = useIsOnline();
-  const counts = useContext(OutboxCountsContext);
-  if (!counts || (isOnline && counts.failedCount === 0)) return null;
+  const { commands } = useStore(store);
+  const failedCount = commands.filter(({ failure }) => failure).length;
+  const pendingCount = commands.length - failedCount;
+  const hasFailures = failedCount > 0 && !hidesFailures;
+  if (isOnline && !hasFailures) return null;
 
-  const hasFailures = counts.failedCount > 0;
   const idleText = t(needsConnection ? 'offlineBlocked' : 'offline');
-  const offlineText = counts.pendingCount > 0 ? t('offlinePending', { count: counts.pendingCount }) : idleText;
+  const offlineText = pendingCount > 0 ? t('offlinePending', { count: pendingCount }) : idleText;
   const { foreground, background } = TONE_COLORS[hasFailures ? 'danger' : 'warning'];
   return (
     <Touchable
@@ -34,10 +43,16 @@ export function SyncBanner({ needsConnection }: { needsConnection?: boolean }): 
     >
       <Icon icon={hasFailures ? CircleAlert : CloudOff} size={16} color={foreground} />
       <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={1.4}>
-        {hasFailures ? t('failedWrites', { count: counts.failedCount }) : offlineText}
+        {hasFailures ? t('failedWrites', { count: failedCount }) : offlineText}
       </Text>
     </Touchable>
   );
+}
+
+/** The slim banner for refused writes and for being offline. It opens the outbox. */
+export function SyncBanner(props: SyncBannerProps): ReactNode {
+  const store = useContext(OutboxStoreContext);
+  return store && <OutboxBanner store={store} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, memo, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { TYPOGRAPHY, useColors, type ColorName } from './theme';
 
@@ -21,7 +21,7 @@ function joinUnits(children: ReactNode): ReactNode {
   return typeof children === 'string' ? children.replace(SPACE_BEFORE_UNIT, '$1\u00A0') : children;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   isCentered,
@@ -46,4 +46,4 @@ export function Text({
       {props.selectable ? children : joinUnits(children)}
     </NativeText>
   );
-}
+});

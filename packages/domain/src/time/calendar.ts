@@ -1,5 +1,5 @@
 import { dayjs } from './dayjs';
-import { getEpochMilliseconds, getWallClock } from './timezone';
+import { getEpochMilliseconds, getWallClock, getWallClockDate } from './timezone';
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 export const DAYS_PER_WEEK = 7;
@@ -29,8 +29,7 @@ export function isValidTimezone(timezone: string): boolean {
 }
 
 export function getLocalDate(instant: string, timezone: string): string {
-  // Lists call this for each row, and `format` takes several times as long.
-  return getWallClock(instant, timezone).toISOString().slice(0, DATE_FORMAT.length);
+  return getWallClockDate(instant, timezone);
 }
 
 /** Returns the wall-clock time as `HH:mm`. */

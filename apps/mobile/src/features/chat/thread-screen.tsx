@@ -4,7 +4,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Info from 'lucide-react-native/icons/info';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Users from 'lucide-react-native/icons/users';
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,37 +30,52 @@ import { useRouteChannel } from './use-channel';
 import { useThread } from './use-thread';
 import { useTypingMemberIds } from './use-typing';
 
+const NO_MEMBERS: ChannelMember[] = [];
+
 interface ThreadProps {
   channel: Channel;
   /** Empty until the channel's details are loaded. */
   members: ChannelMember[];
 }
 
-function ThreadHeader({ channel, members }: ThreadProps): ReactElement {
+interface ThreadHeaderProps {
+  channelId: string;
+  title: string;
+  /** The other participant of a direct channel. */
+  peerId: string | undefined;
+  members: ChannelMember[];
+}
+
+/** It takes no `Channel`, which changes with every message. */
+const ThreadHeader = memo(function ThreadHeader({
+  channelId,
+  title,
+  peerId,
+  members,
+}: ThreadHeaderProps): ReactElement {
   const t = useStrings(chatStrings);
-  const { language } = useLocale();
   const getRoleName = useRoleName();
-  const typingMemberIds = useTypingMemberIds(channel.id);
-  const isDirect = channel.kind === 'direct';
+  const typingMemberIds = useTypingMemberIds(channelId);
+  const isDirect = peerId !== undefined;
 
   function getSubtitle(): string | undefined {
     const [firstTypist, ...otherTypists] = members.filter(({ id }) => typingMemberIds.includes(id));
     if (otherTypists.length > 0) return t('severalTyping', { count: otherTypists.length + 1 });
     if (firstTypist) return t('typing', { name: getFirstName(firstTypist.name) });
-    const peer = members.find(({ id }) => id === channel.peer?.id);
+    const peer = members.find(({ id }) => id === peerId);
     if (isDirect) return peer && getRoleName(peer);
     return members.length > 0 ? t('memberCount', { count: members.length }) : undefined;
   }
 
-  const openDetails = (): void => router.push(`/chat/${channel.id}/details`);
+  const openDetails = (): void => router.push(`/chat/${channelId}/details`);
   return (
     <StackHeader
-      title={getChannelName(channel, language)}
+      title={title}
       subtitle={getSubtitle()}
       actions={[{ icon: isDirect ? Info : Users, label: t('details'), onPress: openDetails }]}
     />
   );
-}
+});
 
 function ClosedChannelNotice({ channel }: { channel: Channel }): ReactElement {
   const t = useStrings(chatStrings);
@@ -86,6 +101,7 @@ function ClosedChannelNotice({ channel }: { channel: Channel }): ReactElement {
 
 function ChannelThread({ channel, members }: ThreadProps): ReactElement {
   const t = useStrings(chatStrings);
+  const { language } = useLocale();
   const insets = useSafeAreaInsets();
   const thread = useThread(channel);
   const listRef = useRef<MessageListHandle>(null);
@@ -94,7 +110,14 @@ function ChannelThread({ channel, members }: ThreadProps): ReactElement {
   return (
     <Screen
       title=""
-      header={<ThreadHeader channel={channel} members={members} />}
+      header={
+        <ThreadHeader
+          channelId={channel.id}
+          title={getChannelName(channel, language)}
+          peerId={channel.peer?.id}
+          members={members}
+        />
+      }
       isScrollable={false}
       footer={
         canWrite ? (
@@ -130,7 +153,8 @@ function ChannelThread({ channel, members }: ThreadProps): ReactElement {
 export function ThreadScreen(): ReactElement {
   const t = useStrings(chatStrings);
   const { channel, detailQuery } = useRouteChannel();
-  if (channel) return <ChannelThread key={channel.id} channel={channel} members={detailQuery.data?.members ?? []} />;
+  if (channel)
+    return <ChannelThread key={channel.id} channel={channel} members={detailQuery.data?.members ?? NO_MEMBERS} />;
   return (
     <Screen title={t('title')}>
       <QueryContent query={detailQuery} skeleton={<ThreadSkeleton />}>

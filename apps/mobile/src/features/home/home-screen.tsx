@@ -1,8 +1,8 @@
+import { getTimeClockEndpoint } from '@car-wash/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { RefreshErrorNotice, Screen, Skeleton } from '../../ui';
-import { sortByOrder, useFeatures, useRuntime } from '../session';
+import { sortByOrder, useFeatures, useRuntime, useServerQuery } from '../session';
 import { ClockCard } from '../time-clock/clock-card';
-import { useTimeRecords } from '../time-clock/use-time-clock';
 import { HomeHeader } from './home-header';
 import { QuickActions } from './quick-actions';
 
@@ -11,11 +11,13 @@ import { QuickActions } from './quick-actions';
 
 function HomeErrorNotice(): ReactElement {
   const { synchronize } = useRuntime();
-  return <RefreshErrorNotice query={{ ...useTimeRecords(), refetch: synchronize }} />;
+  const { error } = useServerQuery(getTimeClockEndpoint, {});
+  // The clock card works without a response, so a failed first load also gets this notice.
+  return <RefreshErrorNotice query={{ data: null, error, refetch: synchronize }} />;
 }
 
 function HomeSkeleton(): ReactNode {
-  const { data, error } = useTimeRecords();
+  const { data, error } = useServerQuery(getTimeClockEndpoint, {});
   return data === undefined && !error && <Skeleton rowCount={4} />;
 }
 

@@ -11,7 +11,6 @@ import {
   EmptyState,
   HStack,
   Notice,
-  OutboxCountsContext,
   QueryList,
   Row,
   Screen,
@@ -79,29 +78,25 @@ export function OutboxScreen(): ReactElement {
   const { commands } = useStore(outbox.store);
   const pendingCommands = commands.filter(({ failure }) => !failure);
 
-  // The banner's count of refused writes is a link to this screen, so it is hidden here.
-  const bannerCounts = { pendingCount: pendingCommands.length, failedCount: 0 };
-
   return (
-    <OutboxCountsContext value={bannerCounts}>
-      <Screen
-        title={t('title')}
-        isScrollable={false}
-        footer={
-          pendingCommands.length > 0 && (
-            <Button variant="secondary" icon={CloudUpload} label={t('sendNow')} onPress={synchronize} />
-          )
-        }
-      >
-        <QueryList
-          query={{ data: commands, error: null, refetch: synchronize }}
-          getItems={() => [...commands.filter(({ failure }) => failure), ...pendingCommands]}
-          getSectionTitle={({ failure }) => t(failure ? 'failed' : 'waiting')}
-          renderItem={(command) => <CommandRow command={command} />}
-          empty={<EmptyState icon={CloudCheck} tone="success" title={t('empty')} message={t('emptyDetail')} />}
-        />
-      </Screen>
-    </OutboxCountsContext>
+    <Screen
+      title={t('title')}
+      isScrollable={false}
+      hidesFailures
+      footer={
+        pendingCommands.length > 0 && (
+          <Button variant="secondary" icon={CloudUpload} label={t('sendNow')} onPress={synchronize} />
+        )
+      }
+    >
+      <QueryList
+        query={{ data: commands, error: null, refetch: synchronize }}
+        getItems={() => [...commands.filter(({ failure }) => failure), ...pendingCommands]}
+        getSectionTitle={({ failure }) => t(failure ? 'failed' : 'waiting')}
+        renderItem={(command) => <CommandRow command={command} />}
+        empty={<EmptyState icon={CloudCheck} tone="success" title={t('empty')} message={t('emptyDetail')} />}
+      />
+    </Screen>
   );
 }
 

@@ -1,11 +1,9 @@
 import { getMembershipEndpoint, type Membership } from '@car-wash/domain';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/shallow';
 import { useDevice } from '../../device/context';
 import { LocaleContext } from '../../i18n';
 import { getStoredSiteId, listActiveSites, storeSiteId } from '../../sync/current-site';
-import { OutboxCountsContext } from '../../ui';
+import { OutboxStoreContext } from '../../ui';
 import { CurrentSiteContext, MembershipContext, useRuntime, type CurrentSite } from './contexts';
 import { useEndpointQuery } from './use-endpoint-query';
 
@@ -27,7 +25,7 @@ function useSiteSelection({ member, sites }: Membership): CurrentSite | null {
   }, [sites, selectedSiteId, keyValueStore, member.id, synchronize]);
 }
 
-/** Provides the signed-in member's membership, locale, current site and outbox counts. */
+/** Provides the signed-in member's membership, locale, current site and outbox. */
 export function SessionProvider({ children }: { children: ReactNode }): ReactElement {
   const runtime = useRuntime();
   const storedMembership = runtime.getMembership();
@@ -37,19 +35,12 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
   const { language } = membership.member;
   const { timezone } = membership.workspace;
   const locale = useMemo(() => ({ language, timezone }), [language, timezone]);
-  const outboxCounts = useStore(
-    runtime.outbox.store,
-    useShallow(({ commands }) => {
-      const failedCount = commands.filter(({ failure }) => failure).length;
-      return { failedCount, pendingCount: commands.length - failedCount };
-    }),
-  );
 
   return (
     <MembershipContext value={membership}>
       <LocaleContext value={locale}>
         <CurrentSiteContext value={currentSite}>
-          <OutboxCountsContext value={outboxCounts}>{children}</OutboxCountsContext>
+          <OutboxStoreContext value={runtime.outbox.store}>{children}</OutboxStoreContext>
         </CurrentSiteContext>
       </LocaleContext>
     </MembershipContext>

@@ -1,5 +1,5 @@
 import type { Endpoint, EndpointInput, EndpointResponse } from '@car-wash/domain';
-import { hashKey, useQuery } from '@tanstack/react-query';
+import { hashKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { applyCommands, type Command, type OutboxCommand } from '../../sync/command';
 import { createCommandSelector, createIncrementalUpdater } from '../../sync/pending-commands';
@@ -81,6 +81,16 @@ interface EndpointQueryOptions<Response> {
   fallbackData?: Response;
 }
 
+/** Returns a query's cached response without the pending commands, so that a write causes no render. */
+export function useServerQuery<Definition extends Endpoint>(
+  endpoint: Definition,
+  input: EndpointInput<Definition>,
+  isEnabled = true,
+): UseQueryResult<EndpointResponse<Definition>> {
+  const { cache } = useRuntime();
+  return useQuery({ ...cache.getQueryOptions(endpoint, input), enabled: isEnabled }, cache.queryClient);
+}
+
 /** Returns a query's cached response at once, with pending commands applied, and refetches it when stale. */
 export function useEndpointQuery<Definition extends Endpoint>(
   endpoint: Definition,
@@ -90,10 +100,7 @@ export function useEndpointQuery<Definition extends Endpoint>(
   const { cache } = useRuntime();
   const { showError } = useFeedback();
   const [isFetchingNextPage, setIsFetchingNextPage] = useState(false);
-  const { data, error, refetch } = useQuery(
-    { ...cache.getQueryOptions(endpoint, input), enabled: isEnabled },
-    cache.queryClient,
-  );
+  const { data, error, refetch } = useServerQuery(endpoint, input, isEnabled);
 
   function fetchNextPage(): void {
     if (isFetchingNextPage || !(data as { nextCursor?: string | null } | undefined)?.nextCursor) return;

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useStrings } from '../../i18n';
 import { Chip, EmptyState, HStack, QueryList, RowGroup, Screen, Section, Segments, useNow } from '../../ui';
 import { CurrentRunRow } from '../checklists/run-rows';
@@ -15,9 +15,25 @@ import { taskStrings } from './strings';
 import { TaskRow } from './task-row';
 import { useTaskList, type TaskScope } from './use-tasks';
 
+/** It reads its own data, so that a write to a task does not render it. */
+const ChecklistsSection = memo(function ChecklistsSection(): ReactElement {
+  const t = useStrings(checklistStrings);
+  const now = useNow();
+  const runs = useCurrentRuns(now);
+  const manageAction = useIsManager() ? { label: t('manage'), onPress: () => router.push('/checklists') } : undefined;
+  return (
+    <Section title={t('title')} action={manageAction}>
+      <RowGroup>
+        {runs.map((run) => (
+          <CurrentRunRow key={`${run.templateId}:${run.date}`} run={run} now={now} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+});
+
 export function TasksScreen(): ReactElement {
   const t = useStrings(taskStrings);
-  const tChecklists = useStrings(checklistStrings);
   const tInspections = useStrings(inspectionStrings);
   const now = useNow();
   const isManager = useIsManager();
@@ -33,9 +49,6 @@ export function TasksScreen(): ReactElement {
 
   const newTaskAction = isManager
     ? { label: t('newTask'), icon: Plus, onPress: () => router.push('/tasks/new') }
-    : undefined;
-  const manageAction = isManager
-    ? { label: tChecklists('manage'), onPress: () => router.push('/checklists') }
     : undefined;
   const filterChoices = TASK_FILTERS.map((value) => ({
     value,
@@ -77,15 +90,7 @@ export function TasksScreen(): ReactElement {
                 />
               </HStack>
             )}
-            {showsRuns && (
-              <Section title={tChecklists('title')} action={manageAction}>
-                <RowGroup>
-                  {runs.map((run) => (
-                    <CurrentRunRow key={`${run.templateId}:${run.date}`} run={run} now={now} />
-                  ))}
-                </RowGroup>
-              </Section>
-            )}
+            {showsRuns && <ChecklistsSection />}
           </>
         }
         empty={

@@ -14,7 +14,7 @@ import {
 } from '@car-wash/domain';
 import { useStrings } from '../../i18n';
 import { useNow } from '../../ui';
-import { useEndpointQuery, useMembership, type EndpointQuery } from '../session';
+import { useEndpointQuery, useMembership, useServerQuery, type EndpointQuery } from '../session';
 import { timeClockStrings } from './strings';
 
 const NO_RECORDS: TimeRecords = { entries: [], conflicts: [] };
@@ -37,7 +37,7 @@ function filterEntriesByClockIn(entries: TimeEntry[], dates: DateRange, timezone
 
 /** Returns the member's recent records with pending punches applied. */
 export function useTimeRecords(): EndpointQuery<TimeRecords> & { hasLoaded: boolean } {
-  const { data, error } = useEndpointQuery(getTimeClockEndpoint, {});
+  const { data, error } = useServerQuery(getTimeClockEndpoint, {});
   // A member can punch even when the first load failed.
   const query = useEndpointQuery(getTimeClockEndpoint, {}, { fallbackData: error ? NO_RECORDS : undefined });
   return { ...query, hasLoaded: data !== undefined };
