@@ -26,13 +26,13 @@ function selectUnreadCount(memberId: string): RawBuilder<number> {
     end`;
 }
 
-const LAST_MESSAGE = sql<Channel['lastMessage']>`(
+const LAST_MESSAGE = sql<Channel['lastMessage']>`case when channels.last_sequence > 0 then (
   select json_build_object(
     'id', messages.id, 'authorId', author_id, 'authorName', (select name from members where id = author_id),
     'text', left(text, ${sql.lit(MESSAGE_PREVIEW_LENGTH)}), 'photoCount', cardinality(photo_keys),
     'receivedAt', ${selectIsoInstant('receivedAt')},
     'isDeleted', deleted_by is not null)
-  from messages where channel_id = channels.id and sequence = channels.last_sequence)`;
+  from messages where channel_id = channels.id and sequence = channels.last_sequence) end`;
 
 async function listMatchingChannels(context: CallerContext, condition: RawBuilder<SqlBool>): Promise<Channel[]> {
   const memberId = context.member.id;
