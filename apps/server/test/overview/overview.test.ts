@@ -109,6 +109,22 @@ describe('attendance', () => {
     expect((await getFigures()).attendance).toMatchObject({ scheduledCount: 1, lateCount: 0 });
   });
 
+  test('counts the shift of an owner, who is assigned to no site', async () => {
+    await createPublishedShift(fixture, { ...MORNING_SHIFT, memberId: owner.id });
+    setLocalTime(`${TODAY} 11:00`);
+
+    expect((await getFigures()).attendance.scheduledCount).toBe(1);
+  });
+
+  test('ignores the shift and the open entry of a deactivated member', async () => {
+    await createPublishedShift(fixture, { ...MORNING_SHIFT, memberId: staff.id });
+    setLocalTime(`${TODAY} 11:00`);
+    await punchShift(staff, site, { clockIn: `${TODAY} 10:00` });
+    await deactivateTestMember(server, staff);
+
+    expect((await getFigures()).attendance).toEqual(EMPTY_SITE_FIGURES.attendance);
+  });
+
   test('ignores a draft shift', async () => {
     await createDraftShift(fixture, MORNING_SHIFT);
     setLocalTime(`${TODAY} 11:00`);

@@ -33,8 +33,7 @@ export function countScheduledMembers(
   context: RequestContext,
 ): Promise<Omit<FigureRow<'attendance'>, 'clockedInCount'>[]> {
   const { now } = context;
-  const clockedInMemberIds = sql`(
-    select member_id from time_entries where status = 'open' and workspace_id = ${context.workspace.id})`;
+  const clockedInMemberIds = sql`(select member_id from time_entries where status = 'open' and ${matchCallerSites(context)})`;
   // The hashed `not in` is redundant, but it spares most shifts the index lookup of `matchAwaitedShifts`.
   const isLate = sql`starts_at < ${addMinutes(now, -LATE_GRACE_MINUTES)}
     and member_id not in ${clockedInMemberIds} and ${matchAwaitedShifts(context)}`;

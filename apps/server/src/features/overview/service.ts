@@ -17,13 +17,13 @@ async function indexBySiteId<Row extends { siteId: string }>(rows: Promise<Row[]
   return new Map((await rows).map((row) => [row.siteId, row]));
 }
 
-/** Runs the same queries for any number of sites. */
+/** Runs the same queries for any number of sites. The longest start first. */
 export async function listSiteOverviews(context: RequestContext): Promise<SiteOverview[]> {
-  const [training, hours, scheduled, clockedIn, checklists, workOrders, claims, incidents, inspections, sites] =
+  const [scheduled, training, hours, clockedIn, checklists, workOrders, claims, incidents, inspections, sites] =
     await Promise.all([
+      indexBySiteId(countScheduledMembers(context)),
       indexBySiteId(countTraining(context)),
       indexBySiteId(sumWorkedMinutes(context)),
-      indexBySiteId(countScheduledMembers(context)),
       indexBySiteId(countClockedInMembers(context)),
       indexBySiteId(countChecklists(context)),
       indexBySiteId(countWorkOrders(context)),

@@ -15,8 +15,9 @@ type AssignmentCountQuery = SelectQueryBuilder<
 /** Counts the assignments of published courses to active members. The caller adds the sites and the grouping. */
 function selectAssignmentCounts(context: RequestContext): AssignmentCountQuery {
   const today = getLocalDate(context.now, context.workspace.timezone);
-  const publishedCourseIds = sql`array(
-    select id from courses where workspace_id = ${context.workspace.id} and status = 'published')`;
+  // A condition on the published ids would make the planner read the table through its primary key.
+  const unpublishedCourseIds = sql<string>`array(
+    select id from courses where workspace_id = ${context.workspace.id} and status <> 'published')`;
   return context.database
     .selectFrom('memberSites')
     .innerJoin('enrollments', 'enrollments.memberId', 'memberSites.memberId')
@@ -25,7 +26,7 @@ function selectAssignmentCounts(context: RequestContext): AssignmentCountQuery {
       sql<number>`count(passed_at)`.as('passedCount'),
       countRowsWhere(sql`passed_at is null and due_date < ${today}`).as('overdueCount'),
     ])
-    .where('courseId', '=', sql<string>`any(${publishedCourseIds})`)
+    .where('courseId', '<>', sql<string>`all(${unpublishedCourseIds})`)
     .where('isAssigned', '=', true)
     .where(excludeInactiveMembers('memberSites.memberId'));
 }

@@ -12,7 +12,7 @@ import type { RequestContext, WorkspaceContext } from '../../context';
 import type { DB } from '../../database/generated';
 import { ConflictError, NotFoundError } from '../../http/errors';
 import { matchCallerSites } from '../workspace/access';
-import { excludeInactiveMembers } from '../workspace/members';
+import { excludeInactiveMembers, IS_ACTIVE_MEMBER } from '../workspace/members';
 
 /** A whole day, plus the hour that a daylight-saving change can add. */
 const MAX_SHIFT_MINUTES = MINUTES_PER_DAY + MINUTES_PER_HOUR;
@@ -56,9 +56,11 @@ export function matchShiftsOverlapping({ start, end }: InstantRange): RawBuilder
 /** Matches a `shifts` row at a site in use whose member still reaches that site. */
 export const IS_STAFFED_SHIFT = sql<SqlBool>`(
   not exists (select from sites where sites.id = shifts.site_id and sites.archived_at is not null)
-  and ${excludeInactiveMembers('shifts.memberId')}
-  and (exists (select from member_sites where member_id = shifts.member_id and site_id = shifts.site_id)
-    or exists (select from members where members.id = shifts.member_id and role = 'owner')))`;
+  and (
+    exists (
+      select from member_sites
+      where member_id = shifts.member_id and site_id = shifts.site_id and ${excludeInactiveMembers('memberSites.memberId')})
+    or exists (select from members where members.id = shifts.member_id and role = 'owner' and ${IS_ACTIVE_MEMBER})))`;
 
 /** Selects the shifts at the caller's sites. Staff get no drafts. */
 export function selectVisibleShifts(context: RequestContext): SelectQueryBuilder<DB, 'shifts', Shift> {
