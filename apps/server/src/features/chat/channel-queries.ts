@@ -26,6 +26,9 @@ function selectUnreadCount(memberId: string): RawBuilder<number> {
     end`;
 }
 
+const CHANNEL_SITE = sql<Channel['site']>`
+  case when kind <> 'direct' then json_build_object('id', sites.id, 'name', sites.name) end`;
+
 const LAST_MESSAGE = sql<Channel['lastMessage']>`case when channels.last_sequence > 0 then (
   select json_build_object(
     'id', messages.id, 'authorId', author_id, 'authorName', (select name from members where id = author_id),
@@ -44,9 +47,7 @@ async function listMatchingChannels(context: CallerContext, condition: RawBuilde
     )
     .select(['channels.id', 'kind', 'lastSequence'])
     .select([
-      sql<
-        Channel['site']
-      >`case when kind <> 'direct' then json_build_object('id', sites.id, 'name', sites.name) end`.as('site'),
+      CHANNEL_SITE.as('site'),
       sql<{ id: string; name: string; photoKey: string | null } | null>`case when kind = 'direct' then (
         select json_build_object('id', id, 'name', name, 'photoKey', photo_key)
         from members where id = ${selectPeerId(memberId)}) end`.as('peer'),

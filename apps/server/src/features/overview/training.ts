@@ -1,7 +1,8 @@
-import { getLocalDate, type MemberTraining } from '@car-wash/domain';
+import type { MemberTraining } from '@car-wash/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { RequestContext } from '../../context';
 import type { DB } from '../../database/generated';
+import { matchOverdueEnrollments } from '../training/learner-report';
 import { assertSiteAccess, matchCallerSites } from '../workspace/access';
 import { createMemberSummary, excludeInactiveMembers } from '../workspace/members';
 import { countRowsWhere, ROW_COUNT, type FigureRow } from './aggregates';
@@ -14,7 +15,6 @@ type AssignmentCountQuery = SelectQueryBuilder<
 
 /** Counts the assignments of published courses to active members. The caller adds the sites and the grouping. */
 function selectAssignmentCounts(context: RequestContext): AssignmentCountQuery {
-  const today = getLocalDate(context.now, context.workspace.timezone);
   // A condition on the published ids would make the planner read the table through its primary key.
   const unpublishedCourseIds = sql<string>`array(
     select id from courses where workspace_id = ${context.workspace.id} and status <> 'published')`;
@@ -24,7 +24,7 @@ function selectAssignmentCounts(context: RequestContext): AssignmentCountQuery {
     .select([
       ROW_COUNT.as('assignedCount'),
       sql<number>`count(passed_at)`.as('passedCount'),
-      countRowsWhere(sql`passed_at is null and due_date < ${today}`).as('overdueCount'),
+      countRowsWhere(matchOverdueEnrollments(context)).as('overdueCount'),
     ])
     .where('courseId', '<>', sql<string>`all(${unpublishedCourseIds})`)
     .where('isAssigned', '=', true)

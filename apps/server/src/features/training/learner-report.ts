@@ -20,11 +20,15 @@ import { ENROLLMENT_COLUMNS } from './enrollments';
 const HAS_STARTED = sql<SqlBool>`(resume_saved_at is not null or best_score is not null)`;
 const memberCursorSchema = z.tuple([idSchema]);
 
+export function matchOverdueEnrollments({ now, workspace }: RequestContext): RawBuilder<SqlBool> {
+  return sql`(passed_at is null and due_date < ${getLocalDate(now, workspace.timezone)})`;
+}
+
 /** The SQL form of `getEnrollmentStatus`, for filtering and counting in the database. */
-export function buildStatusExpression(context: RequestContext): RawBuilder<EnrollmentStatus> {
+function buildStatusExpression(context: RequestContext): RawBuilder<EnrollmentStatus> {
   return sql`case
     when passed_at is not null then 'passed'
-    when due_date < ${getLocalDate(context.now, context.workspace.timezone)} then 'overdue'
+    when ${matchOverdueEnrollments(context)} then 'overdue'
     when ${HAS_STARTED} then 'in_progress'
     else 'not_started' end`;
 }
