@@ -8,6 +8,7 @@ import {
   formatStopwatch,
   formatTimeRange,
   getInstantRange,
+  getLocalDate,
   getLocalTime,
   getMinutesBetween,
   getWeekday,
@@ -33,6 +34,13 @@ test.each([
   ['2026-11-01T07:00:00.000Z', 'Asia/Kathmandu', '12:45'],
 ])('getLocalTime(%s, %s) is %s', (instant, timezone, expectedTime) => {
   expect(getLocalTime(instant, timezone)).toBe(expectedTime);
+});
+
+test.each([
+  [CHICAGO, '2026-07-15T04:59:59.999Z', '2026-07-15T05:00:00.000Z'],
+  ['Asia/Kathmandu', '2026-07-14T18:14:59.999Z', '2026-07-14T18:15:00.000Z'],
+])('getLocalDate changes at midnight in %s', (timezone, lastInstant, midnight) => {
+  expect([getLocalDate(lastInstant, timezone), getLocalDate(midnight, timezone)]).toEqual(['2026-07-14', '2026-07-15']);
 });
 
 test('getWorkweek uses the local date of the instant', () => {
